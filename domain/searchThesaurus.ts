@@ -1,0 +1,52 @@
+import { SYNONYM_RULES } from './searchSynonyms';
+import { extractSignificantWords, type Word } from './searchWords';
+
+/** A word or a phrase of the synonym table. */
+export interface Expression {
+  words: Word[];
+  /** True when the expression matches only as spelled, and not in singular or plural. */
+  isExact: boolean;
+}
+
+export interface ThesaurusEntry {
+  source: Expression;
+  synonyms: Expression[];
+}
+
+let entriesByFirstStem: Map<string, ThesaurusEntry[]> | undefined;
+
+function parseExpressions(list: string): Expression[] {
+  return list
+    .split(',')
+    .map((text) => ({ words: extractSignificantWords(text), isExact: text.includes('=') }))
+    .filter(({ words }) => words.length > 0);
+}
+
+function buildIndex(): Map<string, ThesaurusEntry[]> {
+  const index = new Map<string, ThesaurusEntry[]>();
+  for (const rule of SYNONYM_RULES) {
+    const [equivalentList = '', narrowerList = ''] = rule.split('>');
+    const equivalents = parseExpressions(equivalentList);
+    const synonyms = [...equivalents, ...parseExpressions(narrowerList)];
+    for (const source of equivalents) {
+      const firstStem = source.words[0]?.stem ?? '';
+      index.set(firstStem, [...(index.get(firstStem) ?? []), { source, synonyms }]);
+    }
+  }
+  return index;
+}
+
+function isSameWord(expression: Expression, expected: Word, actual: Word): boolean {
+  return expression.isExact ? expected.text === actual.text : expected.stem === actual.stem;
+}
+
+/** Returns the entries whose source occurs in `words`, in any word order. */
+export function findThesaurusEntries(words: Word[]): ThesaurusEntry[] {
+  // Built on first use, to keep it out of the app's start-up.
+  const index = (entriesByFirstStem ??= buildIndex());
+  return words
+    .flatMap(({ stem }) => index.get(stem) ?? [])
+    .filter(({ source }) =>
+      source.words.every((expected) => words.some((word) => isSameWord(source, expected, word))),
+    );
+}

@@ -1,0 +1,99 @@
+/** A normalised word. `stem` is a prefix of `text`, and is equal for singular and plural. */
+export interface Word {
+  text: string;
+  stem: string;
+}
+
+/** A query word of at least this many letters also matches the longer words that it starts. */
+export const MIN_PREFIX_LENGTH = 3;
+
+// Letters that Unicode normalisation does not decompose.
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  œ: 'oe',
+  æ: 'ae',
+  ß: 'ss',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ɛ: 'e',
+  ǝ: 'e',
+  ə: 'e',
+  ɔ: 'o',
+  ɓ: 'b',
+  ɗ: 'd',
+  ɖ: 'd',
+  ƙ: 'k',
+  ŋ: 'n',
+  ɲ: 'ny',
+  ƴ: 'y',
+  ة: 'ه',
+  ى: 'ي',
+  ـ: '',
+};
+const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join('|'), 'g');
+
+// A decimal comma does not follow a model number: "1,5L" is one number and "M6,8GB" is two.
+const TOKEN_PATTERN = /\p{L}+|\d+\.\d{1,2}(?!\d)|\b\d+,\d{1,2}(?!\d)|\d+/gu;
+
+const FILLER_WORDS = new Set(
+  `a an and at by for from in of on or the to with
+   au aux avec d de des du en et l la le les ou par pour sur un une
+   في من مع و`.split(/\s+/),
+);
+
+/** Splits `text` into runs of letters or digits, in lower case and without accents. */
+export function splitTokens(text: string): string[] {
+  const foldedText = text
+    .replace(/[’‘ʼ`´]/g, "'")
+    .replace(/[™®©]/g, ' ')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    // Both ranges of Arabic-Indic digits start at a multiple of 16.
+    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace(/(\d)[ .,](?=000(?!\d))/g, '$1')
+    .replace(/\b[dl]'(?=[a-z])|'s\b/g, ' ')
+    .replace(/([a-z])'(?=[a-z])/g, '$1');
+  return (foldedText.match(TOKEN_PATTERN) ?? []).map((token) => token.replace(',', '.'));
+}
+
+export function isNumeric(text: string): boolean {
+  return /^\d/.test(text);
+}
+
+export function removePluralSuffix(text: string): string {
+  return text.length > 3 && /([^s]s|[aeo]ux)$/.test(text) ? text.slice(0, -1) : text;
+}
+
+export function createWord(token: string): Word {
+  // Spelling "battery" as "batteri" makes it a prefix of "batteries".
+  const text = token.replace(/([^aeiou])y/g, '$1i').replace(/^ال(?=..)/, '');
+  const singular = removePluralSuffix(text);
+  // English "-es" plurals: "watches", "boxes", "tomatoes".
+  const stem = singular.length > 3 ? singular.replace(/([ioxz]|[cs]h|ss)e$/, '$1') : singular;
+  return { text, stem };
+}
+
+/** A letter next to a number is a model or a unit ("A15", "5 L"), and not a filler word. */
+export function isFillerToken(token: string, index: number, tokens: string[]): boolean {
+  const neighbour = tokens[token === 'l' ? index - 1 : index + 1] ?? '';
+  return FILLER_WORDS.has(token) && !(token.length === 1 && isNumeric(neighbour));
+}
+
+/** Returns the words of `text` without its filler words, unless it has no other word. */
+export function extractSignificantWords(text: string): Word[] {
+  const tokens = splitTokens(text);
+  const significantTokens = tokens.filter((token, index) => !isFillerToken(token, index, tokens));
+  return (significantTokens.length > 0 ? significantTokens : tokens).map(createWord);
+}
+
+/** Returns every word by which `name` can be found. */
+export function extractNameWords(name: string): Word[] {
+  const expandedName = name
+    .replace(/(\d) ?("|''|”|″)/g, '$1 inch ')
+    // Without its accent "thé" is the English article, so "tea" cannot have it as a synonym.
+    .replace(/\bth(é|e\u0301)s?(?![a-z])/gi, '$& tea');
+  return splitTokens(expandedName).map(createWord);
+}
