@@ -1,0 +1,66 @@
+// Packages that publish untranspiled source or ES modules only.
+const TRANSFORMED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'firebase/',
+  '@firebase',
+  '@shopify',
+  '@gorhom',
+];
+
+const sharedConfig = {
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/dev/output/', '<rootDir>/dist/'],
+};
+
+const nodeProject = {
+  ...sharedConfig,
+  displayName: 'node',
+  testEnvironment: 'node',
+  testMatch: ['<rootDir>/**/*.test.ts'],
+  transform: {
+    '\\.tsx?$': [
+      'babel-jest',
+      {
+        configFile: false,
+        // The only JSX that runs in Node is that of the web pages.
+        presets: [['babel-preset-expo', { jsxImportSource: 'hono/jsx' }]],
+        caller: { name: 'metro', bundler: 'jest', platform: 'web', isServer: true },
+      },
+    ],
+  },
+  setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+};
+
+function createPhoneProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    // The `node` condition lets a test use the Admin SDK next to the rendered app.
+    testEnvironment: 'node',
+    testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }], '\\.mjs$': ['babel-jest', { caller }] },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+  };
+}
+
+// Keeps Node's fetch; Expo's own needs a native module.
+process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
+
+module.exports = {
+  projects: [nodeProject, createPhoneProject('android'), createPhoneProject('ios')],
+  testTimeout: 120_000,
+};

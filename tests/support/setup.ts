@@ -1,0 +1,3 @@
+import { runTeardownTasks } from './teardown';
+
+afterAll(runTeardownTasks);
