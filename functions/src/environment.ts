@@ -1,0 +1,84 @@
+import { z } from 'zod';
+
+import type { Settings } from './dependencies';
+import { smsRequestSchema } from './signIn/httpSmsGateway';
+
+const text = z.string().trim().min(1);
+const httpsUrl = z.url({ protocol: /^https$/ });
+const positiveInteger = z.coerce.number().int().positive();
+
+function createListSchema(pattern: RegExp) {
+  return text
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(z.array(z.string().regex(pattern)));
+}
+
+const json = text.transform((jsonText, context): unknown => {
+  try {
+    return JSON.parse(jsonText);
+  } catch {
+    // The parser's own message quotes the text, which is a secret.
+    context.addIssue('expected JSON');
+    return z.NEVER;
+  }
+});
+
+const requiredVariables = {
+  PUBLIC_BASE_URL: httpsUrl.transform((url) => url.replace(/\/+$/, '')),
+  OPERATOR_NAME: text,
+  OPERATOR_ADDRESS: text,
+  SUPPORT_EMAIL: z.email(),
+  ANDROID_PACKAGE: text,
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+  SIGN_IN_COUNTRIES: createListSchema(/^[A-Z]{2}$/),
+};
+
+const secrets = {
+  SIGN_IN_SECRET: text.min(32),
+  SMS_GATEWAY_REQUEST: json.pipe(smsRequestSchema),
+  EXPO_ACCESS_TOKEN: text,
+};
+
+const environmentSchema = z.object({
+  ...requiredVariables,
+  ...secrets,
+  IOS_APP_ID: text.optional(),
+  PLAY_STORE_URL: httpsUrl.optional(),
+  APP_STORE_URL: httpsUrl.optional(),
+  MAX_CODES_PER_IP_PER_DAY: positiveInteger.default(100),
+  MAX_CODES_PER_DAY: positiveInteger.default(2000),
+});
+
+export const REQUIRED_VARIABLE_NAMES = Object.keys(requiredVariables);
+export const SECRET_NAMES = Object.keys(secrets);
+
+/** Throws an error that names each missing or invalid variable. An empty value counts as unset. */
+export function parseEnvironment(environment: Record<string, string | undefined>) {
+  const result = environmentSchema.safeParse(
+    Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== '')),
+  );
+  if (!result.success) {
+    throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
+  }
+  const variables = result.data;
+  const settings: Settings = {
+    publicBaseUrl: variables.PUBLIC_BASE_URL,
+    operatorName: variables.OPERATOR_NAME,
+    operatorAddress: variables.OPERATOR_ADDRESS,
+    supportEmail: variables.SUPPORT_EMAIL,
+    androidPackage: variables.ANDROID_PACKAGE,
+    androidCertificateFingerprints: variables.ANDROID_CERTIFICATE_FINGERPRINTS,
+    iosAppId: variables.IOS_APP_ID ?? null,
+    playStoreUrl: variables.PLAY_STORE_URL ?? null,
+    appStoreUrl: variables.APP_STORE_URL ?? null,
+    signInSecret: variables.SIGN_IN_SECRET,
+    signInCountryCodes: variables.SIGN_IN_COUNTRIES,
+    maxCodesPerIpPerDay: variables.MAX_CODES_PER_IP_PER_DAY,
+    maxCodesPerDay: variables.MAX_CODES_PER_DAY,
+  };
+  return {
+    settings,
+    smsRequest: variables.SMS_GATEWAY_REQUEST,
+    expoAccessToken: variables.EXPO_ACCESS_TOKEN,
+  };
+}
