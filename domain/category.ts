@@ -1,5 +1,5 @@
 import { CATEGORY_LEXICON } from './categoryLexicon';
-import { extractSignificantWords } from './searchWords';
+import { extractSignificantWords, splitSignificantTokens } from './searchWords';
 import { CATEGORIES, type BusinessType, type Category } from './taxonomy';
 
 const DEFAULT_CATEGORIES: Record<BusinessType, Category> = {
@@ -35,4 +35,9 @@ export function inferCategory(name: string): Category | null {
     if (category) return category;
   }
   return null;
+}
+
+/** Returns the normalised words that say what `name` is: "coque" for "Coque iPhone 13". */
+export function findProductPhrase(name: string): string | null {
+  return splitSignificantTokens(name).find((token) => inferCategory(token) !== null) ?? null;
 }

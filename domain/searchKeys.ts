@@ -113,12 +113,14 @@ function estimateTermRarity({ alternatives: [typedPatterns = []] }: QueryTerm): 
 
 /**
  * Returns the values for one `array-contains-any` on `search_keys`. Every name that matches
- * `queryText` has at least one of them; some names that have one do not match.
+ * `queryText` has at least one of them; some names that have one do not match. A query of
+ * symbols alone has no keys.
  */
 export function selectQueryKeys(queryText: string): string[] {
   const terms = parseQuery(queryText).sort(
     (first, second) => estimateTermRarity(second) - estimateTermRarity(first),
   );
+  if (terms.length === 0 && queryText.trim() !== '') return [];
   for (const selectedTerms of [...listPairs(terms), ...terms.map((term) => [term])]) {
     const keys = listTermKeys(selectedTerms);
     if (keys.length <= MAX_QUERY_KEY_COUNT) return keys;

@@ -9,13 +9,15 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 const MAX_CURSOR_LENGTH = 1000;
 
-const idSchema = z.string().regex(/^[\w-]{1,128}$/, 'must be 1 to 128 letters, digits, _ or -');
+export const documentIdSchema = z
+  .string()
+  .regex(/^[\w-]{1,128}$/, 'must be 1 to 128 letters, digits, _ or -');
 const priceSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 const textSchema = z.string().max(MAX_SEARCH_TEXT_LENGTH);
 const cursorSchema = z.string().max(MAX_CURSOR_LENGTH).nullable().default(null);
 
 export const searchCriteriaSchema = z.object({
-  cityId: idSchema,
+  cityId: documentIdSchema,
   text: textSchema.default(''),
   category: z.enum(CATEGORIES).nullable().default(null),
   minPriceMinor: priceSchema.nullable().default(null),
@@ -39,21 +41,22 @@ export const searchRequestSchema = z.discriminatedUnion('scope', [
   /** A further page of stores. */
   z.object({
     scope: z.literal('stores'),
-    cityId: idSchema,
+    cityId: documentIdSchema,
     text: textSchema,
     cursor: cursorSchema,
   }),
   /** The listings of other stores that are closest to one listing, cheapest first. */
   z.object({
     scope: z.literal('similar'),
-    cityId: idSchema,
-    storeId: idSchema,
+    cityId: documentIdSchema,
+    storeId: documentIdSchema,
     name: z.string().max(MAX_NAME_LENGTH),
     category: z.enum(CATEGORIES),
     priceMinor: priceSchema,
   }),
 ]);
 export type SearchRequest = z.input<typeof searchRequestSchema>;
+export type SimilarListingsRequest = Extract<SearchRequest, { scope: 'similar' }>;
 
 export const searchResponseSchema = z.object({
   listings: z.array(listingSchema),

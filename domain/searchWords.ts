@@ -82,11 +82,15 @@ export function isFillerToken(token: string, index: number, tokens: string[]): b
   return FILLER_WORDS.has(token) && !(token.length === 1 && isNumeric(neighbour));
 }
 
-/** Returns the words of `text` without its filler words, unless it has no other word. */
-export function extractSignificantWords(text: string): Word[] {
+/** Returns the tokens of `text` without its filler words, unless it has no other word. */
+export function splitSignificantTokens(text: string): string[] {
   const tokens = splitTokens(text);
   const significantTokens = tokens.filter((token, index) => !isFillerToken(token, index, tokens));
-  return (significantTokens.length > 0 ? significantTokens : tokens).map(createWord);
+  return significantTokens.length > 0 ? significantTokens : tokens;
+}
+
+export function extractSignificantWords(text: string): Word[] {
+  return splitSignificantTokens(text).map(createWord);
 }
 
 /** Returns every word by which `name` can be found. */

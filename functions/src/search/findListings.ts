@@ -1,0 +1,33 @@
+import type { Listing } from '@/domain/listing';
+import { createQueryMatcher } from '@/domain/search';
+import { findCategoryByName } from '@/domain/searchCategoryNames';
+import { getCategoryKey, selectQueryKeys } from '@/domain/searchKeys';
+
+import { scanPage, type Page, type PageLimits } from './scanPage';
+import type { ListingFilter, ListingPosition, SearchIndex } from './searchIndex';
+
+export interface ListingSearch extends ListingFilter, PageLimits {
+  text: string;
+  after: ListingPosition | null;
+  /** A condition that the index cannot apply. */
+  isEligible?: (listing: Listing) => boolean;
+}
+
+/** Finds one page of the listings whose name matches `text`, or whose category it names. */
+export function findListings(index: SearchIndex, search: ListingSearch): Promise<Page<Listing>> {
+  const { text, after, isEligible = () => true } = search;
+  const matchesName = createQueryMatcher(text);
+  const namedCategory = findCategoryByName(text);
+  const keys = [
+    ...selectQueryKeys(text),
+    ...(namedCategory ? [getCategoryKey(namedCategory)] : []),
+  ];
+  if (keys.length === 0) return Promise.resolve({ matches: [], resumeAfter: null });
+
+  return scanPage<Listing>(
+    (previous, limit) => index.readListings(search, { keys, after: previous ?? after, limit }),
+    (listing) =>
+      (listing.category === namedCategory || matchesName(listing.name)) && isEligible(listing),
+    search,
+  );
+}
