@@ -13,17 +13,27 @@ import { CATEGORIES } from './taxonomy';
 
 export const DEFAULT_LOW_STOCK_THRESHOLD = 3;
 
-/** The item fields that the seller edits, each resolved by its own newest edit. */
-export const itemFieldsSchema = z.object({
+const photosSchema = z.array(z.string()).max(MAX_PHOTO_COUNT);
+const stockSchema = z.int().min(0).max(MAX_STOCK);
+
+const itemFieldsSchema = z.object({
   name: z.string().min(MIN_ITEM_NAME_LENGTH).max(MAX_NAME_LENGTH),
   price_minor: z.int().min(1).max(MAX_AMOUNT_MINOR),
   category: z.enum(CATEGORIES).nullable(),
   description: z.string().max(MAX_DESCRIPTION_LENGTH).nullable(),
-  photo_urls: z.array(z.string()).max(MAX_PHOTO_COUNT),
-  low_stock_threshold: z.int().min(0).max(MAX_STOCK),
+  low_stock_threshold: stockSchema,
   barcode: z.string().max(MAX_BARCODE_LENGTH).nullable(),
 });
-export type ItemFields = z.infer<typeof itemFieldsSchema>;
+
+/** What the seller edits. Each field is resolved by its own newest edit. */
+export const itemInputSchema = itemFieldsSchema.extend({
+  /** Photo references, cover first. */
+  photos: photosSchema,
+  /** A count of the units on hand, or null for an item whose stock is not tracked. */
+  stock: stockSchema.nullable(),
+  is_draft: z.boolean(),
+});
+export type ItemInput = z.infer<typeof itemInputSchema>;
 
 /** `items/{id}`. Times are epoch milliseconds. */
 export const itemSchema = itemFieldsSchema.extend({
@@ -31,8 +41,11 @@ export const itemSchema = itemFieldsSchema.extend({
   store_id: z.string(),
   owner_id: z.string(),
   currency: z.string().length(3),
+  photo_urls: photosSchema,
+  /** The seller's photo references while any of them is not uploaded, and null otherwise. */
+  pending_photos: photosSchema.nullable().default(null),
   /** Null when the seller does not track the item's stock. */
-  stock: z.int().min(0).max(MAX_STOCK).nullable(),
+  stock: stockSchema.nullable(),
   status: z.enum(['draft', 'pending_upload', 'active', 'sold_out']),
   created_at: z.number(),
   updated_at: z.number(),
@@ -53,4 +66,9 @@ export type ItemStatus = Item['status'] | 'hidden';
 
 export function getItemStatus(item: Item): ItemStatus {
   return item.moderation_status === 'hidden' ? 'hidden' : item.status;
+}
+
+/** Returns the item's photo references, cover first, including those not uploaded yet. */
+export function getItemPhotos(item: Item): string[] {
+  return item.pending_photos ?? item.photo_urls;
 }

@@ -1,0 +1,100 @@
+import type { Item } from '@/domain/item';
+import type { Debt } from '@/domain/ledger';
+import type { Payment, Sale } from '@/domain/sale';
+import type { Store } from '@/domain/store';
+
+export const REJECTION_CODES = [
+  'permission_denied',
+  'suspended',
+  'item_missing',
+  'store_exists',
+  'invalid_data',
+  'photo_rejected',
+  'upload_limit',
+] as const;
+export type RejectionCode = (typeof REJECTION_CODES)[number];
+
+/** An action that the server has not confirmed. */
+export interface PendingChange {
+  id: string;
+  type:
+    | 'create_store'
+    | 'update_store'
+    | 'create_item'
+    | 'update_item'
+    | 'delete_item'
+    | 'restock_item'
+    | 'request_review'
+    | 'upload_photo'
+    | 'record_sale'
+    | 'add_opening_balance'
+    | 'cancel_sale'
+    | 'record_payment'
+    | 'cancel_payment'
+    | 'update_customer';
+  /** The name of the store, item or customer. */
+  subject: string | null;
+  amountMinor: number | null;
+  itemId: string | null;
+  createdAt: number;
+  /** Null while the change is waiting to be sent. */
+  rejectionCode: RejectionCode | null;
+}
+
+export interface SellerAccount {
+  id: string;
+  phone: string;
+}
+
+/** The confirmed records with the pending operations applied. Unchanged records keep identity. */
+export interface SellerState {
+  status: 'signed_out' | 'restoring' | 'no_store' | 'ready';
+  account: SellerAccount | null;
+  restoreProgress: { restoredCount: number; totalCount: number } | null;
+  /** While set, the phone keeps recording and nothing reaches the server. */
+  accessIssue: 'suspended' | 'sign_in_required' | null;
+  /** Set when a deletion on another phone erased this phone's data. */
+  deletionNotice: 'store_deleted' | 'account_deleted' | null;
+  store: Store | null;
+  /** The store's slug is final only once this is true. */
+  isStoreSynced: boolean;
+  items: Record<string, Item>;
+  /** The sales of at least the last 7 days, and those with a pending operation. */
+  sales: Record<string, Sale>;
+  payments: Record<string, Payment>;
+  /** By customer id, for each balance other than 0. */
+  debts: Record<string, Debt>;
+  /** The URI to display for each local photo reference that this phone holds. */
+  localPhotoUris: Record<string, string>;
+  pendingChanges: PendingChange[];
+  /** Changes whenever a record may have changed, including those outside this state. */
+  revision: number;
+  /** Server time minus the phone's time. */
+  clockOffsetMs: number;
+  isSyncing: boolean;
+  hasSyncFailed: boolean;
+  lastSyncedAt: number | null;
+  hasUnreadableData: boolean;
+}
+
+export const SIGNED_OUT_STATE: SellerState = {
+  status: 'signed_out',
+  account: null,
+  restoreProgress: null,
+  accessIssue: null,
+  deletionNotice: null,
+  store: null,
+  isStoreSynced: false,
+  items: {},
+  sales: {},
+  payments: {},
+  debts: {},
+  localPhotoUris: {},
+  pendingChanges: [],
+  revision: 0,
+  clockOffsetMs: 0,
+  isSyncing: false,
+  hasSyncFailed: false,
+  lastSyncedAt: null,
+  hasUnreadableData: false,
+};
