@@ -30,5 +30,7 @@ export function normalizeBarcode(text: string): string {
     const upcA = expandUpcE(digits);
     return digits.startsWith('0') && hasValidCheckDigit(upcA) ? `0${upcA}` : digits;
   }
-  return digits.padStart(14, '0').replace(/^0/, '');
+  const gtin14 = digits.padStart(14, '0');
+  const isPaddedEan8 = /^0{6}[1-9]/.test(gtin14);
+  return gtin14.replace(isPaddedEan8 ? /^0{6}/ : /^0/, '');
 }

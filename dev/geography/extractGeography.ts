@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import { CURRENCY_CODES } from '@/domain/currency';
 
+import { CORRECTED_POPULATIONS } from './cityCorrections';
 import {
   COUNTRY_CODES_BY_SHARED_CURRENCY,
   LEGACY_TIME_ZONES,
@@ -43,7 +44,9 @@ function readRecordsByCountry(): Map<string, GeoNamesRecord[]> {
       featureCode: getField('featureCode'),
       latitude: Number(getField('latitude')),
       longitude: Number(getField('longitude')),
-      population: Number(getField('population')),
+      population:
+        CORRECTED_POPULATIONS[`${countryCode}/${getField('name')}`] ??
+        Number(getField('population')),
       timezone: LEGACY_TIME_ZONES[getField('timezone')] ?? getField('timezone'),
     });
     recordsByCountry.set(countryCode, records);
@@ -61,8 +64,9 @@ function getCurrencyCode(countryCode: string): string {
 
 /** Returns the English name, then the French name when it differs. */
 function getCountryNames(countryCode: string): string[] {
+  const style = ['HK', 'MO', 'PS'].includes(countryCode) ? 'short' : 'long';
   const names = ['en', 'fr'].map(
-    (language) => new Intl.DisplayNames(language, { type: 'region' }).of(countryCode) ?? '',
+    (language) => new Intl.DisplayNames(language, { type: 'region', style }).of(countryCode) ?? '',
   );
   return [...new Set(names.map((name) => name.replace(' - ', '-')))];
 }
