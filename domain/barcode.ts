@@ -26,11 +26,9 @@ export function normalizeBarcode(text: string): string {
   const code = normalizeTypedText(text);
   const digits = code.replace(/[ -]/g, '');
   if (!/^(\d{8}|\d{12,14})$/.test(digits)) return code;
-  if (digits.length === 8) {
-    const upcA = expandUpcE(digits);
-    return digits.startsWith('0') && hasValidCheckDigit(upcA) ? `0${upcA}` : digits;
-  }
-  const gtin14 = digits.padStart(14, '0');
+  const isUpcE = /^0\d{7}$/.test(digits) && hasValidCheckDigit(expandUpcE(digits));
+  if (digits.length === 8 && !isUpcE) return digits;
+  const gtin14 = (isUpcE ? expandUpcE(digits) : digits).padStart(14, '0');
   const isPaddedEan8 = /^0{6}[1-9]/.test(gtin14);
   return gtin14.replace(isPaddedEan8 ? /^0{6}/ : /^0/, '');
 }

@@ -7,19 +7,18 @@ const MAX_DAY_MINUTES = 27 * 60;
 
 const formatsByTimeZone = new Map<string, Intl.DateTimeFormat>();
 
-// Hermes has no "longOffset" time zone name, which time zone libraries rely on. Numeric en-US
-// fields have the same order on every engine; only the punctuation between them differs.
+// Hermes has no "longOffset" time zone name, which time zone libraries rely on. Numeric en-GB
+// fields have the same order and 24-hour clock on every engine; punctuation and padding differ.
 function getDateTimeFormat(timeZone: string): Intl.DateTimeFormat {
   const format =
     formatsByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
+    new Intl.DateTimeFormat('en-GB', {
       timeZone,
       year: 'numeric',
       month: '2-digit',
       day: '2-digit',
       hour: '2-digit',
       minute: '2-digit',
-      hourCycle: 'h23',
     });
   formatsByTimeZone.set(timeZone, format);
   return format;
@@ -27,7 +26,7 @@ function getDateTimeFormat(timeZone: string): Intl.DateTimeFormat {
 
 function getLocalFields(timestampMs: number, timeZone: string) {
   const fields = getDateTimeFormat(timeZone).format(timestampMs).match(/\d+/g) ?? [];
-  const [month, day, year, hour, minute] = fields.map((field) => field.padStart(2, '0'));
+  const [day, month, year, hour, minute] = fields.map((field) => field.padStart(2, '0'));
   return { year, month, day, hour, minute };
 }
 

@@ -26,9 +26,9 @@ const MAX_AMOUNT_TEXT_LENGTH = 100;
 const AMOUNT_PATTERN = /^(\D*)(\d(?:[\d .,]*\d)?)(.*)$/;
 
 const MULTIPLIERS = [
-  { pattern: /^ ?(k|mille|thousand)\b/i, powerOfTen: 3 },
-  { pattern: /^ ?(m|millions?)\b/i, powerOfTen: 6 },
-  { pattern: /^ ?(bn|billion|milliards?)\b/i, powerOfTen: 9 },
+  { pattern: /^ ?(k|mille|thousand)(?![a-zà-ž])/i, powerOfTen: 3 },
+  { pattern: /^ ?(m|millions?)(?![a-zà-ž])/i, powerOfTen: 6 },
+  { pattern: /^ ?(bn|billion|milliards?)(?![a-zà-ž])/i, powerOfTen: 9 },
 ];
 
 function normalizeAmountText(text: string): string {

@@ -42,6 +42,11 @@ function getDefaultCountry(countryCode: string) {
   return isSupportedCountry(countryCode) ? countryCode : undefined;
 }
 
+function parseValidNumber(digits: string, countryCode: string): string | null {
+  const phoneNumber = parsePhoneNumberFromString(digits, getDefaultCountry(countryCode));
+  return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
 function findErrorCode(digits: string, countryCode: string): PhoneErrorCode {
   const defaultCountry = getDefaultCountry(countryCode);
   const parsedNumber = parsePhoneNumberFromString(digits, defaultCountry)?.number ?? '';
@@ -54,9 +59,10 @@ function findErrorCode(digits: string, countryCode: string): PhoneErrorCode {
       return 'too_short';
     case 'TOO_LONG':
       return 'too_long';
-    default:
-      return 'invalid_number';
   }
+  // A mobile number with one digit missing or added can have the length of another number type.
+  if (parseValidNumber(`${digits}0`, countryCode)) return 'too_short';
+  return parseValidNumber(digits.slice(0, -1), countryCode) ? 'too_long' : 'invalid_number';
 }
 
 /** Converts an international number, or a national number of `countryCode`, to valid E.164. */
@@ -71,11 +77,9 @@ export function normalizePhoneNumber(
   if (!/^\+?\d*$/.test(digits)) return { errorCode: 'invalid_characters' };
 
   const internationalDigits = replaceDialOutPrefix(digits);
-  const validNumber = [internationalDigits, digits]
-    .map((candidate) => parsePhoneNumberFromString(candidate, getDefaultCountry(countryCode)))
-    .find((phoneNumber) => phoneNumber?.isValid());
-  if (validNumber) return { value: validNumber.number };
-  return { errorCode: findErrorCode(internationalDigits, countryCode) };
+  const value =
+    parseValidNumber(internationalDigits, countryCode) ?? parseValidNumber(digits, countryCode);
+  return value ? { value } : { errorCode: findErrorCode(internationalDigits, countryCode) };
 }
 
 /**

@@ -22,7 +22,7 @@ export const COUNTRY_CODES_BY_SHARED_CURRENCY: Record<string, string[]> = {
   MAD: ['EH'],
   NOK: ['SJ'],
   NZD: splitCodes('CK NU PN TK'),
-  USD: splitCodes('AS BQ EC FM GU IO MH MP PR PW SV TC TL VG VI'),
+  USD: splitCodes('AS BQ EC FM GU MH MP PR PW SV TC TL VG VI'),
   XAF: splitCodes('CF CG CM GA GQ TD'),
   XCD: splitCodes('AG AI DM GD KN LC MS VC'),
   XCG: ['CW', 'SX'],
