@@ -5,6 +5,7 @@ import { buffer } from 'node:stream/consumers';
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { getEmulatorPorts, readEmulatorAddress } from '@/dev/emulators/emulatorAddress';
+import { LOOPBACK_HOST } from '@/dev/emulators/profiles';
 
 /**
  * - `offline`: the connection fails and the server receives nothing.
@@ -96,7 +97,7 @@ export async function startNetworkProxy(): Promise<NetworkProxy> {
   const server = createServer({ keepAliveTimeout: 0 }, (incoming, outgoing) => {
     handleRequest(incoming, outgoing).catch(() => outgoing.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
+  await once(server.listen(0, LOOPBACK_HOST), 'listening');
 
   function dropConnections(): void {
     stalledRequests = [];
@@ -115,6 +116,7 @@ export async function startNetworkProxy(): Promise<NetworkProxy> {
       linkSpeed = newLinkSpeed;
     },
     async close() {
+      if (!server.listening) return;
       server.close();
       dropConnections();
       await once(server, 'close');

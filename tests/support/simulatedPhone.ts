@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp } from 'firebase/app';
+import { signInWithCustomToken } from 'firebase/auth';
+import { setLogLevel } from 'firebase/firestore/lite';
+
+import { createSellerToken } from '@/dev/demo/writeRecords';
+import { createEmulatorClient } from '@/dev/emulators/connectEmulators';
+import {
+  buildFunctionsBaseUrl,
+  getPublicBaseUrl,
+  readEmulatorAddress,
+} from '@/dev/emulators/emulatorAddress';
+import { LOOPBACK_HOST } from '@/dev/emulators/profiles';
+import { createDevServerContext } from '@/dev/functions/createDevServerContext';
+import { createConnectivity } from '@/services/connectivity';
+import type { AppDependencies, MediaStore } from '@/services/dependencies';
+import { createHttpMediaStore } from '@/services/media/httpMediaStore';
+import type { ServiceContext } from '@/services/serviceContext';
+
+import './admin';
+import { createAuthPersistence } from './authPersistence';
+import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
+import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
+import { startNetworkProxy, type NetworkProxy } from './networkProxy';
+import { addTeardownTask } from './teardown';
+
+// The SDK logs each failed request, which offline tests cause on purpose.
+setLogLevel('silent');
+
+export interface PhoneOptions {
+  /** Replaces the real MediaStore, which posts to the Functions emulator. */
+  mediaStore?: MediaStore;
+  /** An isolated project, for Firestore only: functions and sign-in stay in the default one. */
+  projectId?: string;
+}
+
+/** A phone's durable state and the app process that runs on it. */
+export interface SimulatedPhone {
+  /** What an entry point passes to the app. `restart` replaces it. */
+  dependencies: AppDependencies;
+  /** The first argument of a service. `restart` replaces it. */
+  context: ServiceContext;
+  storage: MemoryStorage;
+  fileStore: MemoryFileStore;
+  network: NetworkProxy;
+  gallery: { isPermissionGranted: boolean; images: Uint8Array[] };
+  /** Signs in as `sellerId` without a code. */
+  signInAsSeller(sellerId: string): Promise<void>;
+  /** Kills the app process and starts another. Storage, files and signed-in users survive. */
+  restart(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Wraps `target` so that the calls of a killed process neither take effect nor return. */
+function suspendCallsAfterKill<Target extends object>(target: Target, signal: AbortSignal): Target {
+  return new Proxy(target, {
+    get: (_target, name) =>
+      signal.aborted && name !== 'getUri' ? () => new Promise(() => {}) : Reflect.get(target, name),
+  });
+}
+
+export async function createPhone(options: PhoneOptions = {}): Promise<SimulatedPhone> {
+  const phoneId = randomUUID();
+  const network = await startNetworkProxy();
+  const storage = createMemoryStorage();
+  const fileStore = createMemoryFileStore();
+  const authPersistence = createAuthPersistence(new Map());
+  const gallery: SimulatedPhone['gallery'] = { isPermissionGranted: true, images: [] };
+  let processController = new AbortController();
+
+  async function saveImage(uri: string) {
+    if (!gallery.isPermissionGranted) return 'permission_denied' as const;
+    gallery.images.push(await fileStore.readBytes(uri));
+    return 'saved' as const;
+  }
+
+  function startProcess() {
+    processController = new AbortController();
+    const ports = { firestore: network.port, auth: network.port };
+    const connection = { host: LOOPBACK_HOST, ports, projectId: options.projectId };
+    const config = {
+      publicBaseUrl: getPublicBaseUrl(readEmulatorAddress()),
+      functionsBaseUrl: buildFunctionsBaseUrl(LOOPBACK_HOST, network.port),
+      supportEmail: 'support@etala.example',
+    };
+    const sellerClient = createEmulatorClient(`${phoneId}-seller`, connection, authPersistence);
+    const dependencies: AppDependencies = {
+      config,
+      buyerClient: createEmulatorClient(`${phoneId}-buyer`, connection, authPersistence),
+      sellerClient,
+      storage: suspendCallsAfterKill(storage, processController.signal),
+      fileStore: suspendCallsAfterKill(fileStore, processController.signal),
+      mediaStore: options.mediaStore ?? createHttpMediaStore(config, sellerClient, fileStore),
+      photoLibrary: { saveImage },
+    };
+    return { dependencies, context: { ...dependencies, connectivity: createConnectivity() } };
+  }
+
+  async function killProcess() {
+    if (processController.signal.aborted) return;
+    processController.abort();
+    network.dropConnections();
+    const { buyerClient, sellerClient } = phone.dependencies;
+    await Promise.all([deleteApp(buyerClient.app), deleteApp(sellerClient.app)]);
+  }
+
+  const phone: SimulatedPhone = {
+    ...startProcess(),
+    storage,
+    fileStore,
+    network,
+    gallery,
+    async signInAsSeller(sellerId) {
+      const token = await createSellerToken(createDevServerContext(), sellerId);
+      await signInWithCustomToken(phone.dependencies.sellerClient.auth, token);
+    },
+    async restart() {
+      await killProcess();
+      Object.assign(phone, startProcess());
+    },
+    async close() {
+      await killProcess();
+      await network.close();
+    },
+  };
+  addTeardownTask(phone.close);
+  return phone;
+}
