@@ -63,4 +63,6 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 module.exports = {
   projects: [nodeProject, createPhoneProject('android'), createPhoneProject('ios')],
   testTimeout: 120_000,
+  // Firebase Auth leaves its 30 s request timer running after a failed fetch.
+  forceExit: true,
 };
