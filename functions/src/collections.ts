@@ -4,6 +4,7 @@ import { COLLECTIONS as SHARED_COLLECTIONS } from '@/domain/collections';
 export const COLLECTIONS = {
   ...SHARED_COLLECTIONS,
   sellers: 'sellers',
+  sellerClocks: 'seller_clocks',
   searchEntries: 'search_entries',
   signInCodes: 'sign_in_codes',
   suspendedNumbers: 'suspended_numbers',

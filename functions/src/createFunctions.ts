@@ -2,10 +2,21 @@ import { initializeApp } from 'firebase-admin/app';
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/core';
+import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
 import { onCall, onRequest } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
+import { onSchedule } from 'firebase-functions/scheduler';
 
+import { COLLECTIONS } from './collections';
 import type { FunctionDependencies, ServerContext } from './dependencies';
+
+/** The longest that an event function may run. */
+const JOB_TIMEOUT_SECONDS = 540;
+
+/** Every trigger is idempotent, so a failed or timed-out event is delivered again. */
+function buildTriggerOptions(collectionName: string) {
+  return { document: `${collectionName}/{id}`, retry: true, timeoutSeconds: JOB_TIMEOUT_SECONDS };
+}
 
 /**
  * Defines every function. Each handler is imported on its first invocation, so that an instance
@@ -28,11 +39,40 @@ export function createFunctions({ globalOptions, loadRuntimeDependencies }: Func
     verifyCode: onCall(async (request) =>
       (await import('./callable/signIn')).verifyCode(context, request),
     ),
+    searchListings: onCall(async ({ data }) =>
+      (await import('./callable/searchListings')).searchListings(context.firestore, data),
+    ),
     deleteStore: onCall(async (request) =>
       (await import('./callable/deletion')).deleteStore(context, request),
     ),
     deleteAccount: onCall(async (request) =>
       (await import('./callable/deletion')).deleteAccount(context, request),
+    ),
+
+    onItemWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.items), async ({ data }) => {
+      if (data) await (await import('./triggers/itemWritten')).handleItemWritten(context, data);
+    }),
+    onStoreWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.stores), async ({ data }) => {
+      if (data) await (await import('./triggers/storeWritten')).handleStoreWritten(context, data);
+    }),
+    onSellerWritten: onDocumentWritten(
+      buildTriggerOptions(COLLECTIONS.sellers),
+      async ({ data }) => {
+        if (data)
+          await (await import('./triggers/sellerWritten')).handleSellerWritten(context, data);
+      },
+    ),
+    onReportCreated: onDocumentCreated(
+      buildTriggerOptions(COLLECTIONS.reports),
+      async ({ data }) => {
+        if (data)
+          await (await import('./triggers/reportCreated')).handleReportCreated(context, data);
+      },
+    ),
+
+    maintenance: onSchedule(
+      { schedule: 'every 30 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS },
+      async () => (await import('./scheduled/maintenance')).runMaintenance(context, Date.now()),
     ),
 
     media: onRequest({ concurrency: 8 }, async (request, response) => {

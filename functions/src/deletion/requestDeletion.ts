@@ -60,6 +60,7 @@ export async function deleteSellerAccount(context: ServerContext, sellerId: stri
       });
     }
     transaction.delete(seller.ref);
+    transaction.delete(getDocumentReference(firestore, 'sellerClocks', sellerId));
     transaction.delete(getDocumentReference(firestore, 'rateLimits', getUploadLimitKey(sellerId)));
     return deletedStoreId;
   });

@@ -1,4 +1,4 @@
-import type { DocumentReference, Firestore } from 'firebase-admin/firestore';
+import { Filter, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
 import { COLLECTIONS, getDocumentReference } from '../collections';
 import { deleteQueryResults, paginateQuery } from '../pagination';
@@ -23,7 +23,12 @@ function deleteFileIfUnused(firestore: Firestore, reference: DocumentReference):
     const items = await transaction.get(
       firestore
         .collection(COLLECTIONS.items)
-        .where('photo_urls', 'array-contains', url)
+        .where(
+          Filter.or(
+            Filter.where('photo_urls', 'array-contains', url),
+            Filter.where('pending_photos', 'array-contains', url),
+          ),
+        )
         .select('store_id', 'deleted_at'),
     );
     const isUsed =

@@ -2,7 +2,6 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
-import { parsePhoneNumberFromString } from 'libphonenumber-js';
 
 import type { Language } from '@/domain/language';
 import {
@@ -12,6 +11,7 @@ import {
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_LIFETIME_MS,
 } from '@/domain/limits';
+import { getPhoneCountryCode, normalizePhoneNumber } from '@/domain/phone';
 import type { RequestCodeRequest, SignInRejection, VerifyCodeRequest } from '@/domain/signIn';
 
 import { getDocumentReference } from '../collections';
@@ -74,12 +74,12 @@ export async function sendSignInCode(
   clientAddress: string,
 ): Promise<SignInRejection | null> {
   const { firestore, settings, smsGateway } = context;
-  const phoneNumber = parsePhoneNumberFromString(phone);
+  const normalizedPhone = normalizePhoneNumber(phone, '');
   // A second spelling of a number, such as +2340803…, would get its own limits and account.
-  if (!phoneNumber?.isValid() || phoneNumber.number !== phone) {
+  if (!('value' in normalizedPhone) || normalizedPhone.value !== phone) {
     return { errorCode: 'invalid_phone' };
   }
-  if (!phoneNumber.country || !settings.signInCountryCodes.includes(phoneNumber.country)) {
+  if (!settings.signInCountryCodes.includes(getPhoneCountryCode(phone) ?? '')) {
     return { errorCode: 'country_not_supported' };
   }
 

@@ -1,0 +1,59 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { COLLECTIONS, getDocumentReference } from '../collections';
+import { deleteStorePhotos } from '../media/photoCleanup';
+import { deleteQueryResults, paginateQuery } from '../pagination';
+import { recountCityItems } from '../projection/itemCounts';
+import { deleteStoreListings } from './deleteStoreListings';
+
+/** Firestore's limit on the values of an `in` filter. */
+const MAX_IN_FILTER_VALUES = 30;
+
+function selectByStore(firestore: Firestore, collectionName: string, storeId: string) {
+  return firestore.collection(collectionName).where('store_id', '==', storeId).select();
+}
+
+/** Reports are found through their item, so they are deleted before it. */
+async function deleteItems(firestore: Firestore, storeId: string): Promise<void> {
+  const items = selectByStore(firestore, COLLECTIONS.items, storeId);
+  for await (const page of paginateQuery(items, MAX_IN_FILTER_VALUES)) {
+    const itemIds = page.map((item) => item.id);
+    await deleteQueryResults(
+      firestore.collection(COLLECTIONS.reports).where('item_id', 'in', itemIds).select(),
+    );
+    const batch = firestore.batch();
+    for (const item of page) {
+      batch.delete(item.ref).delete(getDocumentReference(firestore, 'reportTallies', item.id));
+    }
+    await batch.commit();
+  }
+}
+
+/**
+ * Deletes everything of a store that is marked as deleted. The store document goes last: while it
+ * exists, `purgeDeletedStores` resumes an interrupted run.
+ */
+export async function purgeStore(firestore: Firestore, storeId: string): Promise<void> {
+  const store = await getDocumentReference(firestore, 'stores', storeId).get();
+  if (!store.get('deleted_at')) return;
+
+  await getDocumentReference(firestore, 'publicStores', storeId).delete();
+  await deleteStoreListings(firestore, storeId);
+  await recountCityItems(firestore, store.get('city_id'));
+
+  await deleteStorePhotos(firestore, storeId);
+  await deleteItems(firestore, storeId);
+  await deleteQueryResults(selectByStore(firestore, COLLECTIONS.priceHistory, storeId));
+  for (const cashierCollection of await store.ref.listCollections()) {
+    await deleteQueryResults(cashierCollection.select());
+  }
+  await deleteQueryResults(selectByStore(firestore, COLLECTIONS.notices, storeId));
+  await store.ref.delete();
+}
+
+export async function purgeDeletedStores(firestore: Firestore): Promise<void> {
+  const deletedStores = firestore.collection(COLLECTIONS.stores).where('deleted_at', '>', 0);
+  for await (const page of paginateQuery(deletedStores.select('deleted_at'))) {
+    for (const store of page) await purgeStore(firestore, store.id);
+  }
+}

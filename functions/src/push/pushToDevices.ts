@@ -1,0 +1,70 @@
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { deviceSchema } from '@/domain/engagement';
+import type { Language } from '@/domain/language';
+
+import { COLLECTIONS, getDocumentReference } from '../collections';
+import type { PushMessage, ServerContext } from '../dependencies';
+import { paginateQuery } from '../pagination';
+import { DAY_MS } from '../rateLimit';
+
+export type PushContent = Omit<PushMessage, 'token'>;
+
+/** Expo has a message's receipt within 30 minutes, and keeps it for a day. */
+const RECEIPT_DELAY_MS = 30 * 60_000;
+const RECEIPT_LIFETIME_MS = DAY_MS;
+
+/** Finds the devices by token, so that a device that has registered a new one keeps it. */
+async function removePushTokens(firestore: Firestore, tokens: string[]): Promise<void> {
+  const devices = firestore.collection(COLLECTIONS.devices);
+  await Promise.all(
+    tokens.map((token) =>
+      firestore.runTransaction(async (transaction) => {
+        const { docs } = await transaction.get(devices.where('push_token', '==', token));
+        docs.forEach((device) => transaction.update(device.ref, { push_token: null }));
+      }),
+    ),
+  );
+}
+
+/** Sends each device that has a token the content in its language, and stores the tickets. */
+export async function pushToDevices(
+  { firestore, pushSender }: ServerContext,
+  deviceIds: string[],
+  contentByLanguage: Record<Language, PushContent>,
+): Promise<void> {
+  if (deviceIds.length === 0) return;
+  const references = deviceIds.map((id) => getDocumentReference(firestore, 'devices', id));
+  const messages = (await firestore.getAll(...references)).flatMap((snapshot) => {
+    const device = deviceSchema.safeParse(snapshot.data()).data;
+    return device?.push_token
+      ? { ...contentByLanguage[device.language], token: device.push_token }
+      : [];
+  });
+  if (messages.length === 0) return;
+
+  const { tickets, unregisteredTokens } = await pushSender.sendMessages(messages);
+  if (tickets.length > 0) {
+    await firestore.collection(COLLECTIONS.pushTickets).add({ tickets, sent_at: Date.now() });
+  }
+  await removePushTokens(firestore, unregisteredTokens);
+}
+
+/** Removes the tokens of uninstalled apps. Tickets stay for the next run when Expo fails. */
+export async function checkPushReceipts(
+  { firestore, pushSender }: ServerContext,
+  nowMs: number,
+): Promise<void> {
+  const dueBatches = firestore
+    .collection(COLLECTIONS.pushTickets)
+    .where('sent_at', '<=', nowMs - RECEIPT_DELAY_MS);
+  for await (const page of paginateQuery(dueBatches)) {
+    for (const batch of page) {
+      if (nowMs - batch.get('sent_at') < RECEIPT_LIFETIME_MS) {
+        const tokens = await pushSender.findUnregisteredTokens(batch.get('tickets'));
+        await removePushTokens(firestore, tokens);
+      }
+      await batch.ref.delete();
+    }
+  }
+}
