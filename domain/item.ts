@@ -72,3 +72,12 @@ export function getItemStatus(item: Item): ItemStatus {
 export function getItemPhotos(item: Item): string[] {
   return item.pending_photos ?? item.photo_urls;
 }
+
+export function deriveItemStatus(
+  item: Pick<Item, 'photo_urls' | 'stock'>,
+  isDraft: boolean,
+): Item['status'] {
+  if (isDraft) return 'draft';
+  if (item.photo_urls.length === 0) return 'pending_upload';
+  return item.stock === 0 ? 'sold_out' : 'active';
+}

@@ -1,0 +1,44 @@
+import { getBusinessDay } from '../businessDay';
+import { getReadIds, type SellerOperation } from './operation';
+import { getStore, type SellerRecords } from './records';
+
+/** Returns `nowMs`, or a later time when a record that `operation` reads has a later edit. */
+export function getNextTimestamp(
+  records: SellerRecords,
+  operation: SellerOperation,
+  nowMs: number,
+): number {
+  const readIds = getReadIds(operation);
+  const readRecords = [
+    operation.type === 'update_store' ? getStore(records) : undefined,
+    ...readIds.items.map((id) => records.items.get(id)),
+    ...readIds.customers.map((id) => records.customers.get(id)),
+  ];
+  return Math.max(nowMs, ...readRecords.map((record) => (record?.updated_at ?? 0) + 1));
+}
+
+/** Brings back to `serverNowMs` the times that a phone with a fast clock put in the future. */
+export function clampOperation(
+  records: SellerRecords,
+  operation: SellerOperation,
+  serverNowMs: number,
+): SellerOperation {
+  const latestTimestamp = getNextTimestamp(records, operation, serverNowMs);
+  const timestamp = Math.min(operation.timestamp, latestTimestamp);
+
+  function clampRecord<Dated extends { created_at: number }>(record: Dated): Dated {
+    const store = getStore(records);
+    if (!store || record.created_at <= serverNowMs) return record;
+    const business_day = getBusinessDay(serverNowMs, store.time_zone);
+    return { ...record, created_at: serverNowMs, business_day };
+  }
+
+  switch (operation.type) {
+    case 'record_sale':
+      return { ...operation, timestamp, sale: clampRecord(operation.sale) };
+    case 'record_payment':
+      return { ...operation, timestamp, payment: clampRecord(operation.payment) };
+    default:
+      return { ...operation, timestamp };
+  }
+}
