@@ -3,23 +3,9 @@ import { ABIDJAN_STORES } from './stores/abidjan';
 import { LAGOS_STORES } from './stores/lagos';
 import { NAIROBI_STORES } from './stores/nairobi';
 
-const IVORY_COAST = { countryCode: 'CI', timeZone: 'Africa/Abidjan', currency: 'XOF' };
-
 export const DEMO_CITIES = {
-  abidjan: { name: 'Abidjan', ...IVORY_COAST, stores: ABIDJAN_STORES },
-  lagos: {
-    name: 'Lagos',
-    countryCode: 'NG',
-    timeZone: 'Africa/Lagos',
-    currency: 'NGN',
-    stores: LAGOS_STORES,
-  },
-  nairobi: {
-    name: 'Nairobi',
-    countryCode: 'KE',
-    timeZone: 'Africa/Nairobi',
-    currency: 'KES',
-    stores: NAIROBI_STORES,
-  },
-  korhogo: { name: 'Korhogo', ...IVORY_COAST, stores: [] },
+  abidjan: { name: 'Abidjan', countryCode: 'CI', stores: ABIDJAN_STORES },
+  lagos: { name: 'Lagos', countryCode: 'NG', stores: LAGOS_STORES },
+  nairobi: { name: 'Nairobi', countryCode: 'KE', stores: NAIROBI_STORES },
+  korhogo: { name: 'Korhogo', countryCode: 'CI', stores: [] },
 } satisfies Record<string, DemoCity>;

@@ -1,7 +1,7 @@
 import type { ItemStatus } from '@/domain/item';
 import type { BusinessType, Category } from '@/domain/taxonomy';
 
-export interface DemoItemOptions {
+interface DemoItemOptions {
   description?: string;
   stock?: number;
   barcode?: string;
@@ -36,7 +36,5 @@ export interface DemoStore {
 export interface DemoCity {
   name: string;
   countryCode: string;
-  timeZone: string;
-  currency: string;
   stores: DemoStore[];
 }

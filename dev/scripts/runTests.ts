@@ -1,5 +1,6 @@
 import { getProfile, ROOT_DIRECTORY } from '../emulators/profiles';
 import { getEmulatorLogPath, startEmulators } from '../emulators/startEmulators';
+import { checkIndexes, resetCheckedProjects } from '../indexes/checkIndexes';
 import { startProcess } from './childProcess';
 import { runScript } from './cleanup';
 
@@ -12,6 +13,7 @@ runScript(async () => {
   await startEmulators(profile, {
     includesFunctions: !scriptArguments.includes(NO_FUNCTIONS_FLAG),
   });
+  resetCheckedProjects();
 
   const jestCommand = [require.resolve('jest/bin/jest'), ...jestArguments];
   const exitCode = await startProcess(process.execPath, jestCommand, {
@@ -19,5 +21,6 @@ runScript(async () => {
     stdio: 'inherit',
   }).exitCode;
   if (exitCode !== 0) console.error(`Emulator and function logs: ${getEmulatorLogPath(profile)}`);
-  return exitCode;
+  const hasAllIndexes = await checkIndexes({ isFullRun: scriptArguments.length === 0 });
+  return hasAllIndexes ? exitCode : 1;
 });
