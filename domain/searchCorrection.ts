@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 
-import { CATEGORY_LEXICON } from './categoryLexicon';
+import { CATEGORY_LEXICONS } from './categoryLexicon';
 import { MAX_SEARCH_TEXT_LENGTH } from './limits';
 import { CATEGORY_NAME_TEXT } from './searchCategoryNames';
 import { SYNONYM_RULES } from './searchSynonyms';
@@ -43,7 +43,7 @@ let builtInVocabulary: Vocabulary | undefined;
 export function getBuiltInVocabulary(): Vocabulary {
   return (builtInVocabulary ??= createVocabulary([
     ...SYNONYM_RULES,
-    ...Object.values(CATEGORY_LEXICON),
+    ...Object.values(CATEGORY_LEXICONS).flatMap((lexicon) => Object.values(lexicon)),
     CATEGORY_NAME_TEXT,
   ]));
 }

@@ -42,6 +42,11 @@ const FILLER_WORDS = new Set(
    في من مع و`.split(/\s+/),
 );
 
+// Next to one of these words, "the" is the French "thé" and not the English article.
+const TEA_NEIGHBOURS = new Set(
+  'a au aux de du en bio citron gingembre glace lipton menthe minceur noir sachet vert'.split(' '),
+);
+
 /** Splits `text` into runs of letters or digits, in lower case and without accents. */
 export function splitTokens(text: string): string[] {
   const foldedText = text
@@ -76,10 +81,12 @@ export function createWord(token: string): Word {
   return { text, stem };
 }
 
-/** A letter next to a number is a model or a unit ("A15", "5 L"), and not a filler word. */
 export function isFillerToken(token: string, index: number, tokens: string[]): boolean {
-  const neighbour = tokens[token === 'l' ? index - 1 : index + 1] ?? '';
-  return FILLER_WORDS.has(token) && !(token.length === 1 && isNumeric(neighbour));
+  const [previous = '', next = ''] = [tokens[index - 1], tokens[index + 1]];
+  if (token === 'the') return !TEA_NEIGHBOURS.has(previous) && !TEA_NEIGHBOURS.has(next);
+  // A letter next to a number is a model or a unit: "A15", "5 L".
+  if (token.length === 1 && isNumeric(token === 'l' ? previous : next)) return false;
+  return FILLER_WORDS.has(token);
 }
 
 /** Returns the tokens of `text` without its filler words, unless it has no other word. */
@@ -93,11 +100,17 @@ export function extractSignificantWords(text: string): Word[] {
   return splitSignificantTokens(text).map(createWord);
 }
 
+/** Splits an item name, adding the words that normalisation would lose. */
+export function splitNameTokens(name: string): string[] {
+  return splitTokens(
+    name
+      .replace(/(\d) ?("|''|”|″)/g, '$1 inch ')
+      // Without its accent "thé" is the English article, so "tea" cannot have it as a synonym.
+      .replace(/\bth(é|e\u0301)s?(?![a-z])/gi, '$& tea'),
+  );
+}
+
 /** Returns every word by which `name` can be found. */
 export function extractNameWords(name: string): Word[] {
-  const expandedName = name
-    .replace(/(\d) ?("|''|”|″)/g, '$1 inch ')
-    // Without its accent "thé" is the English article, so "tea" cannot have it as a synonym.
-    .replace(/\bth(é|e\u0301)s?(?![a-z])/gi, '$& tea');
-  return splitTokens(expandedName).map(createWord);
+  return splitNameTokens(name).map(createWord);
 }

@@ -1,0 +1,43 @@
+import type { Lexicon } from './lexicon';
+
+export const FOOD: Lexicon = {
+  english: `
+    food, rice, beans, maize, corn, wheat, sorghum, oats, cereal, corn flakes, flour, semolina,
+    pasta, noodles, bread, cake, cupcake, meat pie, doughnut, biscuits, cookies, crisps, popcorn,
+    chocolate, sweets, sugar, honey, jam, salt, pepper, spices, seasoning, stock cubes, vinegar,
+    tomato paste, vegetable oil, cooking oil, palm oil, olive oil, groundnut oil, sunflower oil,
+    butter, peanut butter, milk, milk powder, yoghurt, yogurt, cheese, ice cream, eggs, meat,
+    beef, goat meat, mutton, pork, chicken, turkey, sausage, fish, catfish, stockfish, crayfish,
+    tuna, mackerel, prawns, shrimps, snails, yam, cassava, cocoyam, potatoes, onions, tomatoes,
+    garlic, ginger, okra, cabbage, carrots, spinach, lettuce, cucumber, peas, lentils, vegetables,
+    groundnuts, peanuts, cashew, almonds, bananas, mango, pineapple, pawpaw, watermelon, avocado,
+    coconut, juice, drink, soda, mineral water, bottled water, table water, pure water, tea,
+    coffee, cocoa, beer, wine, whisky, whiskey, gin, vodka, rum, brandy, liqueur, bitters, soup,
+    stew, salad, burger, sandwich, pizza, shawarma`,
+  french: `
+    riz, haricots, niébé, maïs, mil, fonio, blé, avoine, céréales, farine, semoule, couscous,
+    pâtes, spaghetti, macaroni, vermicelle, nouilles, pain, baguette, croissant, brioche, gâteau,
+    beignets, crêpes, galette, tarte, chocolat, tablette de chocolat, bonbons, sucre, miel,
+    confiture, pâte à tartiner, sel, poivre, piment, épices, bouillon, vinaigre, moutarde,
+    mayonnaise, ketchup, sauce, huile de palme, huile d'olive, huile d'arachide,
+    huile de tournesol, huile végétale, huile rouge, beurre, margarine, lait en poudre,
+    lait concentré, lait caillé, yaourt, fromage, crème fraîche, crème glacée, œufs, viande, bœuf,
+    mouton, porc, poulet, pintade, dinde, saucisse, merguez, brochettes, poisson, thon, sardines,
+    tilapia, maquereau, carpe, crevettes, crabe, escargots, igname, manioc, taro, macabo, patate,
+    pomme de terre, frites, oignons, tomates, ail, gingembre, gombo, aubergine, chou, carottes,
+    épinards, salade, concombre, lentilles, légumes, arachides, cacahuètes, noix, amandes, dattes,
+    bananes, plantain, mangue, ananas, papaye, pastèque, avocat, pommes, jus, nectar, sirop,
+    boisson, sucrerie, eau minérale, tisane, infusion, café, cacao, bière, vin, champagne, cognac,
+    rhum, soupe, chawarma, attiéké, alloco, garba, foutou, placali, kedjenou, choukouya, dêguê,
+    thiakry, bissap, gnamakoudji, thiéboudienne, thieb, tchep, yassa, mafé, fataya, dibi, ndolé,
+    eru, koki, bobolo, miondo, chikwangue, kwanga, pondu, saka saka, makemba, soya, gari, garri,
+    fufu, eba, amala, semovita, egusi, ogbono, jollof, suya, kilishi, akara, moi moi, puff puff,
+    chin chin, zobo, kunu, ponmo, waakye, banku, kenkey, kelewele, shito, sobolo, ugali, unga,
+    sukuma, chapati, mandazi, samosa, pilau, githeri, nyama choma, omena, matoke, injera, tajine,
+    harissa`,
+  hints: `
+    huile, oil, lait, eau, fruit, orange, citron, lemon, menthe, vanille, curcuma, girofle,
+    moringa, snack, chips, menu, plat, repas, meal, braisé, grillé, fumé, fried, grilled, smoked,
+    frais, frozen, surgelé, conserve, maggi, knorr, nestlé, nido, milo, nescafé, lipton, peak,
+    indomie, cerelac, nutella, coca-cola, fanta, sprite, pepsi, malt, guinness, heineken, dinor`,
+};
