@@ -1,0 +1,7 @@
+import { HomeScreen } from '@/features/home';
+import { usePreferences } from '@/hooks/usePreferences';
+
+export default function HomeRoute() {
+  const city = usePreferences((state) => state.city);
+  return city && <HomeScreen key={city.id} city={city} />;
+}

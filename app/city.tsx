@@ -1,0 +1,1 @@
+export { CityChoiceScreen as default } from '@/features/home';

@@ -1,0 +1,86 @@
+import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera';
+import * as Linking from 'expo-linking';
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Modal, StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '@/constants/theme';
+import { normalizeBarcode } from '@/domain/barcode';
+import { playLightHaptic } from '@/services/device/haptics';
+
+import { Button, Footer, Header, Screen, StateMessage, Text } from './ui';
+
+const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'];
+
+interface BarcodeScannerProps {
+  /** Called once, with the normalised code. */
+  onScan: (barcode: string) => void;
+  onClose: () => void;
+}
+
+/** A full-screen scanner that is open for as long as it is mounted. */
+export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
+  const { t } = useTranslation();
+  const [permission, requestPermission] = useCameraPermissions({ request: true });
+  const hasScanned = useRef(false);
+
+  function handleScan({ data }: { data: string }) {
+    if (hasScanned.current) return;
+    hasScanned.current = true;
+    playLightHaptic();
+    onScan(normalizeBarcode(data));
+  }
+
+  return (
+    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+      <Screen header={<Header title={t('common.scanner.title')} onBack={onClose} />}>
+        {permission?.granted && (
+          <>
+            <View style={styles.viewfinder}>
+              <CameraView
+                style={StyleSheet.absoluteFill}
+                barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
+                onBarcodeScanned={handleScan}
+              />
+              <View style={styles.frame} />
+            </View>
+            <Footer>
+              <Text align="center">{t('common.scanner.instruction')}</Text>
+            </Footer>
+          </>
+        )}
+        {permission?.granted === false && (
+          <StateMessage
+            icon="camera-outline"
+            title={t('common.scanner.deniedTitle')}
+            message={t('common.scanner.deniedMessage')}
+          >
+            <Button label={t('common.scanner.allow')} onPress={() => void requestPermission()} />
+            {!permission.canAskAgain && (
+              <Button
+                label={t('common.openSettings')}
+                variant="outline"
+                onPress={() => void Linking.openSettings()}
+              />
+            )}
+          </StateMessage>
+        )}
+      </Screen>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewfinder: {
+    flex: 1,
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    backgroundColor: colors.textPrimary,
+  },
+  frame: {
+    aspectRatio: 1.8,
+    borderWidth: 3,
+    borderColor: colors.textOnFill,
+    borderRadius: radius.panel,
+  },
+});

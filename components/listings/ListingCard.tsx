@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/constants/theme';
+import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
+import { formatAmount } from '@/domain/money';
+import { useOpenListing } from '@/hooks/useCatalogue';
+import { useMountTime } from '@/hooks/useMountTime';
+
+import { Amount, Badge, Photo, Text, Touchable } from '../ui';
+
+interface ListingCardProps {
+  listing: Listing;
+  /** False on the store's own page. */
+  showsStore?: boolean;
+}
+
+export function ListingCard({ listing, showsStore = true }: ListingCardProps) {
+  const { t } = useTranslation();
+  const openListing = useOpenListing();
+  const previousPriceMinor = getPriceBeforeRecentDrop(listing, useMountTime());
+  const percent =
+    previousPriceMinor &&
+    Math.min(99, Math.max(1, Math.round(100 - (100 * listing.price_minor) / previousPriceMinor)));
+
+  const accessibilityLabel = [
+    listing.name,
+    formatAmount(listing.price_minor, listing.currency),
+    percent && t('catalogue.card.priceDrop', { percent }),
+    listing.store.name,
+    listing.city_name,
+  ]
+    .filter(Boolean)
+    .join(', ');
+
+  return (
+    <View>
+      <Touchable accessibilityLabel={accessibilityLabel} onPress={() => openListing(listing)}>
+        <View style={styles.photo}>
+          <Photo uri={listing.photo_urls[0]} />
+          {percent ? (
+            <Badge
+              tone="success"
+              icon="arrow-down"
+              label={t('catalogue.card.percent', { percent })}
+              style={styles.dropBadge}
+            />
+          ) : null}
+        </View>
+        <Amount amountMinor={listing.price_minor} currency={listing.currency} color="accentText" />
+        <Text variant="small" numberOfLines={2} style={styles.name}>
+          {listing.name}
+        </Text>
+        {showsStore && (
+          <View style={styles.origin}>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.store}>
+              {listing.store.name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.city}>
+              {`\u00A0· ${listing.city_name}`}
+            </Text>
+          </View>
+        )}
+      </Touchable>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  photo: { marginBottom: spacing.sm },
+  dropBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  name: { marginVertical: 2 },
+  origin: { flexDirection: 'row' },
+  store: { flexShrink: 1 },
+  city: { maxWidth: '55%' },
+});

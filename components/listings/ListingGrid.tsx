@@ -1,0 +1,100 @@
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, spacing } from '@/constants/theme';
+import type { Listing } from '@/domain/listing';
+import { useUnblockedListings } from '@/hooks/usePreferences';
+import type { Paging, RemoteData } from '@/hooks/useRemoteData';
+
+import { Button, Skeleton, SkeletonBlock, Text } from '../ui';
+import { ListingCard } from './ListingCard';
+
+interface ListingGridProps {
+  listings: readonly Listing[];
+  remote: Paging & Pick<RemoteData<unknown>, 'isRefreshing' | 'refresh'>;
+  /** Scrolls with the grid, and supplies its own screen gutter. */
+  header?: ReactElement;
+  /** Shown in place of the cards when there is none. */
+  emptyState: ReactNode;
+  showsStore?: boolean;
+}
+
+function PagingFooter({ paging }: { paging: Paging }) {
+  const { t } = useTranslation();
+  if (paging.hasLoadMoreFailed) {
+    return (
+      <View style={styles.footer}>
+        <Text variant="small" color="textSecondary" align="center">
+          {t('common.loadMoreFailed')}
+        </Text>
+        <Button label={t('common.retry')} variant="outline" onPress={paging.loadMore} />
+      </View>
+    );
+  }
+  if (!paging.hasMore) return null;
+  return (
+    <View style={styles.footer}>
+      <ActivityIndicator color={colors.accentFill} accessibilityLabel={t('common.loading')} />
+    </View>
+  );
+}
+
+/** Two columns of cards with paging and pull-to-refresh, without the blocked stores' items. */
+export function ListingGrid({ listings, remote, header, emptyState, showsStore }: ListingGridProps) {
+  const insets = useSafeAreaInsets();
+  const visibleListings = useUnblockedListings(listings);
+
+  return (
+    <FlashList
+      testID="listing-grid"
+      data={visibleListings}
+      numColumns={2}
+      keyExtractor={(listing) => listing.id}
+      renderItem={({ item, index }) => (
+        <View style={index % 2 === 0 ? styles.leftCell : styles.rightCell}>
+          <ListingCard listing={item} showsStore={showsStore} />
+        </View>
+      )}
+      ListHeaderComponent={header}
+      ListEmptyComponent={remote.hasMore ? null : <View style={styles.empty}>{emptyState}</View>}
+      ListFooterComponent={<PagingFooter paging={remote} />}
+      // By default FlashList would keep newer listings scrolled out of view after a refresh.
+      maintainVisibleContentPosition={{ disabled: true }}
+      onEndReached={remote.hasMore && !remote.hasLoadMoreFailed ? remote.loadMore : undefined}
+      refreshing={remote.isRefreshing}
+      onRefresh={remote.refresh}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
+    />
+  );
+}
+
+export function ListingGridSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: 6 }, (_value, index) => (
+        <View
+          key={index}
+          style={[styles.skeletonCell, index % 2 === 0 ? styles.leftCell : styles.rightCell]}
+        >
+          <SkeletonBlock width="100%" aspectRatio={1} />
+          <SkeletonBlock width="50%" height={18} />
+          <SkeletonBlock width="85%" height={14} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  leftCell: { paddingTop: spacing.lg, paddingLeft: spacing.lg, paddingRight: spacing.xs },
+  rightCell: { paddingTop: spacing.lg, paddingLeft: spacing.xs, paddingRight: spacing.lg },
+  empty: { paddingTop: spacing.xxl },
+  footer: { gap: spacing.md, padding: spacing.xl },
+  skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
+  skeletonCell: { width: '50%', gap: spacing.sm },
+});

@@ -1,0 +1,50 @@
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, spacing, tones, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface BannerProps {
+  message: string;
+  icon: IconName;
+  tone?: Tone;
+  action?: { label: string; onPress: () => void };
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A full-width status line that takes space in the layout and covers nothing. */
+export function Banner({ message, icon, tone = 'dark', action, style }: BannerProps) {
+  const { text, background } = tones[tone];
+  return (
+    <View
+      aria-live="polite"
+      style={[styles.banner, { backgroundColor: colors[background] }, style]}
+    >
+      <Icon name={icon} size={18} color={text} />
+      <Text variant="small" color={text} style={styles.message}>
+        {message}
+      </Text>
+      {action && (
+        <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
+          <Text variant="smallMedium" color={text} style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  message: { flex: 1, paddingVertical: spacing.sm },
+  action: { minHeight: 48, minWidth: 48, alignItems: 'flex-end', justifyContent: 'center' },
+  actionLabel: { textDecorationLine: 'underline' },
+});

@@ -1,0 +1,13 @@
+import serifFont from '@/assets/fonts/CormorantGaramond-SemiBold.ttf';
+import boldFont from '@/assets/fonts/Inter-Bold.ttf';
+import mediumFont from '@/assets/fonts/Inter-Medium.ttf';
+import regularFont from '@/assets/fonts/Inter-Regular.ttf';
+
+import { fonts } from './theme';
+
+export const FONT_ASSETS = {
+  [fonts.serif]: serifFont,
+  [fonts.regular]: regularFont,
+  [fonts.medium]: mediumFont,
+  [fonts.bold]: boldFont,
+};

@@ -1,0 +1,2 @@
+export { CityChoiceScreen } from './CityChoiceScreen';
+export { HomeScreen } from './HomeScreen';

@@ -1,0 +1,1 @@
+export { StorePageScreen } from './StorePageScreen';

@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { MAX_COUNTED_ITEMS } from '@/domain/limits';
+import type { StoreSummary } from '@/domain/listing';
+import { formatCount } from '@/domain/money';
+
+/** Translated phrases that several screens share. */
+export function useLabels() {
+  const { t } = useTranslation();
+  return {
+    /** "48 items", or "10 000+ items" at the server's counting cap. */
+    formatItemCount(count: number): string {
+      const formattedCount = `${formatCount(count)}${count >= MAX_COUNTED_ITEMS ? '+' : ''}`;
+      return t('common.itemCount', { count, formattedCount });
+    },
+    /** "Tailor · Cocody, Abidjan". */
+    describeStore(store: Pick<StoreSummary, 'business_type' | 'district'>, cityName: string) {
+      const address = [store.district, cityName].filter(Boolean).join(', ');
+      return `${t(`businessTypes.${store.business_type}`)} · ${address}`;
+    },
+  };
+}

@@ -1,0 +1,24 @@
+import { collection, getDocs, limit, orderBy, query, where } from 'firebase/firestore/lite';
+
+import { cityDocumentSchema, type CityDocument } from '@/domain/city';
+import { COLLECTIONS } from '@/domain/collections';
+
+import type { ServiceContext } from '../serviceContext';
+
+const MAX_CITY_COUNT = 100;
+
+
+/** Fetches the cities of a country that have a store, those with the most items first. */
+export async function fetchCities(
+  { buyerClient, connectivity }: ServiceContext,
+  countryCode: string,
+): Promise<CityDocument[]> {
+  const cityQuery = query(
+    collection(buyerClient.firestore, COLLECTIONS.cities),
+    where('country_code', '==', countryCode),
+    orderBy('item_count', 'desc'),
+    limit(MAX_CITY_COUNT),
+  );
+  const snapshot = await connectivity.runRequest(() => getDocs(cityQuery));
+  return snapshot.docs.map((document) => cityDocumentSchema.parse(document.data()));
+}

@@ -1,0 +1,53 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
+import type { StoreApi } from 'zustand/vanilla';
+
+import { createConnectivity } from '@/services/connectivity';
+import type { AppDependencies } from '@/services/dependencies';
+import { createI18n, getDeviceLanguage } from '@/services/i18n';
+import { createSavedResults, type SavedResults } from '@/services/savedResults';
+import type { ServiceContext } from '@/services/serviceContext';
+
+import { loadPersistedStore } from './persistedStore';
+import { preferencesDefinition, type Preferences } from './preferences';
+import { createQueryClient, refetchFailedQueries } from './queryClient';
+
+/** Everything with the lifetime of the running app. */
+export interface AppServices extends ServiceContext {
+  i18n: i18n;
+  queryClient: QueryClient;
+  savedResults: SavedResults;
+  preferences: StoreApi<Preferences>;
+  /** Sends pending work at once. Called on foreground and on reconnect. */
+  syncNow(): void;
+  stop(): void;
+}
+
+/** Reads only local storage, so the first screen never waits for the network. */
+export async function startAppServices(dependencies: AppDependencies): Promise<AppServices> {
+  const context: ServiceContext = { ...dependencies, connectivity: createConnectivity() };
+  const queryClient = createQueryClient();
+  const i18n = createI18n();
+  const preferences = await loadPersistedStore(context.storage, preferencesDefinition);
+
+  const applyLanguage = () =>
+    i18n.changeLanguage(preferences.getState().language ?? getDeviceLanguage());
+  await applyLanguage();
+  preferences.subscribe((state, previousState) => {
+    if (state.language !== previousState.language) void applyLanguage();
+  });
+
+  return {
+    ...context,
+    i18n,
+    queryClient,
+    savedResults: createSavedResults(context.storage),
+    preferences,
+    syncNow() {
+      refetchFailedQueries(queryClient);
+    },
+    stop() {
+      queryClient.clear();
+    },
+  };
+}
