@@ -16,7 +16,8 @@ interface AmountFieldProps extends TextFieldProps {
 /** A field for text that the caller passes to `parseAmount`. It shows the amount as understood. */
 export function AmountField({ currency, variant = 'title', hint, ...props }: AmountFieldProps) {
   const parsed = parseAmount(props.value, currency);
-  const isAmbiguous = 'value' in parsed && formatAmountInput(parsed.value, currency) !== props.value;
+  const isAmbiguous =
+    'value' in parsed && formatAmountInput(parsed.value, currency) !== props.value;
 
   return (
     <TextField

@@ -10,7 +10,15 @@ import { playLightHaptic } from '@/services/device/haptics';
 
 import { Button, Footer, Header, Screen, StateMessage, Text } from './ui';
 
-const BARCODE_TYPES: BarcodeType[] = ['ean13', 'ean8', 'upc_a', 'upc_e', 'code128', 'code39', 'itf14'];
+const BARCODE_TYPES: BarcodeType[] = [
+  'ean13',
+  'ean8',
+  'upc_a',
+  'upc_e',
+  'code128',
+  'code39',
+  'itf14',
+];
 
 interface BarcodeScannerProps {
   /** Called once, with the normalised code. */

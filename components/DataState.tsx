@@ -45,7 +45,11 @@ interface PendingStateProps {
 export function PendingState({ remote, skeleton }: PendingStateProps) {
   if (!remote.error) return skeleton;
   return (
-    <FailureMessage error={remote.error} onRetry={remote.refresh} isRetrying={remote.isRefreshing} />
+    <FailureMessage
+      error={remote.error}
+      onRetry={remote.refresh}
+      isRetrying={remote.isRefreshing}
+    />
   );
 }
 

@@ -11,7 +11,9 @@ export function ShareButton({ message }: { message: string }) {
     <IconButton
       icon="share-social-outline"
       accessibilityLabel={t('common.share')}
-      onPress={() => void Share.share({ message }).catch(() => showToast(t('common.failure.title')))}
+      onPress={() =>
+        void Share.share({ message }).catch(() => showToast(t('common.failure.title')))
+      }
     />
   );
 }

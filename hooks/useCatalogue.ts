@@ -23,7 +23,10 @@ const catalogueKeys = {
 };
 
 /** Only a current response shows that something does not exist; a saved copy does not. */
-function ignoreSavedAbsence<Remote extends RemoteData<unknown>>(remote: Remote, isAbsent: boolean): Remote {
+function ignoreSavedAbsence<Remote extends RemoteData<unknown>>(
+  remote: Remote,
+  isAbsent: boolean,
+): Remote {
   return isAbsent && remote.isShowingSaved ? { ...remote, data: undefined } : remote;
 }
 

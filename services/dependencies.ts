@@ -50,4 +50,5 @@ export interface AppDependencies {
   mediaStore: MediaStore;
   fileStore: FileStore;
   photoLibrary: PhotoLibrary;
+  generateUuid: () => string;
 }

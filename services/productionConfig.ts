@@ -16,12 +16,24 @@ export function readProductionConfig(): { config: AppConfig; firebaseOptions: Fi
   return {
     config: {
       publicBaseUrl: requireBaseUrl('EXPO_PUBLIC_BASE_URL', process.env.EXPO_PUBLIC_BASE_URL),
-      functionsBaseUrl: requireBaseUrl('EXPO_PUBLIC_FUNCTIONS_URL', process.env.EXPO_PUBLIC_FUNCTIONS_URL),
-      supportEmail: requireVariable('EXPO_PUBLIC_SUPPORT_EMAIL', process.env.EXPO_PUBLIC_SUPPORT_EMAIL),
+      functionsBaseUrl: requireBaseUrl(
+        'EXPO_PUBLIC_FUNCTIONS_URL',
+        process.env.EXPO_PUBLIC_FUNCTIONS_URL,
+      ),
+      supportEmail: requireVariable(
+        'EXPO_PUBLIC_SUPPORT_EMAIL',
+        process.env.EXPO_PUBLIC_SUPPORT_EMAIL,
+      ),
     },
     firebaseOptions: {
-      projectId: requireVariable('EXPO_PUBLIC_FIREBASE_PROJECT_ID', process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID),
-      apiKey: requireVariable('EXPO_PUBLIC_FIREBASE_API_KEY', process.env.EXPO_PUBLIC_FIREBASE_API_KEY),
+      projectId: requireVariable(
+        'EXPO_PUBLIC_FIREBASE_PROJECT_ID',
+        process.env.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+      ),
+      apiKey: requireVariable(
+        'EXPO_PUBLIC_FIREBASE_API_KEY',
+        process.env.EXPO_PUBLIC_FIREBASE_API_KEY,
+      ),
     },
   };
 }

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 
 import type { KeyValueStorage } from './dependencies';
-import { STORAGE_FORMAT_VERSION } from './storageKeys';
+import { createTaskQueue } from './taskQueue';
+import { readVersioned, writeVersioned } from './versionedStorage';
 
 const KEY_PREFIX = 'results/';
 const INDEX_KEY = 'results-index';
@@ -15,19 +16,12 @@ export interface SavedResults {
 }
 
 export function createSavedResults(storage: KeyValueStorage): SavedResults {
-  let lastWrite = Promise.resolve();
+  // Writes run one at a time, because each one rewrites the index.
+  const enqueueWrite = createTaskQueue();
 
   async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
-    const envelopeSchema = z.object({ version: z.literal(STORAGE_FORMAT_VERSION), value: schema });
-    try {
-      return envelopeSchema.parse(JSON.parse((await storage.getItem(key)) ?? 'null')).value;
-    } catch {
-      return null;
-    }
-  }
-
-  function writeValue(key: string, value: unknown) {
-    return storage.setItem(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, value }));
+    const result = await readVersioned(storage, key, schema);
+    return 'value' in result ? result.value : null;
   }
 
   async function writeAndEvict(key: string, value: unknown) {
@@ -35,16 +29,13 @@ export function createSavedResults(storage: KeyValueStorage): SavedResults {
     const keys = [...new Set([key, ...previousKeys])];
     const evictedKeys = keys.splice(MAX_SAVED_RESULT_COUNT);
     if (evictedKeys.length > 0) await storage.multiRemove(evictedKeys);
-    await writeValue(INDEX_KEY, keys);
-    await writeValue(key, value);
+    await writeVersioned(storage, INDEX_KEY, keys);
+    await writeVersioned(storage, key, value);
   }
 
   return {
-    read: (name, schema) => readValue(KEY_PREFIX + name, schema),
-    write(name, value) {
-      // Writes run one at a time, because each one rewrites the index.
-      lastWrite = lastWrite.then(() => writeAndEvict(KEY_PREFIX + name, value)).catch(() => undefined);
-      return lastWrite;
-    },
+    read: (name, schema) => readValue(KEY_PREFIX + name, schema).catch(() => null),
+    write: (name, value) =>
+      enqueueWrite(() => writeAndEvict(KEY_PREFIX + name, value)).catch(() => undefined),
   };
 }

@@ -43,7 +43,13 @@ function PagingFooter({ paging }: { paging: Paging }) {
 }
 
 /** Two columns of cards with paging and pull-to-refresh, without the blocked stores' items. */
-export function ListingGrid({ listings, remote, header, emptyState, showsStore }: ListingGridProps) {
+export function ListingGrid({
+  listings,
+  remote,
+  header,
+  emptyState,
+  showsStore,
+}: ListingGridProps) {
   const insets = useSafeAreaInsets();
   const visibleListings = useUnblockedListings(listings);
 

@@ -7,7 +7,6 @@ import type { ServiceContext } from '../serviceContext';
 
 const MAX_CITY_COUNT = 100;
 
-
 /** Fetches the cities of a country that have a store, those with the most items first. */
 export async function fetchCities(
   { buyerClient, connectivity }: ServiceContext,
