@@ -23,7 +23,9 @@ export function StoreCatalogue({ store, profile, onRefresh }: StoreCatalogueProp
   const { t } = useTranslation();
   const [category, setCategory] = useState<Category | null>(null);
   const remote = useListings({ storeId: store.id, category });
-  const isBlocked = usePreferences((state) => state.blockedStores.some(({ id }) => id === store.id));
+  const isBlocked = usePreferences((state) =>
+    state.blockedStores.some(({ id }) => id === store.id),
+  );
 
   function refresh() {
     onRefresh();
