@@ -39,10 +39,17 @@ function getSourceId({ source }: ThesaurusEntry): string {
     .join(' ');
 }
 
-/** Longest source first, then alphabetical, so that the query's word order has no effect. */
+/**
+ * Longest source first, then an exact spelling ("shorts" is not "short"), then alphabetical,
+ * so that the query's word order has no effect.
+ */
 function compareEntries(first: ThesaurusEntry, second: ThesaurusEntry): number {
-  const lengthDifference = second.source.words.length - first.source.words.length;
-  return lengthDifference || (getSourceId(first) < getSourceId(second) ? -1 : 1);
+  const [firstId, secondId] = [getSourceId(first), getSourceId(second)];
+  return (
+    second.source.words.length - first.source.words.length ||
+    Number(second.source.isExact) - Number(first.source.isExact) ||
+    Number(firstId > secondId) - Number(firstId < secondId)
+  );
 }
 
 /** Groups the words of `queryText` into terms, and adds each term's synonyms. */
@@ -56,7 +63,7 @@ export function parseQuery(queryText: string, minPrefixLength = MIN_PREFIX_LENGT
     const sourceWords = longestEntry?.source.words ?? remainingWords.slice(0, 1);
     const isInTerm = (word: Word) => sourceWords.some(({ stem }) => stem === word.stem);
     const synonyms = entries
-      .filter((entry) => longestEntry && getSourceId(entry) === getSourceId(longestEntry))
+      .filter((entry) => longestEntry && compareEntries(entry, longestEntry) === 0)
       .flatMap((entry) => entry.synonyms);
 
     const typedPatterns = remainingWords

@@ -37,7 +37,7 @@ const REPLACED_LETTER_PATTERN = new RegExp(Object.keys(LETTER_REPLACEMENTS).join
 const TOKEN_PATTERN = /\p{L}+|\d+\.\d{1,2}(?!\d)|\b\d+,\d{1,2}(?!\d)|\d+/gu;
 
 const FILLER_WORDS = new Set(
-  `a an and at by for from in of on or the to with
+  `a an and at by for from in of on the to with
    au aux avec d de des du en et l la le les ou par pour sur un une
    في من مع و`.split(/\s+/),
 );
@@ -46,6 +46,8 @@ const FILLER_WORDS = new Set(
 const TEA_NEIGHBOURS = new Set(
   'a au aux de du en bio citron gingembre glace lipton menthe minceur noir sachet vert'.split(' '),
 );
+
+const LABELLED_WORDS = new Set(['classe', 'size', 'taille', 'type', 'vitamin', 'vitamine']);
 
 /** Splits `text` into runs of letters or digits, in lower case and without accents. */
 export function splitTokens(text: string): string[] {
@@ -84,9 +86,9 @@ export function createWord(token: string): Word {
 export function isFillerToken(token: string, index: number, tokens: string[]): boolean {
   const [previous = '', next = ''] = [tokens[index - 1], tokens[index + 1]];
   if (token === 'the') return !TEA_NEIGHBOURS.has(previous) && !TEA_NEIGHBOURS.has(next);
-  // A letter next to a number is a model or a unit: "A15", "5 L".
-  if (token.length === 1 && isNumeric(token === 'l' ? previous : next)) return false;
-  return FILLER_WORDS.has(token);
+  // A single letter can be a model, a unit or a grade: "A15", "5 L", "vitamine D".
+  const isLabel = isNumeric(token === 'l' ? previous : next) || LABELLED_WORDS.has(previous);
+  return FILLER_WORDS.has(token) && !(token.length === 1 && isLabel);
 }
 
 /** Returns the tokens of `text` without its filler words, unless it has no other word. */

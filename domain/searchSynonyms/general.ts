@@ -21,7 +21,8 @@ pink, rose
 grey, gray, gris, grise
 brown, marron
 purple, violet, violette
-gold, golden, doré, dorée
+gold, golden, doré, dorée > plaqué or, bague or, chaîne or, collier or, bracelet or, carats
+or > gold
 silver, argent, argenté
 new, neuf, neuve, nouveau, nouvelle
 used, second hand, occasion, seconde main, tokunbo, france au revoir
