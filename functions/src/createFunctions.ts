@@ -80,5 +80,8 @@ export function createFunctions({ globalOptions, loadRuntimeDependencies }: Func
       const { status, body } = await handleMediaRequest(context, request);
       response.status(status).json(body);
     }),
+    web: onRequest(async (request, response) =>
+      (await import('./http/web')).handleWebRequest(context, request, response),
+    ),
   };
 }
