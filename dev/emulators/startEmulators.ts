@@ -21,13 +21,11 @@ interface EmulatorOptions {
   watchesFunctions?: boolean;
   /** An export to load at start, when it exists. */
   importDirectory?: string;
-  /** Where the data is saved at exit. */
-  exportDirectory?: string;
   onLogLine?: (line: string) => void;
 }
 
 function buildCliArguments({ address }: Profile, options: EmulatorOptions): string[] {
-  const { includesFunctions = true, importDirectory, exportDirectory } = options;
+  const { includesFunctions = true, importDirectory } = options;
   const cliArguments = ['emulators:start', '--project', PROJECT_ID];
   cliArguments.push('--only', includesFunctions ? 'auth,firestore,functions' : 'auth,firestore');
   // The emulator forks a Node process per function and concurrent call, except in debug mode, in
@@ -37,7 +35,6 @@ function buildCliArguments({ address }: Profile, options: EmulatorOptions): stri
   }
   if (importDirectory && existsSync(importDirectory))
     cliArguments.push('--import', importDirectory);
-  if (exportDirectory) cliArguments.push('--export-on-exit', exportDirectory);
   return cliArguments;
 }
 
@@ -110,11 +107,21 @@ export async function startEmulators(profile: Profile, options: EmulatorOptions 
     );
   }
 
-  // The CLI runs Firestore in a separate process group, which would outlive a killed CLI.
+  // The CLI's own shutdown waits for queued triggers, and Firestore has its own process group.
   const firestoreProcessId = await getFirestoreProcessId(address);
-  child.once('exit', (code) => code !== 0 && killProcess(firestoreProcessId));
-  if (!options.exportDirectory) {
-    // With no data to save, skip the CLI's shutdown, which waits for queued triggers.
-    addCleanupTask(() => void child.kill('SIGKILL'));
-  }
+  addCleanupTask(() => {
+    child.kill('SIGKILL');
+    killProcess(firestoreProcessId);
+  });
+  return { exitCode };
+}
+
+/** Saves the Firestore documents and the Auth accounts, for a later `importDirectory`. */
+export async function exportEmulatorData({ address }: Profile, directory: string): Promise<void> {
+  const response = await fetch(`${getHubUrl(address)}/_admin/export`, {
+    method: 'POST',
+    headers: { 'Content-Type': 'application/json' },
+    body: JSON.stringify({ path: directory }),
+  });
+  if (!response.ok) throw new Error(`export to ${directory} failed: ${await response.text()}`);
 }

@@ -12,6 +12,7 @@ import {
   readEmulatorAddress,
 } from '@/dev/emulators/emulatorAddress';
 import { LOOPBACK_HOST } from '@/dev/emulators/profiles';
+import { createMemoryAuthPersistence } from '@/dev/fakes/memoryAuthPersistence';
 import { createDevServerContext } from '@/dev/functions/createDevServerContext';
 import { createConnectivity } from '@/services/connectivity';
 import type { AppDependencies, MediaStore } from '@/services/dependencies';
@@ -19,7 +20,6 @@ import { createHttpMediaStore } from '@/services/media/httpMediaStore';
 import type { ServiceContext } from '@/services/serviceContext';
 
 import './admin';
-import { createAuthPersistence } from './authPersistence';
 import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { startNetworkProxy, type NetworkProxy } from './networkProxy';
@@ -65,7 +65,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
   const network = await startNetworkProxy();
   const storage = createMemoryStorage();
   const fileStore = createMemoryFileStore();
-  const authPersistence = createAuthPersistence(new Map());
+  const authPersistence = createMemoryAuthPersistence(new Map());
   const gallery: SimulatedPhone['gallery'] = { isPermissionGranted: true, images: [] };
   let processController = new AbortController();
 
@@ -93,6 +93,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
       fileStore: suspendCallsAfterKill(fileStore, processController.signal),
       mediaStore: options.mediaStore ?? createHttpMediaStore(config, sellerClient, fileStore),
       photoLibrary: { saveImage },
+      generateUuid: randomUUID,
     };
     return { dependencies, context: { ...dependencies, connectivity: createConnectivity() } };
   }

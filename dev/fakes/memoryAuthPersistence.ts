@@ -4,7 +4,7 @@ import type { Persistence } from 'firebase/auth';
  * Keeps signed-in users in `values`. Firebase's Node build lacks `getReactNativePersistence`, so
  * this implements the same interface: a class that the SDK instantiates.
  */
-export function createAuthPersistence(values: Map<string, string>): Persistence {
+export function createMemoryAuthPersistence(values: Map<string, string>): Persistence {
   return class {
     static type = 'LOCAL' as const;
     type = 'LOCAL';

@@ -1,0 +1,53 @@
+import { setTimeout as delay } from 'node:timers/promises';
+
+import type { Page, Request, Route } from 'playwright-core';
+
+import { getEmulatorPorts, readEmulatorAddress } from '../../emulators/emulatorAddress';
+import { waitUntil } from '../../scripts/waitUntil';
+import type { NetworkMode } from './scenario';
+
+const IDLE_DURATION_MS = 700;
+
+/** Controls and observes the page's requests to the emulators. The bundle always loads. */
+export async function controlPageNetwork(page: Page, initialMode: NetworkMode) {
+  const emulatorPorts = Object.values(getEmulatorPorts(readEmulatorAddress()));
+  const activeRequests = new Set<Request>();
+  const stalledRoutes: Route[] = [];
+  let mode = initialMode;
+  let lastActivityMs = performance.now();
+
+  function finishRequest(request: Request): void {
+    activeRequests.delete(request);
+    lastActivityMs = performance.now();
+  }
+
+  async function handleRoute(route: Route): Promise<void> {
+    if (mode === 'offline') return route.abort('internetdisconnected');
+    if (mode === 'stalled') return void stalledRoutes.push(route);
+    activeRequests.add(route.request());
+    return route.continue();
+  }
+
+  page.on('requestfinished', finishRequest);
+  page.on('requestfailed', finishRequest);
+  page.on('domcontentloaded', () => activeRequests.clear());
+  await page.route(({ port }) => emulatorPorts.includes(Number(port)), handleRoute);
+  // A scenario that opens WhatsApp must not leave the machine.
+  await page.context().route(/^https:/, (route) => route.abort('aborted'));
+
+  return {
+    async setNetwork(newMode: NetworkMode): Promise<void> {
+      mode = newMode;
+      await Promise.allSettled(stalledRoutes.splice(0).map(handleRoute));
+      if (mode === 'online') await page.evaluate(() => window.dispatchEvent(new Event('online')));
+    },
+    async waitForIdle(): Promise<void> {
+      await delay(IDLE_DURATION_MS);
+      await waitUntil(async () => {
+        // Resolves only once the page's main thread is free.
+        await page.evaluate(() => new Promise(requestAnimationFrame));
+        return activeRequests.size === 0 && performance.now() - lastActivityMs > IDLE_DURATION_MS;
+      });
+    },
+  };
+}
