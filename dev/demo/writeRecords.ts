@@ -4,14 +4,9 @@ import { FieldValue } from 'firebase-admin/firestore';
 
 import type { City } from '@/domain/city';
 import { COLLECTIONS } from '@/domain/collections';
-import {
-  DEFAULT_LOW_STOCK_THRESHOLD,
-  itemFieldsSchema,
-  itemSchema,
-  type Item,
-} from '@/domain/item';
+import { DEFAULT_LOW_STOCK_THRESHOLD, itemInputSchema, itemSchema, type Item } from '@/domain/item';
 import { buildMediaPath } from '@/domain/links';
-import { storeFieldsSchema, storeSchema, type Store } from '@/domain/store';
+import { storeInputSchema, storeSchema, type Store } from '@/domain/store';
 import type { ServerContext } from '@/functions/src/dependencies';
 import { encodePhoto } from '@/functions/src/media/encodePhoto';
 import { savePhoto } from '@/functions/src/media/mediaStorage';
@@ -129,7 +124,7 @@ export async function updateRecord(
   const nowMs = Date.now();
   const fieldTimes = Object.fromEntries(
     Object.keys(changes)
-      .filter((name) => name in itemFieldsSchema.shape || name in storeFieldsSchema.shape)
+      .filter((name) => name in itemInputSchema.shape || name in storeInputSchema.shape)
       .map((name) => [`field_updated_at.${name}`, nowMs]),
   );
   await firestore
