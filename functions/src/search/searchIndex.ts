@@ -1,9 +1,10 @@
 import { FieldPath, type Firestore, type Query } from 'firebase-admin/firestore';
 
-import { COLLECTIONS } from '@/domain/collections';
 import { listingSchema, publicStoreSchema, type Listing, type PublicStore } from '@/domain/listing';
 import type { SearchSort } from '@/domain/searchRequest';
 import type { Category } from '@/domain/taxonomy';
+
+import { COLLECTIONS } from '../collections';
 
 export type ListingPosition = Pick<Listing, 'id' | 'listed_at' | 'price_minor'>;
 export type StorePosition = Pick<PublicStore, 'id' | 'item_count'>;
@@ -70,7 +71,7 @@ export function createSearchIndex(firestore: Firestore): SearchIndex {
   return {
     async readListings({ scope, sort, category, minPriceMinor, maxPriceMinor }, batch) {
       const entries = firestore
-        .collection('search_entries')
+        .collection(COLLECTIONS.searchEntries)
         .select(...listingSchema.keyof().options);
       let query =
         'cityId' in scope

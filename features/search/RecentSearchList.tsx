@@ -1,0 +1,88 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { Icon, IconButton, Text, Touchable } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import { createTypeaheadFilter } from '@/domain/search';
+import type { SearchCriteria } from '@/domain/searchRequest';
+
+import { describePriceRange } from './criteria';
+import { removeRecentSearch, type RecentSearchStore } from './recentSearches';
+import { SectionTitle } from './SectionTitle';
+
+interface RecentSearchListProps {
+  store: RecentSearchStore;
+  /** The text being typed, which narrows the list. */
+  text: string;
+  currency: string;
+  onSelect: (criteria: SearchCriteria) => void;
+}
+
+export function RecentSearchList({ store, text, currency, onSelect }: RecentSearchListProps) {
+  const { t } = useTranslation();
+  const searches = useStore(store, (state) => state.searches);
+  const filterRows = createTypeaheadFilter(
+    searches.map((criteria) => ({ name: criteria.text, criteria })),
+  );
+  const rows = filterRows(text);
+  if (rows.length === 0) return null;
+
+  return (
+    <>
+      <SectionTitle title={t('search.recent')} />
+      {rows.map(({ name, criteria }) => {
+        const details = [
+          criteria.sort !== 'newest' && t(`search.sorts.${criteria.sort}`),
+          criteria.category && t(`categories.${criteria.category}`),
+          describePriceRange(t, criteria, currency),
+        ].filter(Boolean);
+        return (
+          <View key={name} style={styles.row}>
+            <Touchable
+              accessibilityLabel={[name, ...details].join(', ')}
+              onPress={() => onSelect(criteria)}
+              style={styles.search}
+            >
+              <Icon name="time-outline" color="textSecondary" />
+              <View style={styles.text}>
+                <Text numberOfLines={1}>{name}</Text>
+                {details.length > 0 && (
+                  <Text variant="caption" color="textSecondary" numberOfLines={1}>
+                    {details.join(' · ')}
+                  </Text>
+                )}
+              </View>
+            </Touchable>
+            <IconButton
+              icon="close"
+              variant="plain"
+              color="textSecondary"
+              accessibilityLabel={t('search.removeRecent', { text: name })}
+              onPress={() => removeRecentSearch(store, name)}
+            />
+          </View>
+        );
+      })}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingRight: spacing.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  search: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingLeft: spacing.lg,
+  },
+  text: { flex: 1 },
+});

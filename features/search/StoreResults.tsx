@@ -1,0 +1,100 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Avatar, Banner, Button, ListRow } from '@/components/ui';
+import type { PublicStore } from '@/domain/listing';
+import { useLabels } from '@/hooks/useLabels';
+import { useUnblockedListings } from '@/hooks/usePreferences';
+
+import { SectionTitle } from './SectionTitle';
+import { useFurtherStorePages, type StoreQuery } from './useSearchQueries';
+
+const COLLAPSED_STORE_COUNT = 2;
+
+export function useUnblockedStores(stores: PublicStore[]): PublicStore[] {
+  return useUnblockedListings(stores.map((store) => ({ store }))).map(({ store }) => store);
+}
+
+function StoreRows({ stores }: { stores: PublicStore[] }) {
+  const { describeStore, formatItemCount } = useLabels();
+  return stores.map((store) => (
+    <ListRow
+      key={store.id}
+      title={store.name}
+      subtitle={describeStore(store, store.city_name)}
+      value={store.item_count > 0 ? formatItemCount(store.item_count) : undefined}
+      leading={<Avatar name={store.name} logoUri={store.logo_url} />}
+      onPress={() => router.push(`/s/${store.slug}`)}
+    />
+  ));
+}
+
+function FurtherStores({ query }: { query: StoreQuery }) {
+  const { t } = useTranslation();
+  const remote = useFurtherStorePages(query);
+  const stores = useUnblockedStores(remote.data?.flatMap((page) => page.stores) ?? []);
+  const isPending = remote.data === undefined;
+
+  function renderFooter() {
+    if (remote.hasLoadMoreFailed || (isPending && remote.error)) {
+      return (
+        <Banner
+          tone="neutral"
+          icon="cloud-offline-outline"
+          message={t('search.stores.loadFailed')}
+          action={{
+            label: t('common.retry'),
+            onPress: isPending ? remote.refresh : remote.loadMore,
+          }}
+        />
+      );
+    }
+    if (!isPending && !remote.hasMore) return null;
+    return (
+      <Button
+        label={t('search.stores.more')}
+        variant="link"
+        isLoading={isPending}
+        onPress={remote.loadMore}
+      />
+    );
+  }
+
+  return (
+    <>
+      <StoreRows stores={stores} />
+      {renderFooter()}
+    </>
+  );
+}
+
+interface StoreResultsProps {
+  stores: PublicStore[];
+  /** True shows only the first stores at first, to keep the items below them in view. */
+  isCollapsed: boolean;
+  /** Null when `stores` holds every match. */
+  furtherQuery: StoreQuery | null;
+}
+
+export function StoreResults({ stores, isCollapsed, furtherQuery }: StoreResultsProps) {
+  const { t } = useTranslation();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const shownStores = isCollapsed && !isExpanded ? stores.slice(0, COLLAPSED_STORE_COUNT) : stores;
+  const hasMore = furtherQuery !== null || shownStores.length < stores.length;
+
+  return (
+    <>
+      <SectionTitle title={t('search.stores.title')} />
+      <StoreRows stores={shownStores} />
+      {hasMore && !isExpanded && (
+        <Button
+          label={t('search.stores.more')}
+          variant="link"
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
+      {furtherQuery && isExpanded && <FurtherStores query={furtherQuery} />}
+    </>
+  );
+}

@@ -1,0 +1,2 @@
+export { OtherStoreListings } from './OtherStoreListings';
+export { SearchScreen } from './SearchScreen';
