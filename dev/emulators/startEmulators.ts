@@ -1,5 +1,5 @@
 import { createWriteStream, existsSync } from 'node:fs';
-import { mkdtemp, readFile, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -118,6 +118,7 @@ export async function startEmulators(profile: Profile, options: EmulatorOptions 
 
 /** Saves the Firestore documents and the Auth accounts, for a later `importDirectory`. */
 export async function exportEmulatorData({ address }: Profile, directory: string): Promise<void> {
+  await mkdir(path.dirname(directory), { recursive: true });
   const response = await fetch(`${getHubUrl(address)}/_admin/export`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json' },
