@@ -8,6 +8,7 @@ import { AppRoot } from '@/components/AppRoot';
 import type { AppDependencies } from '@/services/dependencies';
 import { deviceFileStore } from '@/services/device/fileStore';
 import { devicePhotoLibrary } from '@/services/device/photoLibrary';
+import { devicePushClient } from '@/services/device/pushClient';
 import { deviceAuthPersistence } from '@/services/firebase/authPersistence';
 import { createFirebaseClient } from '@/services/firebase/firebaseClient';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
@@ -26,6 +27,7 @@ const dependencies: AppDependencies = {
   mediaStore: createHttpMediaStore(config, sellerClient, deviceFileStore),
   fileStore: deviceFileStore,
   photoLibrary: devicePhotoLibrary,
+  pushClient: devicePushClient,
   generateUuid: randomUUID,
 };
 const routeContext = require.context('./app');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { MAX_COUNTED_ITEMS } from '@/domain/limits';
 import type { StoreSummary } from '@/domain/listing';
 import { formatCount } from '@/domain/money';
+import { formatStoreSubtitle } from '@/domain/storeLabels';
 
 /** Translated phrases that several screens share. */
 export function useLabels() {
@@ -15,8 +16,11 @@ export function useLabels() {
     },
     /** "Tailor · Cocody, Abidjan". */
     describeStore(store: Pick<StoreSummary, 'business_type' | 'district'>, cityName: string) {
-      const address = [store.district, cityName].filter(Boolean).join(', ');
-      return `${t(`businessTypes.${store.business_type}`)} · ${address}`;
+      return formatStoreSubtitle(
+        t(`businessTypes.${store.business_type}`),
+        store.district,
+        cityName,
+      );
     },
   };
 }

@@ -34,17 +34,17 @@ export interface Paging {
 /** Reads the saved copy of `queryKey`, and returns it with the function that replaces it. */
 function useSavedCopy<Data>(queryKey: QueryKey, schema: z.ZodType<Data>) {
   const { savedResults } = useServices();
-  const name = hashKey(queryKey);
+  const key = { group: String(queryKey[0]), name: hashKey(queryKey) };
   const { data, isPending } = useQuery({
-    queryKey: ['savedCopy', name],
-    queryFn: () => savedResults.read(name, z.object({ data: schema })),
+    queryKey: ['savedCopy', key],
+    queryFn: () => savedResults.read(key, z.object({ data: schema })),
     staleTime: 'static',
     gcTime: 0,
   });
   return {
     savedData: data?.data,
     isReading: isPending,
-    save: (value: Data) => void savedResults.write(name, { data: value }),
+    save: (value: Data) => void savedResults.write(key, { data: value }),
   };
 }
 

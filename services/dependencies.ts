@@ -1,4 +1,5 @@
 import type { FirebaseClient } from './firebase/firebaseClient';
+import type { PushClient } from './pushClient';
 
 export interface AppConfig {
   /** Base URL of the web function, without a trailing slash. */
@@ -50,5 +51,6 @@ export interface AppDependencies {
   mediaStore: MediaStore;
   fileStore: FileStore;
   photoLibrary: PhotoLibrary;
+  pushClient: PushClient;
   generateUuid: () => string;
 }

@@ -4,28 +4,34 @@ import { createMemoryStorage } from '@/tests/support/memoryStorage';
 
 import { createSavedResults } from './savedResults';
 
+const HOME_KEY = { group: 'listings', name: 'home' };
+
+const getItemKey = (index) => ({ group: 'listing', name: String(index) });
+
+async function writeItems(savedResults, count) {
+  for (let index = 0; index < count; index++) await savedResults.write(getItemKey(index), index);
+}
+
 test('a result is readable after a restart', async () => {
   const storage = createMemoryStorage();
-  await createSavedResults(storage).write('home', [1, 2]);
+  await createSavedResults(storage).write(HOME_KEY, [1, 2]);
 
-  expect(await createSavedResults(storage).read('home', z.array(z.number()))).toEqual([1, 2]);
+  expect(await createSavedResults(storage).read(HOME_KEY, z.array(z.number()))).toEqual([1, 2]);
 });
 
 test('a result that fails its schema is a miss', async () => {
   const savedResults = createSavedResults(createMemoryStorage());
-  await savedResults.write('home', 'text');
+  await savedResults.write(HOME_KEY, 'text');
 
-  expect(await savedResults.read('home', z.number())).toBeNull();
+  expect(await savedResults.read(HOME_KEY, z.number())).toBeNull();
 });
 
-test('the 101st result evicts only the least recently written one', async () => {
+test('the 31st result of a group evicts only the least recently written one', async () => {
   const savedResults = createSavedResults(createMemoryStorage());
-  await Promise.all(
-    Array.from({ length: 101 }, (_value, index) => savedResults.write(`page${index}`, index)),
-  );
+  await writeItems(savedResults, 31);
 
-  expect(await savedResults.read('page0', z.number())).toBeNull();
-  expect(await savedResults.read('page1', z.number())).toBe(1);
+  expect(await savedResults.read(getItemKey(0), z.number())).toBeNull();
+  expect(await savedResults.read(getItemKey(1), z.number())).toBe(1);
 });
 
 test('a full disk does not fail the request whose result is being saved', async () => {
@@ -34,5 +40,13 @@ test('a full disk does not fail the request whose result is being saved', async 
     setItem: () => Promise.reject(new Error('disk full')),
   };
 
-  await expect(createSavedResults(storage).write('home', 1)).resolves.toBeUndefined();
+  await expect(createSavedResults(storage).write(HOME_KEY, 1)).resolves.toBeUndefined();
+});
+
+test('a full group evicts nothing from another group', async () => {
+  const savedResults = createSavedResults(createMemoryStorage());
+  await savedResults.write(HOME_KEY, 1);
+  await writeItems(savedResults, 31);
+
+  expect(await savedResults.read(HOME_KEY, z.number())).toBe(1);
 });

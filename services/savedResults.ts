@@ -4,15 +4,21 @@ import type { KeyValueStorage } from './dependencies';
 import { createTaskQueue } from './taskQueue';
 import { readVersioned, writeVersioned } from './versionedStorage';
 
-const KEY_PREFIX = 'results/';
-const INDEX_KEY = 'results-index';
-const MAX_SAVED_RESULT_COUNT = 100;
+const MAX_RESULTS_PER_GROUP = 30;
+
+/** Each group has its own capacity, so that opening many items does not evict Home. */
+interface ResultKey {
+  group: string;
+  name: string;
+}
+
+const getStorageKey = ({ group, name }: ResultKey) => `results/${group}/${name}`;
 
 /** The offline copy of public reads. It is a cache: an unreadable or unwritable entry is a miss. */
 export interface SavedResults {
-  read<Value>(name: string, schema: z.ZodType<Value>): Promise<Value | null>;
-  /** Also evicts the least recently written entry past MAX_SAVED_RESULT_COUNT. */
-  write(name: string, value: unknown): Promise<void>;
+  read<Value>(key: ResultKey, schema: z.ZodType<Value>): Promise<Value | null>;
+  /** Also evicts the least recently written entry of a full group. */
+  write(key: ResultKey, value: unknown): Promise<void>;
 }
 
 export function createSavedResults(storage: KeyValueStorage): SavedResults {
@@ -24,18 +30,19 @@ export function createSavedResults(storage: KeyValueStorage): SavedResults {
     return 'value' in result ? result.value : null;
   }
 
-  async function writeAndEvict(key: string, value: unknown) {
-    const previousKeys = (await readValue(INDEX_KEY, z.array(z.string()))) ?? [];
+  async function writeAndEvict(resultKey: ResultKey, value: unknown) {
+    const key = getStorageKey(resultKey);
+    const indexKey = `results/${resultKey.group}`;
+    const previousKeys = (await readValue(indexKey, z.array(z.string()))) ?? [];
     const keys = [...new Set([key, ...previousKeys])];
-    const evictedKeys = keys.splice(MAX_SAVED_RESULT_COUNT);
+    const evictedKeys = keys.splice(MAX_RESULTS_PER_GROUP);
     if (evictedKeys.length > 0) await storage.multiRemove(evictedKeys);
-    await writeVersioned(storage, INDEX_KEY, keys);
+    await writeVersioned(storage, indexKey, keys);
     await writeVersioned(storage, key, value);
   }
 
   return {
-    read: (name, schema) => readValue(KEY_PREFIX + name, schema).catch(() => null),
-    write: (name, value) =>
-      enqueueWrite(() => writeAndEvict(KEY_PREFIX + name, value)).catch(() => undefined),
+    read: (key, schema) => readValue(getStorageKey(key), schema).catch(() => null),
+    write: (key, value) => enqueueWrite(() => writeAndEvict(key, value)).catch(() => undefined),
   };
 }

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
+import { getInitials } from '@/domain/storeLabels';
 
 import { Photo } from './Photo';
 import { Text } from './Text';
@@ -9,15 +10,6 @@ interface AvatarProps {
   name: string;
   logoUri?: string | null;
   size?: number;
-}
-
-function getInitials(name: string): string {
-  const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
-  return words
-    .slice(0, 2)
-    .map((word) => [...word][0])
-    .join('')
-    .toUpperCase();
 }
 
 export function Avatar({ name, logoUri, size = 44 }: AvatarProps) {
