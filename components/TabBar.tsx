@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.sm,
   },
   sellButton: {
+    marginTop: -spacing.md,
     width: 44,
     height: 44,
     alignItems: 'center',

@@ -43,6 +43,7 @@ export const noticeSchema = z.object({
   id: z.string(),
   device_id: z.string(),
   item_id: z.string(),
+  store_id: z.string(),
   item_name: z.string(),
   photo_url: z.string().nullable(),
   currency: z.string(),

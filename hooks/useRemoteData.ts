@@ -65,7 +65,7 @@ function useRefetchOnScreenFocus(queryKey: QueryKey): void {
   );
 }
 
-function useRefresh(refetch: () => Promise<unknown>) {
+export function useRefresh(refetch: () => Promise<unknown>) {
   const [isRefreshing, setIsRefreshing] = useState(false);
   function refresh() {
     setIsRefreshing(true);

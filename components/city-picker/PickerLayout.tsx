@@ -61,7 +61,7 @@ export function PickerLayout({
         footer={
           footnote && searchText === '' ? (
             <Footer>
-              <Text variant="small" color="textSecondary" align="center">
+              <Text variant="caption" color="textSecondary" align="center">
                 {footnote}
               </Text>
             </Footer>

@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
   name: { marginVertical: 2 },
   origin: { flexDirection: 'row' },
   store: { flexShrink: 1 },
-  city: { maxWidth: '55%' },
+  city: { flexShrink: 0, maxWidth: '55%' },
 });
