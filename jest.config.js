@@ -53,7 +53,10 @@ function createPhoneProject(platform) {
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
-    setupFilesAfterEnv: ['<rootDir>/tests/support/setup.ts'],
+    setupFilesAfterEnv: [
+      '<rootDir>/tests/support/setup.ts',
+      '<rootDir>/tests/support/native/setupNativeMocks.ts',
+    ],
   };
 }
 

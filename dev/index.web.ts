@@ -4,6 +4,7 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserFileStore, browserPhotoLibrary } from './entry/browserFiles';
+import { createFakePushClient } from './fakes/fakePushClient';
 
 void LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
   // Skia's modules read CanvasKit when they are evaluated, so the app is loaded after it.
@@ -13,5 +14,6 @@ void LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
     authPersistence: browserLocalPersistence,
     fileStore: browserFileStore,
     photoLibrary: browserPhotoLibrary,
+    pushClient: createFakePushClient(),
   });
 });

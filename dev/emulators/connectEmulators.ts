@@ -1,13 +1,16 @@
 import { connectAuthEmulator, type Persistence } from 'firebase/auth';
-import { connectFirestoreEmulator } from 'firebase/firestore/lite';
+import { connectFirestoreEmulator, setLogLevel } from 'firebase/firestore/lite';
 
 import { createFirebaseClient, type FirebaseClient } from '@/services/firebase/firebaseClient';
 
 import { PROJECT_ID } from './emulatorAddress';
 
-export const EMULATOR_API_KEY = 'demo-api-key';
+const EMULATOR_API_KEY = 'demo-api-key';
 
-export interface EmulatorConnection {
+// The SDK logs each failed request as an error, which is noise when working offline on purpose.
+setLogLevel('silent');
+
+interface EmulatorConnection {
   host: string;
   ports: { firestore: number; auth: number };
   projectId?: string;

@@ -17,7 +17,7 @@ import {
 } from '../emulators/emulatorAddress';
 import { createFakeMediaStore } from '../fakes/fakeMediaStore';
 
-type PlatformDependencies = Pick<AppDependencies, 'fileStore' | 'photoLibrary'> & {
+type PlatformDependencies = Pick<AppDependencies, 'fileStore' | 'photoLibrary' | 'pushClient'> & {
   authPersistence: Persistence;
 };
 
@@ -34,7 +34,7 @@ function createConfiguredFakeMediaStore(setting: string): MediaStore {
 }
 
 /** Mounts the app, connected to the emulators. */
-export function mountApp({ authPersistence, fileStore, photoLibrary }: PlatformDependencies): void {
+export function mountApp({ authPersistence, ...platformDependencies }: PlatformDependencies): void {
   const address = readEmulatorAddress();
   const connection = { host: address.host, ports: getEmulatorPorts(address) };
   const config = {
@@ -46,15 +46,14 @@ export function mountApp({ authPersistence, fileStore, photoLibrary }: PlatformD
   const fakeMediaSetting = process.env.EXPO_PUBLIC_FAKE_MEDIA_STORE;
 
   const dependencies: AppDependencies = {
+    ...platformDependencies,
     config,
     buyerClient: createEmulatorClient('buyer', connection, authPersistence),
     sellerClient,
     storage: AsyncStorage,
     mediaStore: fakeMediaSetting
       ? createConfiguredFakeMediaStore(fakeMediaSetting)
-      : createHttpMediaStore(config, sellerClient, fileStore),
-    fileStore,
-    photoLibrary,
+      : createHttpMediaStore(config, sellerClient, platformDependencies.fileStore),
     generateUuid: randomUUID,
   };
   const routeContext = require.context('../../app');

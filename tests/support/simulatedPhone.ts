@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
 import { signInWithCustomToken } from 'firebase/auth';
-import { setLogLevel } from 'firebase/firestore/lite';
 
 import { createSellerToken } from '@/dev/demo/writeRecords';
 import { createEmulatorClient } from '@/dev/emulators/connectEmulators';
@@ -12,6 +11,7 @@ import {
   readEmulatorAddress,
 } from '@/dev/emulators/emulatorAddress';
 import { LOOPBACK_HOST } from '@/dev/emulators/profiles';
+import { createFakePushClient } from '@/dev/fakes/fakePushClient';
 import { createMemoryAuthPersistence } from '@/dev/fakes/memoryAuthPersistence';
 import { createDevServerContext } from '@/dev/functions/createDevServerContext';
 import { createConnectivity } from '@/services/connectivity';
@@ -24,9 +24,6 @@ import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
 import { createMemoryStorage, type MemoryStorage } from './memoryStorage';
 import { startNetworkProxy, type NetworkProxy } from './networkProxy';
 import { addTeardownTask } from './teardown';
-
-// The SDK logs each failed request, which offline tests cause on purpose.
-setLogLevel('silent');
 
 export interface PhoneOptions {
   /** Replaces the real MediaStore, which posts to the Functions emulator. */
@@ -44,6 +41,7 @@ export interface SimulatedPhone {
   storage: MemoryStorage;
   fileStore: MemoryFileStore;
   network: NetworkProxy;
+  push: ReturnType<typeof createFakePushClient>;
   gallery: { isPermissionGranted: boolean; images: Uint8Array[] };
   /** Signs in as `sellerId` without a code. */
   signInAsSeller(sellerId: string): Promise<void>;
@@ -65,6 +63,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
   const network = await startNetworkProxy();
   const storage = createMemoryStorage();
   const fileStore = createMemoryFileStore();
+  const push = createFakePushClient();
   const authPersistence = createMemoryAuthPersistence(new Map());
   const gallery: SimulatedPhone['gallery'] = { isPermissionGranted: true, images: [] };
   let processController = new AbortController();
@@ -93,6 +92,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
       fileStore: suspendCallsAfterKill(fileStore, processController.signal),
       mediaStore: options.mediaStore ?? createHttpMediaStore(config, sellerClient, fileStore),
       photoLibrary: { saveImage },
+      pushClient: push,
       generateUuid: randomUUID,
     };
     return { dependencies, context: { ...dependencies, connectivity: createConnectivity() } };
@@ -111,6 +111,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
     storage,
     fileStore,
     network,
+    push,
     gallery,
     async signInAsSeller(sellerId) {
       const token = await createSellerToken(createDevServerContext(), sellerId);
