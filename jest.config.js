@@ -38,8 +38,10 @@ const nodeProject = {
 
 function createPhoneProject(platform) {
   const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
+  const transformer = ['<rootDir>/tests/support/phoneTransformer.js', { caller }];
   return {
     ...sharedConfig,
+    id: `etala-${platform}`,
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
@@ -47,7 +49,7 @@ function createPhoneProject(platform) {
     testEnvironment: 'node',
     testEnvironmentOptions: { customExportConditions: ['node', 'require', 'react-native'] },
     resolver: 'react-native-worklets/jest/resolver',
-    transform: { '\\.[jt]sx?$': ['babel-jest', { caller }], '\\.mjs$': ['babel-jest', { caller }] },
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',

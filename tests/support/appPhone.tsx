@@ -16,6 +16,8 @@ configure({ asyncUtilTimeout: 30_000 });
 
 // Not `renderRouter`, whose fake timers would hang the requests to the emulators.
 const routeContext = getMockContext('./app');
+// Loads the routes now, so that transforming them does not count towards a test's timeout.
+routeContext.keys().forEach((routePath) => routeContext(routePath));
 
 interface AppPhoneOptions extends PhoneOptions {
   /** The buyer's city. Without it, the first launch shows the city picker. */

@@ -13,6 +13,7 @@ export async function controlPageNetwork(page: Page, initialMode: NetworkMode) {
   const emulatorPorts = Object.values(getEmulatorPorts(readEmulatorAddress()));
   const activeRequests = new Set<Request>();
   const stalledRoutes: Route[] = [];
+  const loadedImageUrls = new Set<string>();
   let mode = initialMode;
   let lastActivityMs = performance.now();
 
@@ -22,9 +23,13 @@ export async function controlPageNetwork(page: Page, initialMode: NetworkMode) {
   }
 
   async function handleRoute(route: Route): Promise<void> {
-    if (mode === 'offline') return route.abort('internetdisconnected');
-    if (mode === 'stalled') return void stalledRoutes.push(route);
-    activeRequests.add(route.request());
+    const request = route.request();
+    // A phone has such an image in its disk cache; routing disables the browser's.
+    const isCached = loadedImageUrls.has(request.url());
+    if (mode === 'offline' && !isCached) return route.abort('internetdisconnected');
+    if (mode === 'stalled' && !isCached) return void stalledRoutes.push(route);
+    if (request.resourceType() === 'image') loadedImageUrls.add(request.url());
+    activeRequests.add(request);
     return route.continue();
   }
 
