@@ -8,6 +8,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { FailureMessage } from '@/components/DataState';
 import { Screen, ToastProvider } from '@/components/ui';
+import { PushPermissionPrompt, usePushHandling } from '@/features/notifications';
 
 // A screen opened by a link has the tabs beneath it, so Back leads to Home.
 export const unstable_settings = { anchor: '(tabs)' };
@@ -22,6 +23,7 @@ export function ErrorBoundary({ error, retry }: ErrorBoundaryProps) {
 
 export default function RootLayout() {
   useEffect(() => SplashScreen.hide(), []);
+  usePushHandling();
 
   return (
     <GestureHandlerRootView>
@@ -30,6 +32,7 @@ export default function RootLayout() {
           <BottomSheetModalProvider>
             <StatusBar style="dark" />
             <Stack screenOptions={{ headerShown: false }} />
+            <PushPermissionPrompt />
           </BottomSheetModalProvider>
         </ToastProvider>
       </KeyboardProvider>

@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 
+import { startBuyerSession, type BuyerSession } from '@/services/buyer/buyerSession';
 import { createConnectivity } from '@/services/connectivity';
 import type { AppDependencies } from '@/services/dependencies';
 import { createI18n, getDeviceLanguage } from '@/services/i18n';
@@ -18,6 +19,7 @@ export interface AppServices extends ServiceContext {
   queryClient: QueryClient;
   savedResults: SavedResults;
   preferences: StoreApi<Preferences>;
+  buyerSession: BuyerSession;
   /** Sends pending work at once. Called on foreground and on reconnect. */
   syncNow(): void;
   stop(): void;
@@ -30,11 +32,15 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
   const i18n = createI18n();
   const preferences = await loadPersistedStore(context.storage, preferencesDefinition);
 
-  const applyLanguage = () =>
-    i18n.changeLanguage(preferences.getState().language ?? getDeviceLanguage());
-  await applyLanguage();
+  const getLanguage = () => preferences.getState().language ?? getDeviceLanguage();
+  const buyerSession = await startBuyerSession(context, getLanguage);
+  void buyerSession.syncNow();
+
+  await i18n.changeLanguage(getLanguage());
   preferences.subscribe((state, previousState) => {
-    if (state.language !== previousState.language) void applyLanguage();
+    if (state.language === previousState.language) return;
+    void i18n.changeLanguage(getLanguage());
+    void buyerSession.priceAlerts.syncDevice();
   });
 
   return {
@@ -43,10 +49,13 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
     queryClient,
     savedResults: createSavedResults(context.storage),
     preferences,
+    buyerSession,
     syncNow() {
+      void buyerSession.syncNow();
       refetchFailedQueries(queryClient);
     },
     stop() {
+      buyerSession.stop();
       queryClient.clear();
     },
   };

@@ -7,6 +7,7 @@ import { formatAmount } from '@/domain/money';
 import { useOpenListing } from '@/hooks/useCatalogue';
 import { useMountTime } from '@/hooks/useMountTime';
 
+import { FavouriteButton } from '../FavouriteButton';
 import { Amount, Badge, Photo, Text, Touchable } from '../ui';
 
 interface ListingCardProps {
@@ -62,12 +63,14 @@ export function ListingCard({ listing, showsStore = true }: ListingCardProps) {
           </View>
         )}
       </Touchable>
+      <FavouriteButton target={listing} style={styles.favouriteButton} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   photo: { marginBottom: spacing.sm },
+  favouriteButton: { position: 'absolute', top: 2, right: 2 },
   dropBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   name: { marginVertical: 2 },
   origin: { flexDirection: 'row' },

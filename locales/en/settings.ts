@@ -1,1 +1,87 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  sections: { preferences: 'Preferences', about: 'Help and information', account: 'Your account' },
+  city: 'City',
+  language: {
+    title: 'Language',
+    automatic: 'Same as the phone',
+    en: 'English',
+    fr: 'Français',
+  },
+  alerts: {
+    title: 'Price alerts',
+    hint: 'A notification when a saved item gets cheaper',
+    blocked: 'Blocked by your phone. Tap to open its settings.',
+  },
+  support: 'Contact support',
+  terms: 'Terms of use',
+  privacy: 'Privacy policy',
+  addressCopied: 'No app on this phone can open this address, so we copied it.',
+  credits: {
+    title: 'Data credits',
+    cities: {
+      title: 'Cities and time zones',
+      source: 'GeoNames, CC BY 4.0, filtered and edited',
+    },
+    countries: { title: 'Countries and currencies', source: 'Unicode CLDR, Unicode License v3' },
+    fonts: { title: 'Typefaces', source: 'Inter and Cormorant Garamond, SIL OFL 1.1' },
+    icons: { title: 'Icons', source: 'Ionicons, MIT License' },
+  },
+  version: 'Etala, version {{version}}',
+  signOut: {
+    action: 'Sign out',
+    title: 'Sign out?',
+    message:
+      'Your store stays online. Sign in again with your number to get your items and your cashier back.',
+    confirm: 'Yes, sign out',
+    unsentTitle: 'Some work is not backed up',
+    unsentMessage_one:
+      '{{count}} change exists only on this phone. If you sign out now, it is lost for good.',
+    unsentMessage_other:
+      '{{count}} changes exist only on this phone. If you sign out now, they are lost for good.',
+    uncountedMessage:
+      'Some changes exist only on this phone. If you sign out now, they are lost for good.',
+    openBackup: 'Back up first',
+    discard: 'Sign out anyway',
+    failed: 'Signing out did not finish. Free up some space on your phone and try again.',
+    done: 'You are signed out.',
+  },
+  deletion: {
+    store: {
+      title: 'Delete the store',
+      action: 'Delete my store',
+      confirmTitle: 'Delete your store?',
+      keep: 'Keep my store',
+      note: 'Your store leaves Etala and this phone at once, and our servers within 30 days. You keep your account, and you can open a new store.',
+      done: 'Your store was deleted.',
+    },
+    account: {
+      title: 'Delete the account',
+      action: 'Delete my account',
+      confirmTitle: 'Delete your account?',
+      keep: 'Keep my account',
+      note: 'Your data leaves Etala and this phone at once, and our servers within 30 days. Your favourites stay on this phone.',
+      done: 'Your account was deleted.',
+    },
+    lossesTitle: 'What you will lose',
+    losses: {
+      owed_one: 'Still owed by {{count}} customer',
+      owed_other: 'Still owed by {{count}} customers',
+      debts: 'You will no longer see who owes you what.',
+      store: '{{name}}, with its link and its printed posters',
+      items_one: '{{formattedCount}} item and its photos',
+      items_other: '{{formattedCount}} items and their photos',
+      cashier: 'All your sales, receipts and customers',
+      unrestored: 'Your store, if you have one, with its items, its sales and the money still owed',
+      account: 'The account of {{phone}}',
+    },
+    exportTitle: 'Keep a copy first',
+    exportMessage: 'Send yourself your sales and debts as spreadsheet files.',
+    confirmMessage: 'This cannot be undone. Nobody can bring this data back, not even Etala.',
+    confirm: 'Delete for good',
+    errors: {
+      offline: 'Deleting needs the network. Check your connection, then try again.',
+      unknown: 'The deletion did not go through. Try again, or contact support.',
+    },
+  },
+};

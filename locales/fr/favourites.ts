@@ -1,1 +1,80 @@
-export const favourites = {};
+export const favourites = {
+  save: 'Ajouter {{name}} aux favoris',
+  unsave: 'Retirer {{name}} des favoris',
+  remove: 'Retirer',
+  follow: 'Suivre',
+  following: 'Suivie',
+  browse: 'Voir les articles',
+  priceDrop: 'Prix baissé de {{oldPrice}} à {{newPrice}}',
+  uninstallNote:
+    'Vos favoris sont liés à ce téléphone. Vous les perdez si vous désinstallez l’application.',
+  item: {
+    tab: 'Articles',
+    emptyTitle: 'Pas encore de favoris',
+    emptyMessage:
+      'Touchez le cœur d’un article pour le garder ici. On vous prévient si son prix baisse.',
+  },
+  store: {
+    tab: 'Boutiques',
+    emptyTitle: 'Aucune boutique suivie',
+    emptyMessage: 'Touchez « Suivre » sur la page d’une boutique pour la retrouver ici.',
+  },
+  notices: {
+    title: 'Notifications',
+    unreadCount_one: 'Notifications, {{count}} nouvelle',
+    unreadCount_other: 'Notifications, {{count}} nouvelles',
+    unread: 'Nouveau',
+    justNow: 'À l’instant',
+    minutesAgo: 'Il y a {{count}} min',
+    hoursAgo_one: 'Il y a {{count}} heure',
+    hoursAgo_other: 'Il y a {{count}} heures',
+    daysAgo_one: 'Il y a {{count}} jour',
+    daysAgo_other: 'Il y a {{count}} jours',
+    emptyTitle: 'Pas encore de baisse de prix',
+    emptyMessage: 'Quand le prix d’un de vos favoris baisse, vous le voyez ici.',
+  },
+  alerts: {
+    channelName: 'Baisses de prix',
+    promptTitle: 'Ajouté. On vous prévient si le prix baisse ?',
+    promptReason:
+      'Vous recevez une notification quand un de vos favoris devient moins cher, et rien d’autre.',
+    accept: 'Oui, prévenez-moi',
+    notNow: 'Pas maintenant',
+    off: 'Les alertes de prix sont désactivées.',
+    turnOn: 'Activer',
+  },
+  report: {
+    action: 'Signaler',
+    reported: 'Signalé',
+    title: 'Quel est le problème ?',
+    reasons: {
+      scam: { label: 'Arnaque', hint: 'Faux article, ou on demande de payer d’avance' },
+      wrong_price: { label: 'Prix incorrect', hint: 'Le vendeur demande un autre prix' },
+      offensive: { label: 'Contenu choquant', hint: 'Photo ou texte déplacé ou insultant' },
+      other: { label: 'Autre', hint: 'Article interdit, ou autre problème' },
+    },
+    send: 'Envoyer le signalement',
+    anonymity: 'Le vendeur ne voit pas qui a signalé l’article.',
+    thanks: 'Merci. Votre signalement aide les autres clients.',
+  },
+  storeMenu: {
+    open: 'Plus d’options',
+    copyLink: 'Copier le lien de la boutique',
+    linkCopied: 'Lien copié',
+    block: 'Bloquer cette boutique',
+    unblock: 'Débloquer cette boutique',
+  },
+  block: {
+    title: 'Bloquer {{name}} ?',
+    message:
+      'Vous ne verrez plus cette boutique ni ses articles, et ils quittent vos favoris. La boutique n’est pas prévenue. Vous pourrez la débloquer dans les réglages.',
+    confirm: 'Bloquer',
+    unblock: 'Débloquer',
+    unblockNamed: 'Débloquer {{name}}',
+    listTitle: 'Boutiques bloquées',
+    note: 'Les articles de ces boutiques sont masqués sur ce téléphone. Elles ne le savent pas.',
+    emptyTitle: 'Aucune boutique bloquée',
+    emptyMessage:
+      'Pour ne plus voir une boutique, ouvrez sa page et choisissez « Bloquer » dans le menu en haut.',
+  },
+};

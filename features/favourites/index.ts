@@ -1,0 +1,2 @@
+export { FavouritesScreen } from './FavouritesScreen';
+export { FollowButton } from './FollowButton';

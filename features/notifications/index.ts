@@ -1,0 +1,4 @@
+export { NotificationsButton } from './NotificationsButton';
+export { NotificationsScreen } from './NotificationsScreen';
+export { PushPermissionPrompt } from './PushPermissionPrompt';
+export { usePushHandling } from './usePushHandling';

@@ -1,0 +1,3 @@
+export { BlockedStoresScreen } from './BlockedStoresScreen';
+export { ReportButton } from './ReportButton';
+export { StoreMenuButton } from './StoreMenuButton';

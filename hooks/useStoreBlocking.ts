@@ -1,0 +1,24 @@
+import type { StoreSummary } from '@/domain/listing';
+
+import { usePreferences } from './usePreferences';
+import { useServices } from './useServices';
+
+export function useStoreBlocking() {
+  const { preferences, buyerSession } = useServices();
+  const blockedStores = usePreferences((state) => state.blockedStores);
+  const listOtherStores = (storeId: string) =>
+    preferences.getState().blockedStores.filter(({ id }) => id !== storeId);
+
+  return {
+    blockedStores,
+    isBlocked: (storeId: string) => blockedStores.some(({ id }) => id === storeId),
+    /** Also removes the store's favourites, because the server would still push their drops. */
+    blockStore({ id, name }: StoreSummary): Promise<void> {
+      preferences.setState({ blockedStores: [...listOtherStores(id), { id, name }] });
+      return buyerSession.removeStoreFavourites(id);
+    },
+    unblockStore(storeId: string): void {
+      preferences.setState({ blockedStores: listOtherStores(storeId) });
+    },
+  };
+}

@@ -1,0 +1,89 @@
+import { z } from 'zod';
+import { createStore } from 'zustand/vanilla';
+
+import { deviceSchema, noticeSchema } from '@/domain/engagement';
+import { savedFavouriteSchema } from '@/domain/savedFavourite';
+
+import type { KeyValueStorage } from '../dependencies';
+import { createTaskQueue } from '../taskQueue';
+import { readVersioned, writeVersioned } from '../versionedStorage';
+import type { BuyerRecords } from './records';
+
+const FAVOURITE_KEY_PREFIX = 'buyer/favourites/';
+
+// Favourites have one key each, because a list of listings can pass Android's limit on a value.
+const SINGLE_KEYS = {
+  deviceId: 'buyer/device-id',
+  device: 'buyer/device',
+  reportedItemIds: 'buyer/reported-items',
+  notices: 'buyer/notices',
+} as const;
+
+interface ConfirmedState extends BuyerRecords {
+  /** The anonymous uid under which the server holds these records. */
+  deviceId: string | null;
+}
+
+async function readConfirmedState(storage: KeyValueStorage): Promise<ConfirmedState> {
+  async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
+    const result = await readVersioned(storage, key, schema);
+    return 'value' in result ? result.value : null;
+  }
+
+  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(FAVOURITE_KEY_PREFIX));
+  const [favourites, deviceId, device, reportedItemIds, notices] = await Promise.all([
+    Promise.all(keys.map((key) => readValue(key, savedFavouriteSchema))),
+    readValue(SINGLE_KEYS.deviceId, z.string()),
+    readValue(SINGLE_KEYS.device, deviceSchema),
+    readValue(SINGLE_KEYS.reportedItemIds, z.array(z.string())),
+    readValue(SINGLE_KEYS.notices, z.array(noticeSchema)),
+  ]);
+  return {
+    favourites: Object.fromEntries(
+      favourites.flatMap((favourite) => (favourite ? [[favourite.target.id, favourite]] : [])),
+    ),
+    deviceId,
+    device,
+    reportedItemIds: reportedItemIds ?? [],
+    notices: notices ?? [],
+  };
+}
+
+/** Writes only the values of `next` that are not identical to those of `previous`. */
+async function writeChanges(
+  storage: KeyValueStorage,
+  previous: ConfirmedState,
+  next: ConfirmedState,
+) {
+  for (const id of Object.keys({ ...previous.favourites, ...next.favourites })) {
+    const favourite = next.favourites[id];
+    if (favourite === previous.favourites[id]) continue;
+    const key = FAVOURITE_KEY_PREFIX + id;
+    await (favourite ? writeVersioned(storage, key, favourite) : storage.removeItem(key));
+  }
+  for (const field of Object.keys(SINGLE_KEYS) as (keyof typeof SINGLE_KEYS)[]) {
+    if (next[field] === previous[field]) continue;
+    await writeVersioned(storage, SINGLE_KEYS[field], next[field]);
+  }
+}
+
+/** The buyer's records as the server has confirmed them, in memory and in storage. */
+export async function loadConfirmedRecords(storage: KeyValueStorage) {
+  const initialState = await readConfirmedState(storage);
+  const state = createStore(() => initialState);
+  const runWriteTask = createTaskQueue();
+
+  /** Stores the fields that `getChanges` returns, then publishes them. */
+  function update(getChanges: (current: ConfirmedState) => Partial<ConfirmedState>) {
+    return runWriteTask(async () => {
+      const previous = state.getState();
+      const next = { ...previous, ...getChanges(previous) };
+      await writeChanges(storage, previous, next);
+      state.setState(next);
+    });
+  }
+
+  return { state, update };
+}
+
+export type ConfirmedRecords = Awaited<ReturnType<typeof loadConfirmedRecords>>;

@@ -1,0 +1,88 @@
+import { z } from 'zod';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+
+import type { Device } from '@/domain/engagement';
+import type { Language } from '@/domain/language';
+
+import type { PushPermission } from '../pushClient';
+import type { ServiceContext } from '../serviceContext';
+import { createTaskQueue } from '../taskQueue';
+import { readVersioned, writeVersioned } from '../versionedStorage';
+import type { BuyerRecords } from './records';
+
+const CHOICE_KEY = 'buyer/alert-choice';
+
+/** `unasked` and `deferred` still receive pushes once the OS grants the permission. */
+const choiceSchema = z.enum(['unasked', 'deferred', 'on', 'off']);
+type AlertChoice = z.infer<typeof choiceSchema>;
+
+interface PriceAlertState {
+  choice: AlertChoice;
+  /** Null until the OS has answered. */
+  permission: PushPermission | null;
+}
+
+export interface PriceAlerts {
+  state: StoreApi<PriceAlertState>;
+  /** `on` also requests the OS permission. */
+  saveChoice(choice: Exclude<AlertChoice, 'unasked'>): Promise<void>;
+  /** Brings the device record in line with the permission, the choice and the language. */
+  syncDevice(): Promise<void>;
+}
+
+interface PriceAlertOptions {
+  getRecords(): BuyerRecords;
+  getLanguage(): Language;
+  registerDevice(device: Device): Promise<unknown>;
+}
+
+export function areAlertsEnabled({ choice, permission }: PriceAlertState): boolean {
+  return permission === 'granted' && choice !== 'off';
+}
+
+export function hasSavedItem({ favourites }: BuyerRecords): boolean {
+  return Object.values(favourites).some(({ kind }) => kind === 'item');
+}
+
+export async function loadPriceAlerts(
+  { storage, pushClient }: ServiceContext,
+  { getRecords, getLanguage, registerDevice }: PriceAlertOptions,
+): Promise<PriceAlerts> {
+  const storedChoice = await readVersioned(storage, CHOICE_KEY, choiceSchema);
+  const state = createStore<PriceAlertState>(() => ({
+    choice: 'value' in storedChoice ? storedChoice.value : 'unasked',
+    permission: null,
+  }));
+  const runRegistrationTask = createTaskQueue();
+  let fetchedToken: string | null = null;
+
+  // Registering creates the anonymous account, so it waits for the first saved item.
+  const isTokenNeeded = () =>
+    areAlertsEnabled(state.getState()) &&
+    (getRecords().device !== null || hasSavedItem(getRecords()));
+
+  async function registerChanges() {
+    const { device } = getRecords();
+    const registeredToken = device?.push_token ?? null;
+    const token = isTokenNeeded() ? (fetchedToken ?? registeredToken) : null;
+    const language = getLanguage();
+    if (token === registeredToken && (token === null || language === device?.language)) return;
+    await registerDevice({ push_token: token, language });
+  }
+
+  async function syncDevice() {
+    state.setState({ permission: await pushClient.getPermission() });
+    // Without a network there is no token; the next foreground or reconnect tries again.
+    if (isTokenNeeded()) fetchedToken ??= await pushClient.fetchToken().catch(() => null);
+    await runRegistrationTask(registerChanges);
+  }
+
+  async function saveChoice(choice: AlertChoice) {
+    state.setState({ choice });
+    if (choice === 'on') state.setState({ permission: await pushClient.requestPermission() });
+    void syncDevice();
+    await writeVersioned(storage, CHOICE_KEY, choice);
+  }
+
+  return { state, saveChoice, syncDevice };
+}

@@ -1,0 +1,77 @@
+import {
+  deleteDoc,
+  doc,
+  getDoc,
+  setDoc,
+  updateDoc,
+  type Firestore,
+  type FirestoreError,
+} from 'firebase/firestore/lite';
+
+import { COLLECTIONS } from '@/domain/collections';
+import { buildDeviceDocumentId, type Favourite, type Report } from '@/domain/engagement';
+
+import { OperationRejectedError } from '../outbox/outbox';
+import type { ServiceContext } from '../serviceContext';
+import type { DeviceIdentity } from './deviceIdentity';
+import type { BuyerOperation, BuyerResult } from './operations';
+
+function isPermissionDenied(error: unknown): boolean {
+  return (error as Partial<FirestoreError>).code === 'permission-denied';
+}
+
+async function markNoticeRead(firestore: Firestore, noticeId: string) {
+  try {
+    await updateDoc(doc(firestore, COLLECTIONS.notices, noticeId), { read: true });
+  } catch (error) {
+    // The rules deny an update of a notice that the server has since deleted.
+    if (!isPermissionDenied(error)) throw error;
+  }
+}
+
+async function writeOperation(firestore: Firestore, deviceId: string, operation: BuyerOperation) {
+  const getOwnReference = (collectionName: string, targetId: string) =>
+    doc(firestore, collectionName, buildDeviceDocumentId(deviceId, targetId));
+
+  switch (operation.type) {
+    case 'save_favourite': {
+      const { kind, target, saved_price_minor, created_at } = operation.favourite;
+      return setDoc(getOwnReference(COLLECTIONS.favourites, target.id), {
+        device_id: deviceId,
+        kind,
+        target_id: target.id,
+        saved_price_minor,
+        created_at,
+      } satisfies Favourite);
+    }
+    case 'remove_favourite':
+      return deleteDoc(getOwnReference(COLLECTIONS.favourites, operation.target_id));
+    case 'report_item': {
+      // A report is create-only, and an earlier attempt can have been committed.
+      const reference = getOwnReference(COLLECTIONS.reports, operation.report.item_id);
+      if ((await getDoc(reference)).exists()) return;
+      return setDoc(reference, { ...operation.report, device_id: deviceId } satisfies Report);
+    }
+    case 'read_notices':
+      return Promise.all(operation.notice_ids.map((id) => markNoticeRead(firestore, id)));
+    case 'register_device':
+      return setDoc(doc(firestore, COLLECTIONS.devices, deviceId), operation.device);
+  }
+}
+
+/** The outbox's `send`. The first call creates the anonymous account. */
+export async function sendBuyerOperation(
+  { buyerClient, connectivity }: ServiceContext,
+  identity: DeviceIdentity,
+  operation: BuyerOperation,
+): Promise<BuyerResult> {
+  try {
+    return await connectivity.runRequest(async () => {
+      const deviceId = await identity.getOrCreateDeviceId();
+      await writeOperation(buyerClient.firestore, deviceId, operation);
+      return { operation, device_id: deviceId };
+    });
+  } catch (error) {
+    throw isPermissionDenied(error) ? new OperationRejectedError('permission_denied') : error;
+  }
+}
