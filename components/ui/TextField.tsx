@@ -9,6 +9,7 @@ import { IsInSheetContext } from './Sheet';
 import { Text } from './Text';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMessages {
+  ref?: (input: { focus(): void } | null | undefined) => void;
   label: string;
   variant?: TextVariant;
   leading?: ReactNode;

@@ -5,10 +5,12 @@ import { useReducedMotion } from 'react-native-reanimated';
 interface TouchableProps extends Omit<PressableProps, 'style' | 'aria-label'> {
   accessibilityLabel: string;
   style?: StyleProp<ViewStyle>;
+  /** Added while pressed. A control without visible content needs it for feedback. */
+  pressedStyle?: StyleProp<ViewStyle>;
 }
 
 /** The base of every control: a role, a required label and press feedback. */
-export function Touchable({ role = 'button', style, ...props }: TouchableProps) {
+export function Touchable({ role = 'button', style, pressedStyle, ...props }: TouchableProps) {
   const isMotionReduced = useReducedMotion();
   return (
     <Pressable
@@ -16,7 +18,7 @@ export function Touchable({ role = 'button', style, ...props }: TouchableProps) 
       role={role}
       style={({ pressed }) => [
         style,
-        pressed && styles.dimmed,
+        pressed && [styles.dimmed, pressedStyle],
         pressed && !isMotionReduced && styles.scaled,
       ]}
     />

@@ -74,7 +74,6 @@ export const seller = {
     checking: 'Checking the code…',
     resendIn: 'Send a new code in {{time}}',
     resend: 'Send a new code',
-    resent: 'We sent you a new code',
     errors: {
       invalid_request: 'Check what you typed and try again.',
       invalid_phone: 'This number cannot receive an SMS. Check each digit.',
@@ -93,7 +92,6 @@ export const seller = {
     remainingAttempts_other: 'You have {{count}} tries left.',
   },
   storeForm: {
-    setupTitle: 'Tell us about your store',
     editHeader: 'Edit my store',
     addLogo: 'Add a logo',
     changeLogo: 'Change the logo',
@@ -118,8 +116,11 @@ export const seller = {
     otherNumber: 'Use another phone number',
     errors: {
       nameRequired: 'Enter the name of your store.',
-      cityRequired: 'Choose the city where you sell.',
-      currencyMismatch: 'Your prices are in {{currency}}. Choose a city that uses this currency.',
+      city: {
+        required: 'Choose the city where you sell.',
+        currency_mismatch:
+          'Your prices are in {{currency}}. Choose a city that uses this currency.',
+      },
       untestedNumber: 'If your WhatsApp really has this number, test the link below, then save.',
     },
   },
@@ -132,7 +133,8 @@ export const seller = {
     tooLong: 'This is {{length}} characters long. Shorten it to {{maxLength}}.',
     discardTitle: 'Leave without saving?',
     discardMessage: 'What you changed will be lost.',
-    discard: 'Leave without saving',
+    keepMessage: 'You can finish later, or discard what you entered.',
+    discard: 'Discard',
     keepEditing: 'Keep editing',
     invalid: 'This could not be saved. Check each field and try again.',
   },

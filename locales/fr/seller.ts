@@ -76,7 +76,6 @@ export const seller = {
     checking: 'Vérification du code…',
     resendIn: 'Nouveau code possible dans {{time}}',
     resend: 'Recevoir un nouveau code',
-    resent: 'On vous a envoyé un nouveau code',
     errors: {
       invalid_request: 'Vérifiez ce que vous avez tapé et réessayez.',
       invalid_phone: 'Ce numéro ne peut pas recevoir de SMS. Vérifiez chaque chiffre.',
@@ -96,7 +95,6 @@ export const seller = {
     remainingAttempts_other: 'Il vous reste {{count}} essais.',
   },
   storeForm: {
-    setupTitle: 'Présentez votre boutique',
     editHeader: 'Modifier ma boutique',
     addLogo: 'Ajouter un logo',
     changeLogo: 'Changer le logo',
@@ -122,8 +120,11 @@ export const seller = {
     otherNumber: 'Utiliser un autre numéro',
     errors: {
       nameRequired: 'Entrez le nom de votre boutique.',
-      cityRequired: 'Choisissez la ville où vous vendez.',
-      currencyMismatch: 'Vos prix sont en {{currency}}. Choisissez une ville qui a cette monnaie.',
+      city: {
+        required: 'Choisissez la ville où vous vendez.',
+        currency_mismatch:
+          'Vos prix sont en {{currency}}. Choisissez une ville qui a cette monnaie.',
+      },
       untestedNumber:
         'Si votre WhatsApp a bien ce numéro, testez le lien ci-dessous, puis validez.',
     },
@@ -137,7 +138,8 @@ export const seller = {
     tooLong: 'Ce texte fait {{length}} caractères. Raccourcissez-le à {{maxLength}}.',
     discardTitle: 'Quitter sans enregistrer ?',
     discardMessage: 'Ce que vous avez changé sera perdu.',
-    discard: 'Quitter sans enregistrer',
+    keepMessage: 'Vous pouvez finir plus tard, ou abandonner ce que vous avez saisi.',
+    discard: 'Abandonner',
     keepEditing: 'Continuer',
     invalid: 'Impossible d’enregistrer. Vérifiez chaque champ et réessayez.',
   },
