@@ -1,9 +1,19 @@
 import { defineSecret, defineString } from 'firebase-functions/params';
 
 import { createFunctions } from './createFunctions';
+import type { PushSender } from './dependencies';
 import { parseEnvironment, REQUIRED_VARIABLE_NAMES, SECRET_NAMES } from './environment';
-import { createExpoPushSender } from './push/expoPushSender';
 import { createHttpSmsGateway } from './signIn/httpSmsGateway';
+
+/** Keeps Expo's SDK out of the start-up time of the functions that send no push. */
+function createLazyPushSender(accessToken: string): PushSender {
+  const loadSender = async () =>
+    (await import('./push/expoPushSender')).createExpoPushSender(accessToken);
+  return {
+    sendMessages: async (messages) => (await loadSender()).sendMessages(messages),
+    findUnregisteredTokens: async (tickets) => (await loadSender()).findUnregisteredTokens(tickets),
+  };
+}
 
 // `firebase deploy` does not proceed while a declared parameter has no value.
 REQUIRED_VARIABLE_NAMES.forEach((name) => defineString(name));
@@ -18,7 +28,7 @@ export = createFunctions({
     return {
       settings,
       smsGateway: createHttpSmsGateway(smsRequest),
-      pushSender: createExpoPushSender(expoAccessToken),
+      pushSender: createLazyPushSender(expoAccessToken),
     };
   },
 });

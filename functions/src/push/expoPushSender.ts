@@ -1,6 +1,11 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
-import type { Expo, ExpoPushMessage, ExpoPushReceipt, ExpoPushTicket } from 'expo-server-sdk';
+import {
+  Expo,
+  type ExpoPushMessage,
+  type ExpoPushReceipt,
+  type ExpoPushTicket,
+} from 'expo-server-sdk';
 import * as logger from 'firebase-functions/logger';
 
 import { PRICE_DROP_CHANNEL_ID } from '@/domain/push';
@@ -44,13 +49,10 @@ async function sendChunk(expo: Expo, chunk: Message[]): Promise<[Message, ExpoPu
 }
 
 export function createExpoPushSender(accessToken: string): PushSender {
-  // Imported on use, because the entry point creates this sender in every function.
-  const importSdk = () => import('expo-server-sdk');
+  const expo = new Expo({ accessToken });
 
   return {
     async sendMessages(messages) {
-      const { Expo } = await importSdk();
-      const expo = new Expo({ accessToken });
       const tickets: PushTicket[] = [];
       const unregisteredTokens: string[] = [];
       const expoMessages: Message[] = [];
@@ -73,8 +75,6 @@ export function createExpoPushSender(accessToken: string): PushSender {
     },
 
     async findUnregisteredTokens(tickets) {
-      const { Expo } = await importSdk();
-      const expo = new Expo({ accessToken });
       const receiptIds = tickets.map((ticket) => ticket.receiptId);
       const receipts: Record<string, ExpoPushReceipt> = {};
       for (const chunk of expo.chunkPushNotificationReceiptIds(receiptIds)) {

@@ -5,5 +5,6 @@
  */
 export function getClientAddress(forwardedFor: string | undefined): string {
   const address = forwardedFor?.split(',').at(-1)?.trim() ?? 'unknown';
+  if (address.includes('.')) return address;
   return address.replace(/::.*/, '').split(':').slice(0, 4).join(':');
 }
