@@ -1,6 +1,8 @@
 /** Names of the Firestore collections that both the app and the functions use. */
 export const COLLECTIONS = {
   cities: 'cities',
+  sellers: 'sellers',
+  sellerClocks: 'seller_clocks',
   stores: 'stores',
   storeSlugs: 'store_slugs',
   storeOwners: 'store_owners',

@@ -113,7 +113,7 @@ export function buildStatement(entries: readonly LedgerEntry[]): StatementEntry[
     .reverse();
 }
 
-export function summarizeSale(sale: Sale, debts: Record<string, Debt>): SaleSummary {
+function summarizeSale(sale: Sale, debts: Record<string, Debt>): SaleSummary {
   if (sale.cancelled_at !== null) return { sale, status: 'cancelled', balanceDueMinor: 0 };
   const debt = sale.customer ? debts[sale.customer.id] : undefined;
   const balanceDueMinor = debt?.unpaidSales.find(({ id }) => id === sale.id)?.balanceDueMinor ?? 0;

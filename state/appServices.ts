@@ -7,11 +7,13 @@ import { createConnectivity } from '@/services/connectivity';
 import type { AppDependencies } from '@/services/dependencies';
 import { createI18n, getDeviceLanguage } from '@/services/i18n';
 import { createSavedResults, type SavedResults } from '@/services/savedResults';
+import { createSellerSession, type SellerSession } from '@/services/seller/sellerSession';
 import type { ServiceContext } from '@/services/serviceContext';
 
 import { loadPersistedStore } from './persistedStore';
 import { preferencesDefinition, type Preferences } from './preferences';
 import { createQueryClient, refetchFailedQueries } from './queryClient';
+import { connectSellerQueries } from './sellerQueries';
 
 /** Everything with the lifetime of the running app. */
 export interface AppServices extends ServiceContext {
@@ -20,6 +22,7 @@ export interface AppServices extends ServiceContext {
   savedResults: SavedResults;
   preferences: StoreApi<Preferences>;
   buyerSession: BuyerSession;
+  sellerSession: SellerSession;
   /** Sends pending work at once. Called on foreground and on reconnect. */
   syncNow(): void;
   stop(): void;
@@ -43,6 +46,10 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
     void buyerSession.priceAlerts.syncDevice();
   });
 
+  const sellerSession = createSellerSession(context);
+  connectSellerQueries(sellerSession, queryClient);
+  await sellerSession.start();
+
   return {
     ...context,
     i18n,
@@ -50,12 +57,15 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
     savedResults: createSavedResults(context.storage),
     preferences,
     buyerSession,
+    sellerSession,
     syncNow() {
       void buyerSession.syncNow();
       refetchFailedQueries(queryClient);
+      void sellerSession.syncNow();
     },
     stop() {
       buyerSession.stop();
+      sellerSession.stop();
       queryClient.clear();
     },
   };

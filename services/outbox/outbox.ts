@@ -40,6 +40,8 @@ export interface Outbox<Operation, Result> {
   enqueue(id: string, operation: Operation): Promise<void>;
   /** Sends every entry, rejected ones too, then pulls. Never rejects. */
   syncNow(): Promise<void>;
+  /** Resolves when no pass is running. */
+  waitUntilIdle(): Promise<void>;
   /** Removes an entry and its dependents, unless it is being sent or is committed. */
   discard(id: string): Promise<void>;
   stop(): void;
@@ -204,6 +206,8 @@ export function createOutbox<Operation, Result>(
       return requestPass();
     },
 
+    waitUntilIdle: async () => runningSync,
+
     discard: (id) =>
       runLogTask(async () => {
         const discardedEntries: Entry[] = [];
@@ -213,7 +217,7 @@ export function createOutbox<Operation, Result>(
             discardedEntries.push(entry);
           }
         }
-        await removeEntries(discardedEntries);
+        if (discardedEntries.length > 0) await removeEntries(discardedEntries);
       }),
 
     stop() {

@@ -1,18 +1,19 @@
 import type { Item } from '@/domain/item';
 import type { Debt } from '@/domain/ledger';
+import { getLocalPhotoId } from '@/domain/photoReference';
 import type { Payment, Sale } from '@/domain/sale';
 import type { Store } from '@/domain/store';
 
-export const REJECTION_CODES = [
-  'permission_denied',
-  'suspended',
-  'item_missing',
-  'store_exists',
-  'invalid_data',
-  'photo_rejected',
-  'upload_limit',
-] as const;
-export type RejectionCode = (typeof REJECTION_CODES)[number];
+export type RejectionCode =
+  | 'permission_denied'
+  | 'suspended'
+  | 'item_missing'
+  | 'store_exists'
+  | 'invalid_data'
+  | 'photo_rejected'
+  | 'upload_limit';
+
+export type DeletionNotice = 'store_deleted' | 'account_deleted';
 
 /** An action that the server has not confirmed. */
 export interface PendingChange {
@@ -54,7 +55,7 @@ export interface SellerState {
   /** While set, the phone keeps recording and nothing reaches the server. */
   accessIssue: 'suspended' | 'sign_in_required' | null;
   /** Set when a deletion on another phone erased this phone's data. */
-  deletionNotice: 'store_deleted' | 'account_deleted' | null;
+  deletionNotice: DeletionNotice | null;
   store: Store | null;
   /** The store's slug is final only once this is true. */
   isStoreSynced: boolean;
@@ -69,8 +70,6 @@ export interface SellerState {
   pendingChanges: PendingChange[];
   /** Changes whenever a record may have changed, including those outside this state. */
   revision: number;
-  /** Server time minus the phone's time. */
-  clockOffsetMs: number;
   isSyncing: boolean;
   hasSyncFailed: boolean;
   lastSyncedAt: number | null;
@@ -92,9 +91,15 @@ export const SIGNED_OUT_STATE: SellerState = {
   localPhotoUris: {},
   pendingChanges: [],
   revision: 0,
-  clockOffsetMs: 0,
   isSyncing: false,
   hasSyncFailed: false,
   lastSyncedAt: null,
   hasUnreadableData: false,
 };
+
+/** Returns null for a photo that another phone has yet to upload. */
+export function getPhotoUri(state: SellerState, reference: string): string | null {
+  return getLocalPhotoId(reference) === null
+    ? reference
+    : (state.localPhotoUris[reference] ?? null);
+}

@@ -1,0 +1,90 @@
+import { useSyncExternalStore } from 'react';
+
+import { countDaysBetween, getBusinessDay, getMsUntilNextBusinessDay } from '@/domain/businessDay';
+import type { Customer } from '@/domain/customer';
+import {
+  calculateDayTotal,
+  calculateOutstandingBalance,
+  getReportDays,
+  listRecentCustomers,
+  rankBestSellers,
+  type BestSeller,
+  type DayTotal,
+} from '@/domain/salesFigures';
+import type { SellerSession } from '@/services/seller/sellerSession';
+
+import { useServices } from '../useServices';
+import { useCustomers } from './useCashierHistory';
+import { useSellerState } from './useSellerState';
+
+/** Calls `onChange` at each midnight, and on each sync, which can correct the clock. */
+function subscribeToDay(session: SellerSession, timeZone: string, onChange: () => void) {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  function restartTimer() {
+    clearTimeout(timer);
+    timer = setTimeout(checkDay, getMsUntilNextBusinessDay(session.getNow(), timeZone));
+  }
+  function checkDay() {
+    onChange();
+    restartTimer();
+  }
+  restartTimer();
+  const unsubscribe = session.state.subscribe((state, previous) => {
+    if (state.isSyncing !== previous.isSyncing) checkDay();
+  });
+  return () => {
+    clearTimeout(timer);
+    unsubscribe();
+  };
+}
+
+/** Returns the current business day in the store's time zone. */
+export function useToday(): string {
+  const { sellerSession } = useServices();
+  const timeZone = useSellerState((state) => state.store?.time_zone ?? 'UTC');
+  return useSyncExternalStore(
+    (onChange) => subscribeToDay(sellerSession, timeZone, onChange),
+    () => getBusinessDay(sellerSession.getNow(), timeZone),
+  );
+}
+
+function useRecentRecords() {
+  const sales = useSellerState((state) => state.sales);
+  const payments = useSellerState((state) => state.payments);
+  return [...Object.values(sales), ...Object.values(payments)];
+}
+
+/** Returns the last 7 days, with today last. */
+export function useDailyTotals(): DayTotal[] {
+  const records = useRecentRecords();
+  return getReportDays(useToday()).map((day) => calculateDayTotal(day, records));
+}
+
+export function useBestSellers(): BestSeller[] {
+  const sales = useSellerState((state) => state.sales);
+  const today = useToday();
+  return rankBestSellers(Object.values(sales), today);
+}
+
+/** Returns the debts, largest first and overpaid last, with the age of the oldest unpaid sale. */
+export function useDebts() {
+  const debtsById = useSellerState((state) => state.debts);
+  const today = useToday();
+  const debts = Object.values(debtsById)
+    .map((debt) => {
+      const oldestDay = debt.unpaidSales[0]?.business_day ?? today;
+      return { ...debt, ageDays: Math.max(0, countDaysBetween(oldestDay, today)) };
+    })
+    .sort((first, second) => second.balanceMinor - first.balanceMinor);
+  return { debts, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
+}
+
+export function useRecentCustomers(): Customer[] {
+  const records = useRecentRecords();
+  const debts = useSellerState((state) => state.debts);
+  // A sale holds its customer's details as they were then.
+  const currentCustomers = new Map(useCustomers().data?.map((known) => [known.id, known]));
+  return listRecentCustomers(records, debts).map(
+    (customer) => currentCustomers.get(customer.id) ?? customer,
+  );
+}

@@ -1,0 +1,79 @@
+import { createStore } from 'zustand/vanilla';
+
+import { dependsOn, sellerOperationSchema } from '@/domain/operations/operation';
+import { recordChangesSchema } from '@/domain/operations/records';
+
+import { createOutbox } from '../outbox/outbox';
+import type { ServiceContext } from '../serviceContext';
+import { createAccountStorage } from './local/accountStorage';
+import { openPhotoFiles } from './local/photoFiles';
+import { openReplica } from './local/replica';
+import { createAccountAccess } from './remote/accountAccess';
+import { createPhotoUploads } from './remote/photoUploads';
+import { createServerClock } from './remote/serverClock';
+import { createSynchronizer } from './remote/synchronizer';
+import type { DeletionNotice } from './sellerState';
+import { loadLedgersOf, loadRecordsFor } from './sellerView';
+
+export type AccountParts = Awaited<ReturnType<typeof openAccountParts>>;
+
+/** Loads one account's local data and connects it to the server. It makes no request. */
+export async function openAccountParts(
+  context: ServiceContext,
+  accountId: string,
+  onDeleted: (notice: DeletionNotice) => void,
+) {
+  const findings = createStore(() => ({
+    hasUnreadableData: false,
+    isSignInRequired: false,
+    restoreTotalCount: null as number | null,
+  }));
+  const reportUnreadableData = () => findings.setState({ hasUnreadableData: true });
+
+  const storage = createAccountStorage(context.storage, accountId);
+  const [replica, photoFiles] = await Promise.all([
+    openReplica({ storage, reportUnreadableData }),
+    openPhotoFiles(context, { storage, reportUnreadableData }),
+  ]);
+  const clock = createServerClock(context, accountId, replica);
+  const access = createAccountAccess(context, accountId, replica, {
+    onDeleted,
+    onSignInRequired: () => findings.setState({ isSignInRequired: true }),
+  });
+  const synchronizer = createSynchronizer({
+    context,
+    replica,
+    clock,
+    access,
+    reportUnreadableData,
+    onRestoreCounted: (restoreTotalCount) => findings.setState({ restoreTotalCount }),
+  });
+  const uploads = createPhotoUploads(context, storage, photoFiles);
+  const outbox = createOutbox({
+    storage,
+    keyPrefix: 'outbox/',
+    operationSchema: sellerOperationSchema,
+    resultSchema: recordChangesSchema,
+    dependsOn,
+    saveResult: replica.saveChanges,
+    pull: synchronizer.pull,
+    async send(operation) {
+      const result = await synchronizer.send(operation);
+      await loadLedgersOf(replica, result);
+      const isStoreAdopted =
+        operation.type === 'create_store' && result.stores?.[0]?.id !== operation.store_id;
+      if (isStoreAdopted) requestPull();
+      return result;
+    },
+  });
+
+  function requestPull(): void {
+    void outbox.syncNow();
+  }
+
+  await Promise.all([outbox.load(), uploads.load(), replica.loadRecentDays(clock.getNow())]);
+  for (const { operation, result } of outbox.state.getState().entries) {
+    await (result ? loadLedgersOf(replica, result) : loadRecordsFor(replica, operation));
+  }
+  return { findings, storage, replica, photoFiles, clock, uploads, outbox };
+}

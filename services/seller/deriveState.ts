@@ -1,0 +1,60 @@
+import { getStore } from '@/domain/operations/records';
+
+import type { AccountParts } from './accountParts';
+import { listPendingChanges, type WaitingPhoto } from './pendingChanges';
+import type { SellerState } from './sellerState';
+import { getDisplayedItems, type SellerView } from './sellerView';
+
+/** The part of the state that is costly to derive, and changes only with `view`. */
+export function deriveRecordState({ replica }: AccountParts, view: SellerView) {
+  return {
+    store: getStore(view.records) ?? null,
+    items: getDisplayedItems(replica, view),
+    sales: Object.fromEntries(view.records.sales),
+    payments: Object.fromEntries(view.records.payments),
+    debts: view.debts,
+  } satisfies Partial<SellerState>;
+}
+
+function listWaitingPhotos({ photoFiles, uploads }: AccountParts, view: SellerView) {
+  const { entries } = uploads.state.getState();
+  const rejectionCodes = new Map(entries.map((entry) => [entry.id, entry.rejection_code]));
+  return view.pendingPhotos.flatMap(({ photoId, itemId }): WaitingPhoto[] => {
+    const photo = photoFiles.getPhoto(photoId);
+    const rejectionCode = rejectionCodes.get(photoId) ?? null;
+    return photo ? [{ photoId, itemId, createdAt: photo.created_at, rejectionCode }] : [];
+  });
+}
+
+export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<SellerState> {
+  const metadata = parts.replica.getMetadata();
+  const outbox = parts.outbox.state.getState();
+  const uploads = parts.uploads.state.getState();
+  const { hasUnreadableData, isSignInRequired, restoreTotalCount } = parts.findings.getState();
+  const storeStatus = getStore(view.records) ? 'ready' : 'no_store';
+  const suspension = metadata.is_suspended ? 'suspended' : null;
+
+  return {
+    status: metadata.is_restored ? storeStatus : 'restoring',
+    restoreProgress:
+      metadata.is_restored || restoreTotalCount === null
+        ? null
+        : {
+            restoredCount: Math.min(metadata.restored_count, restoreTotalCount),
+            totalCount: restoreTotalCount,
+          },
+    accessIssue: isSignInRequired ? 'sign_in_required' : suspension,
+    isStoreSynced: metadata.store !== null,
+    localPhotoUris: parts.photoFiles.listDisplayUris(),
+    pendingChanges: listPendingChanges(
+      view.records,
+      outbox.entries,
+      listWaitingPhotos(parts, view),
+      metadata.is_suspended,
+    ),
+    isSyncing: outbox.isSyncing || uploads.isSyncing,
+    hasSyncFailed: outbox.hasFailed || uploads.hasFailed,
+    lastSyncedAt: metadata.last_synced_at,
+    hasUnreadableData: hasUnreadableData || outbox.unreadableCount > 0,
+  };
+}

@@ -1,0 +1,115 @@
+import {
+  doc,
+  getDocs,
+  query,
+  Timestamp,
+  where,
+  type Firestore,
+  type Transaction,
+} from 'firebase/firestore/lite';
+
+import { COLLECTIONS } from '@/domain/collections';
+import {
+  getReadIds,
+  isRecount,
+  type OperationOf,
+  type SellerOperation,
+} from '@/domain/operations/operation';
+import {
+  createRecords,
+  mergeChanges,
+  type RecordKind,
+  type SellerRecords,
+} from '@/domain/operations/records';
+import { getQuantitiesByItemId } from '@/domain/sale';
+import { buildSlugCandidates } from '@/domain/slug';
+
+import { getCollection, getReference, parseRecord } from './documents';
+
+/** A movement's own time can be ahead of its commit by the error of its phone's clock. */
+const MOVEMENT_SEARCH_MARGIN_MS = 15 * 60_000;
+
+export interface TransactionScope {
+  firestore: Firestore;
+  transaction: Transaction;
+  storeId: string;
+}
+
+async function readRecords(
+  { firestore, transaction, storeId }: TransactionScope,
+  records: SellerRecords,
+  idsByKind: Partial<Record<RecordKind, string[]>>,
+) {
+  const entries = Object.entries(idsByKind) as [RecordKind, string[]][];
+  const reads = entries.flatMap(([kind, ids]) =>
+    ids.map(async (id) => {
+      const snapshot = await transaction.get(getReference(firestore, kind, storeId, id));
+      const record = parseRecord(kind, snapshot);
+      if (record) mergeChanges(records, { [kind]: [record] });
+    }),
+  );
+  await Promise.all(reads);
+}
+
+/**
+ * Reads the sales and restocks that can follow a count. A transaction cannot hold a query, but a
+ * movement that commits meanwhile changes the item, which fails the transaction.
+ */
+async function readMovementsAfter(
+  scope: TransactionScope,
+  records: SellerRecords,
+  { item_id }: OperationOf<'update_item'>,
+  countedAt: number,
+) {
+  async function findRecords<Kind extends RecordKind>(kind: Kind) {
+    const since = Timestamp.fromMillis(countedAt - MOVEMENT_SEARCH_MARGIN_MS);
+    const collection = getCollection(scope.firestore, kind, scope.storeId);
+    const { docs } = await getDocs(query(collection, where('synced_at', '>=', since)));
+    return docs.flatMap((snapshot) => parseRecord(kind, snapshot) ?? []);
+  }
+
+  const [sales, stock_adjustments] = await Promise.all([
+    findRecords('sales'),
+    findRecords('stock_adjustments'),
+  ]);
+  mergeChanges(records, { stock_adjustments });
+  const laterSales = sales.filter(
+    (sale) =>
+      (sale.cancelled_at ?? sale.stock_removed_at) > countedAt &&
+      getQuantitiesByItemId(sale).has(item_id),
+  );
+  await readRecords(scope, records, { sales: laterSales.map((sale) => sale.id) });
+}
+
+/** Reads what `operation` needs, in one round trip unless it is a recount. */
+export async function readOperationRecords(
+  scope: TransactionScope,
+  operation: SellerOperation,
+  nowMs: number,
+): Promise<SellerRecords> {
+  const records = createRecords();
+  const isStoreEdit = operation.type === 'update_store' || operation.type === 'attach_logo';
+  const stores = isStoreEdit ? [scope.storeId] : [];
+  await readRecords(scope, records, { ...getReadIds(operation), stores });
+  if (isRecount(operation)) {
+    await readMovementsAfter(scope, records, operation, Math.min(operation.timestamp, nowMs));
+  }
+  return records;
+}
+
+/** Resolves to the account's store if it already has one, and to the first free slug. */
+export async function readStoreClaims(
+  scope: TransactionScope,
+  { owner_id, store_id, input }: OperationOf<'create_store'>,
+) {
+  const { firestore, transaction } = scope;
+  const slugs = buildSlugCandidates(input.name, store_id);
+  const [ownerClaim, ...slugClaims] = await Promise.all([
+    transaction.get(doc(firestore, COLLECTIONS.storeOwners, owner_id)),
+    ...slugs.map((slug) => transaction.get(doc(firestore, COLLECTIONS.storeSlugs, slug))),
+  ]);
+  const records = createRecords();
+  const stores: string[] = ownerClaim.exists() ? [ownerClaim.get('store_id')] : [];
+  await readRecords(scope, records, { stores });
+  return { records, freeSlug: slugClaims.find((claim) => !claim.exists())?.id };
+}
