@@ -11,11 +11,13 @@ import { DEMO_CITIES } from './demoCities';
 import { buildDemoId, getDemoItemId, getDemoSellerId } from './demoIds';
 import type { DemoCity, DemoItem, DemoStore } from './demoTypes';
 import { renderPicture } from './renderPicture';
+import { seedCashier } from './seedCashier';
 import { updateRecord, writeItem, writePhoto, writeSeller, writeStore } from './writeRecords';
 
 const HOUR_MS = 60 * 60_000;
 const STORE_AGE_MS = 60 * 24 * HOUR_MS;
 const PROJECTION_TIMEOUT_MS = 10 * 60_000;
+const CASHIER_STORE_SLUG = 'chez-awa';
 const COMPLETION_MARKER_PATH = 'dev_state/demo';
 
 interface SeededItem {
@@ -84,6 +86,13 @@ async function seedStore(
     const createdAt = Date.now() - (itemIndex * city.stores.length + storeIndex + 1) * 3 * HOUR_MS;
     const tintIndex = itemIndex + storeIndex;
     seededItems.push(await seedItem(context, store, demoItem, { tintIndex, createdAt }));
+  }
+  if (store.slug === CASHIER_STORE_SLUG) {
+    await seedCashier(
+      context,
+      store,
+      seededItems.map(({ item }) => item),
+    );
   }
   return seededItems;
 }

@@ -24,12 +24,9 @@ export interface SellerAccount {
 export async function writeSeller({ firestore, auth }: ServerContext, seller: SellerAccount) {
   await auth.createUser({ uid: seller.id });
   await firestore
-    .doc(`sellers/${seller.id}`)
+    .collection(COLLECTIONS.sellers)
+    .doc(seller.id)
     .set({ phone: seller.phone, suspended: false, created_at: Date.now() });
-}
-
-export function createSellerToken({ auth }: ServerContext, sellerId: string): Promise<string> {
-  return auth.createCustomToken(sellerId, { seller: true });
 }
 
 export async function writeStore(

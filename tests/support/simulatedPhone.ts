@@ -1,9 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
-import { signInWithCustomToken } from 'firebase/auth';
 
-import { createSellerToken } from '@/dev/demo/writeRecords';
+import { signInAsSeller } from '@/dev/demo/signInAsSeller';
 import { createEmulatorClient } from '@/dev/emulators/connectEmulators';
 import {
   buildFunctionsBaseUrl,
@@ -13,7 +12,6 @@ import {
 import { LOOPBACK_HOST } from '@/dev/emulators/profiles';
 import { createFakePushClient } from '@/dev/fakes/fakePushClient';
 import { createMemoryAuthPersistence } from '@/dev/fakes/memoryAuthPersistence';
-import { createDevServerContext } from '@/dev/functions/createDevServerContext';
 import { createConnectivity } from '@/services/connectivity';
 import type { AppDependencies, MediaStore } from '@/services/dependencies';
 import { createHttpMediaStore } from '@/services/media/httpMediaStore';
@@ -113,9 +111,9 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
     network,
     push,
     gallery,
-    async signInAsSeller(sellerId) {
-      const token = await createSellerToken(createDevServerContext(), sellerId);
-      await signInWithCustomToken(phone.dependencies.sellerClient.auth, token);
+    signInAsSeller(sellerId) {
+      const { auth } = phone.dependencies.sellerClient;
+      return signInAsSeller({ auth, storage, projectId: options.projectId }, sellerId);
     },
     async restart() {
       await killProcess();

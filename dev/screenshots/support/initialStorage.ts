@@ -1,23 +1,23 @@
 import { randomInt, randomUUID } from 'node:crypto';
 
 import { deleteApp } from 'firebase/app';
-import { signInWithCustomToken } from 'firebase/auth';
 
 import { createCity } from '@/domain/city';
 import { loadPersistedStore } from '@/state/persistedStore';
 import { preferencesDefinition } from '@/state/preferences';
-import { createMemoryStorage } from '@/tests/support/memoryStorage';
+import { createMemoryStorage, type MemoryStorage } from '@/tests/support/memoryStorage';
 
 import { DEMO_CITIES } from '../../demo/demoCities';
 import { getDemoSellerId } from '../../demo/demoIds';
-import { createSellerToken, writeSeller } from '../../demo/writeRecords';
+import { signInAsSeller } from '../../demo/signInAsSeller';
+import { writeSeller } from '../../demo/writeRecords';
 import { createEmulatorClient } from '../../emulators/connectEmulators';
 import { getEmulatorPorts, readEmulatorAddress } from '../../emulators/emulatorAddress';
 import { createMemoryAuthPersistence } from '../../fakes/memoryAuthPersistence';
 import { createDevServerContext } from '../../functions/createDevServerContext';
 import type { Scenario } from './scenario';
 
-async function signInSeller(values: Map<string, string>, storeSlug: string): Promise<void> {
+async function signInSeller(storage: MemoryStorage, storeSlug: string): Promise<void> {
   const context = createDevServerContext();
   const sellerId = storeSlug === 'new' ? randomUUID() : getDemoSellerId(storeSlug);
   if (storeSlug === 'new') {
@@ -25,8 +25,12 @@ async function signInSeller(values: Map<string, string>, storeSlug: string): Pro
   }
   const address = readEmulatorAddress();
   const connection = { host: address.host, ports: getEmulatorPorts(address) };
-  const client = createEmulatorClient('seller', connection, createMemoryAuthPersistence(values));
-  await signInWithCustomToken(client.auth, await createSellerToken(context, sellerId));
+  const client = createEmulatorClient(
+    'seller',
+    connection,
+    createMemoryAuthPersistence(storage.values),
+  );
+  await signInAsSeller({ auth: client.auth, storage }, sellerId);
   await deleteApp(client.app);
 }
 
@@ -38,6 +42,6 @@ export async function buildInitialStorage({ city = 'abidjan', seller }: Scenario
     const preferences = await loadPersistedStore(storage, preferencesDefinition);
     preferences.setState({ city: createCity(countryCode, name) });
   }
-  if (seller) await signInSeller(storage.values, seller);
+  if (seller) await signInSeller(storage, seller);
   return [...storage.values].map(([name, value]) => ({ name, value }));
 }
