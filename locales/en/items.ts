@@ -42,7 +42,7 @@ export const items = {
     remove: 'Remove this photo',
     errors: {
       unreadable: 'This picture could not be read. Choose another one.',
-      gallery_unavailable:
+      gallery_denied:
         'Etala cannot open your gallery. In your phone’s settings, open Etala and allow Photos.',
     },
   },

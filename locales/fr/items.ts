@@ -42,7 +42,7 @@ export const items = {
     remove: 'Retirer cette photo',
     errors: {
       unreadable: 'Cette image est illisible. Choisissez-en une autre.',
-      gallery_unavailable:
+      gallery_denied:
         'Etala ne peut pas ouvrir votre galerie. Dans les réglages du téléphone, ouvrez Etala et autorisez Photos.',
     },
   },

@@ -5,7 +5,7 @@ import type { ParseResult } from '@/domain/parseResult';
 /** Opens the system's photo picker. Cancelling resolves to an empty list. */
 export async function pickGalleryPhotos(
   maxCount: number,
-): Promise<ParseResult<string[], 'gallery_unavailable'>> {
+): Promise<ParseResult<string[], 'gallery_denied' | 'unreadable'>> {
   try {
     const { assets } = await launchImageLibraryAsync({
       mediaTypes: ['images'],
@@ -15,8 +15,9 @@ export async function pickGalleryPhotos(
     });
     // Older Android pickers ignore selectionLimit.
     return { value: (assets ?? []).slice(0, maxCount).map((asset) => asset.uri) };
-  } catch {
-    return { errorCode: 'gallery_unavailable' };
+  } catch (error) {
+    const isDenied = (error as { code?: string }).code?.includes('PERMISSION');
+    return { errorCode: isDenied ? 'gallery_denied' : 'unreadable' };
   }
 }
 

@@ -1,0 +1,24 @@
+import * as Linking from 'expo-linking';
+import { useTranslation } from 'react-i18next';
+
+import type { PhotoImportErrorCode } from '@/hooks/seller/usePhotoImport';
+
+import { Button, ErrorMessage } from '../ui';
+
+export function PhotoImportError({ errorCode }: { errorCode: PhotoImportErrorCode }) {
+  const { t } = useTranslation();
+  if (errorCode === 'storage_failed') return <ErrorMessage message={t('common.saveFailed')} />;
+  return (
+    <>
+      <ErrorMessage message={t(`items.photos.errors.${errorCode}`)} />
+      {errorCode === 'gallery_denied' && (
+        <Button
+          label={t('common.openSettings')}
+          icon="settings-outline"
+          variant="outline"
+          onPress={() => void Linking.openSettings()}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+
+import { colors, radius, spacing } from '@/constants/theme';
+import { formatCount } from '@/domain/money';
+import { useSellerState } from '@/hooks/seller/useSellerState';
+import { useServices } from '@/hooks/useServices';
+
+import { Button, StateMessage, Text } from '../ui';
+
+function ProgressBar({ restoredCount, totalCount }: { restoredCount: number; totalCount: number }) {
+  const { t } = useTranslation();
+  const percent = Math.min(100, Math.round((100 * restoredCount) / Math.max(1, totalCount)));
+  const label = t('seller.restore.progress', {
+    restored: formatCount(restoredCount),
+    total: formatCount(totalCount),
+  });
+  return (
+    <View accessible role="progressbar" accessibilityLabel={label} style={styles.progress}>
+      <View style={styles.track}>
+        <View style={[styles.bar, { width: `${percent}%` }]} />
+      </View>
+      <Text variant="small" color="textSecondary" align="center">
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+/** The download of the seller's backup after sign-in. */
+export function RestoreProgress() {
+  const { t } = useTranslation();
+  const { sellerSession } = useServices();
+  const progress = useSellerState((state) => state.restoreProgress);
+  const isPaused = useSellerState((state) => state.hasSyncFailed && !state.isSyncing);
+
+  const activeState = progress
+    ? { title: t('seller.restore.progressTitle'), message: t('seller.restore.message') }
+    : { title: t('seller.restore.title') };
+  const pausedState = {
+    title: t('seller.restore.pausedTitle'),
+    message: t('seller.restore.pausedMessage'),
+  };
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      <StateMessage
+        icon={isPaused ? 'cloud-offline-outline' : 'cloud-download-outline'}
+        {...(isPaused ? pausedState : activeState)}
+      >
+        {progress && <ProgressBar {...progress} />}
+        {!progress && !isPaused && (
+          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accentFill} />
+        )}
+        {isPaused && (
+          <Button
+            label={t('common.retry')}
+            icon="refresh"
+            onPress={() => void sellerSession.syncNow()}
+          />
+        )}
+      </StateMessage>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 },
+  progress: { gap: spacing.sm, marginBottom: spacing.sm },
+  track: {
+    height: 8,
+    overflow: 'hidden',
+    borderRadius: radius.full,
+    backgroundColor: colors.divider,
+  },
+  bar: { height: '100%', backgroundColor: colors.accentFill },
+});
