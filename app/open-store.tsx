@@ -1,0 +1,1 @@
+export { OpenStoreScreen as default } from '@/features/store-setup';

@@ -1,0 +1,77 @@
+import type { TFunction } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
+import { Amount, Button, ErrorMessage, Text } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
+import type { Store } from '@/domain/store';
+import type { PendingChange } from '@/services/seller/sellerState';
+
+import { formatTimestamp } from './formatTimestamp';
+
+/** "New item · Robe fleurie". */
+export function describeChange(t: TFunction, change: PendingChange): string {
+  return [t(`seller.backup.changes.${change.type}`), change.subject].filter(Boolean).join(' · ');
+}
+
+interface ChangeRowProps {
+  change: PendingChange;
+  store: Store;
+  onDiscard: (change: PendingChange) => void;
+}
+
+export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
+  const { t } = useTranslation();
+  const { refreshing, onRefresh } = useSyncRefresh();
+  const description = describeChange(t, change);
+
+  return (
+    <View style={styles.row}>
+      <View style={styles.line}>
+        <View style={styles.fill}>
+          <Text numberOfLines={2}>{description}</Text>
+          <Text variant="caption" color="textSecondary">
+            {formatTimestamp(change.createdAt, store.time_zone)}
+          </Text>
+        </View>
+        {change.amountMinor !== null && (
+          <Amount amountMinor={change.amountMinor} currency={store.currency} />
+        )}
+      </View>
+      {change.rejectionCode && (
+        <>
+          <ErrorMessage message={t(`seller.backup.reasons.${change.rejectionCode}`)} />
+          <View style={styles.line}>
+            <Button
+              label={t('seller.backup.discard')}
+              accessibilityLabel={t('seller.backup.discardLabel', { change: description })}
+              variant="outline"
+              onPress={() => onDiscard(change)}
+              style={styles.fill}
+            />
+            <Button
+              label={t('common.retry')}
+              accessibilityLabel={t('seller.backup.retryLabel', { change: description })}
+              isLoading={refreshing}
+              onPress={onRefresh}
+              style={styles.fill}
+            />
+          </View>
+        </>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+  },
+  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  fill: { flex: 1 },
+});

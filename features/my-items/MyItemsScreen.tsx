@@ -1,0 +1,131 @@
+import { FlashList } from '@shopify/flash-list';
+import { router } from 'expo-router';
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { SyncBanner } from '@/components/seller/SyncStatus';
+import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
+import {
+  Button,
+  Footer,
+  Header,
+  IconButton,
+  Screen,
+  SearchField,
+  StateMessage,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
+import { createTypeaheadFilter } from '@/domain/search';
+import { useSellerItems } from '@/hooks/seller/useSellerItems';
+
+import { AddedItemBanner } from './AddedItemBanner';
+import { FilterChips } from './FilterChips';
+import { ItemAction, type ItemActionRequest } from './ItemAction';
+import { matchesFilter, parseItemFilter } from './itemFilters';
+import { ItemRow } from './ItemRow';
+
+interface MyItemsScreenProps {
+  /** The route's `filter` parameter. */
+  filterParameter?: string;
+  /** The item that the seller has just created. */
+  addedItemId?: string;
+}
+
+export function MyItemsScreen({ filterParameter, addedItemId }: MyItemsScreenProps) {
+  const { t } = useTranslation();
+  const items = useSellerItems();
+  const refresh = useSyncRefresh();
+  const [filter, setFilter] = useState(parseItemFilter(filterParameter));
+  /** Null while the search field is closed. */
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const [action, setAction] = useState<ItemActionRequest | null>(null);
+  // The filter splits the names on its first call, so it must outlive a keystroke.
+  const searchItems = useMemo(() => createTypeaheadFilter(items), [items]);
+  const visibleItems = searchItems(searchText ?? '').filter((item) => matchesFilter(item, filter));
+  const isSearching = searchText !== null;
+  const hasItems = items.length > 0;
+
+  function requestAction(request: ItemActionRequest) {
+    Keyboard.dismiss();
+    setAction(request);
+  }
+
+  function showAllItems() {
+    setFilter('all');
+    setSearchText(null);
+  }
+
+  const header = (
+    <Header
+      title={t('items.list.title')}
+      actions={
+        hasItems && (
+          <IconButton
+            icon={isSearching ? 'close' : 'search-outline'}
+            accessibilityLabel={t(isSearching ? 'items.list.closeSearch' : 'items.list.search')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        )
+      }
+    >
+      {isSearching && (
+        <SearchField
+          autoFocus
+          placeholder={t('items.list.search')}
+          value={searchText}
+          onChangeText={setSearchText}
+          maxLength={MAX_SEARCH_TEXT_LENGTH}
+          style={styles.search}
+        />
+      )}
+    </Header>
+  );
+
+  const footer = (
+    <Footer>
+      <Button
+        label={t(addedItemId ? 'items.list.addAnother' : 'items.add')}
+        icon="add"
+        onPress={() => router.push('/items/new')}
+      />
+    </Footer>
+  );
+
+  const emptyState = hasItems ? (
+    <StateMessage
+      icon="search-outline"
+      title={t('items.list.noMatchTitle')}
+      message={t('items.list.noMatchMessage')}
+    >
+      <Button label={t('items.list.showAll')} variant="outline" onPress={showAllItems} />
+    </StateMessage>
+  ) : (
+    <StateMessage title={t('items.list.emptyTitle')} message={t('items.list.emptyMessage')} />
+  );
+
+  return (
+    <Screen header={header} footer={footer}>
+      <SyncBanner />
+      {addedItemId && <AddedItemBanner itemId={addedItemId} />}
+      {hasItems && <FilterChips items={items} selectedFilter={filter} onSelect={setFilter} />}
+      <FlashList
+        key={filter}
+        data={visibleItems}
+        keyExtractor={(item) => item.id}
+        renderItem={({ item }) => <ItemRow item={item} onAction={requestAction} />}
+        ListEmptyComponent={emptyState}
+        maintainVisibleContentPosition={{ disabled: true }}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        {...refresh}
+      />
+      {action && <ItemAction request={action} onChange={setAction} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  search: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+});

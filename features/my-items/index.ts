@@ -1,0 +1,1 @@
+export { MyItemsScreen } from './MyItemsScreen';

@@ -1,0 +1,1 @@
+export { MyStoreHeader, MyStoreScreen } from './MyStoreScreen';

@@ -1,0 +1,150 @@
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
+
+import { Button, ErrorMessage, FormScreen, Text } from '@/components/ui';
+import { colors, radius, spacing, typography } from '@/constants/theme';
+import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
+import { formatPhoneNumber } from '@/domain/phone';
+import { useServices } from '@/hooks/useServices';
+
+import { StepIntro } from './StepIntro';
+import type { CodeRequest, SentCode } from './useCodeRequest';
+import { useSignInErrorText } from './useSignInErrorText';
+
+/** Counts from the clock, because timers pause while the seller reads the SMS in another app. */
+function useRemainingSeconds(endTimeMs: number): number {
+  const [nowMs, setNowMs] = useState(Date.now);
+  const remainingSeconds = Math.max(0, Math.ceil((endTimeMs - nowMs) / 1000));
+  const isRunning = remainingSeconds > 0;
+  useEffect(() => {
+    if (!isRunning) return;
+    const timer = setInterval(() => setNowMs(Date.now()), 1000);
+    return () => clearInterval(timer);
+  }, [isRunning]);
+  return remainingSeconds;
+}
+
+function ResendControl({
+  sentCode,
+  codeRequest,
+}: {
+  sentCode: SentCode;
+  codeRequest: CodeRequest;
+}) {
+  const { t } = useTranslation();
+  const seconds = useRemainingSeconds(sentCode.resendTimeMs);
+
+  if (seconds > 0) {
+    const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
+    return (
+      <Text variant="small" color="textSecondary">
+        {t('seller.signIn.resendIn', { time })}
+      </Text>
+    );
+  }
+  return (
+    <>
+      <Button
+        label={t('seller.signIn.resend')}
+        icon="refresh"
+        variant="outline"
+        isLoading={codeRequest.isSending}
+        onPress={() => void codeRequest.sendCode(sentCode.phone)}
+      />
+      {codeRequest.error && <ErrorMessage message={codeRequest.error} />}
+    </>
+  );
+}
+
+interface CodeStepProps {
+  header: ReactNode;
+  sentCode: SentCode;
+  codeRequest: CodeRequest;
+  canChangeNumber: boolean;
+}
+
+export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: CodeStepProps) {
+  const { t } = useTranslation();
+  const { sellerSession } = useServices();
+  const describeError = useSignInErrorText();
+  const inputRef = useRef<OtpInputRef>(null);
+  const [isChecking, setIsChecking] = useState(false);
+  const [failure, setFailure] = useState<{ message: string; retryCode?: string } | null>(null);
+
+  async function verifyCode(code: string) {
+    setIsChecking(true);
+    setFailure(null);
+    const result = await sellerSession.verifyCode(sentCode.phone, code);
+    setIsChecking(false);
+    if ('value' in result) return;
+    const isRetryable = result.errorCode === 'offline' || result.errorCode === 'unknown';
+    if (!isRetryable) inputRef.current?.clear();
+    setFailure({ message: describeError(result), retryCode: isRetryable ? code : undefined });
+  }
+
+  const retryCode = failure?.retryCode;
+
+  return (
+    <FormScreen header={header}>
+      <View>
+        <StepIntro title={t('seller.signIn.codeTitle')}>{t('seller.signIn.codeMessage')}</StepIntro>
+        <View style={styles.numberRow}>
+          <Text variant="bodyMedium">{formatPhoneNumber(sentCode.phone)}</Text>
+          {canChangeNumber && (
+            <Button
+              label={t('seller.signIn.changeNumber')}
+              variant="link"
+              onPress={codeRequest.reset}
+            />
+          )}
+        </View>
+      </View>
+      <OtpInput
+        ref={inputRef}
+        numberOfDigits={SIGN_IN_CODE_LENGTH}
+        focusColor={colors.textPrimary}
+        hideStick
+        onFilled={(code) => void verifyCode(code)}
+        textInputProps={{ accessibilityLabel: t('seller.signIn.codeLabel') }}
+        textProps={{ maxFontSizeMultiplier: 1.3 }}
+        theme={{
+          containerStyle: styles.digits,
+          pinCodeContainerStyle: styles.digitBox,
+          focusedPinCodeContainerStyle: styles.focusedDigitBox,
+          pinCodeTextStyle: styles.digit,
+        }}
+      />
+      {isChecking && (
+        <View style={styles.numberRow}>
+          <ActivityIndicator color={colors.accentFill} />
+          <Text variant="small" aria-live="polite">
+            {t('seller.signIn.checking')}
+          </Text>
+        </View>
+      )}
+      {failure && <ErrorMessage message={failure.message} />}
+      {retryCode && <Button label={t('common.retry')} onPress={() => void verifyCode(retryCode)} />}
+      <ResendControl sentCode={sentCode} codeRequest={codeRequest} />
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  numberRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
+  digits: { gap: spacing.sm },
+  digitBox: {
+    flex: 1,
+    borderRadius: radius.field,
+    borderColor: colors.inputBorder,
+    backgroundColor: colors.inputBackground,
+  },
+  focusedDigitBox: { borderWidth: 2 },
+  digit: { ...typography.figure, color: colors.textPrimary },
+});

@@ -1,0 +1,2 @@
+export { EditStoreScreen } from './EditStoreScreen';
+export { OpenStoreScreen } from './OpenStoreScreen';
