@@ -30,6 +30,8 @@ async function launchPicker(permissionName: 'camera' | 'gallery') {
     const error = new Error(`the ${permissionName} permission is not granted`);
     throw Object.assign(error, { code: 'ERR_USER_REJECTED_PERMISSIONS' });
   }
+  // The picker stays open until the test kills the app.
+  if (getDevice().pendingPhotos) return new Promise(() => undefined);
   return createPickerResult(await takeNextPhotos());
 }
 
