@@ -56,14 +56,15 @@ const LAYOUT_RULES = `
 .masthead { display: flex; align-items: center; justify-content: space-between; min-height: 56px; }
 .masthead .serif { text-decoration: none; }
 .masthead .meta { color: var(--accentText); }
-footer { margin-top: 32px; padding: 24px 0 12px; border-top: 1px solid var(--divider); }
-footer ul { display: flex; flex-wrap: wrap; column-gap: 20px; }
+footer { margin-top: 32px; padding: 12px 0; border-top: 1px solid var(--divider); }
+footer .serif { margin-top: 12px; font-size: 1.45rem; }
+footer ul { display: grid; grid-template-columns: 1fr 1fr; }
 .pitch { color: var(--accentText); font-weight: 700; }
 .message { justify-items: center; max-width: 440px; margin: 0 auto; padding: 48px 16px; text-align: center; }
 .message p { color: var(--textSecondary); }
-.stall { width: 180px; height: 104px; }
+.stall { width: 180px; margin-bottom: 8px; }
 .stall::after {
-  content: ''; display: block; height: 80px; margin: -8px 17px 0;
+  content: ''; display: block; height: 64px; margin: -8px 17px 0;
   border: solid var(--textPrimary); border-width: 0 2px 16px;
 }
 .stall .awning { position: relative; }
@@ -136,6 +137,7 @@ const ITEM_RULES = `
 .seller div { flex: 1; }
 .tip { display: flex; gap: 8px; }
 .related { margin-top: 32px; }
+.related .pages { margin-top: 8px; }
 `;
 
 const PHONE_RULES = `
@@ -148,6 +150,7 @@ html:has(.order) { scroll-padding-bottom: 84px; }
 `;
 
 const DESKTOP_RULES = `
+footer ul { display: flex; gap: 24px; }
 .storefront { padding: 16px 0 24px; }
 .storefront .container { grid-template-columns: minmax(0, 1fr) 280px; column-gap: 32px; }
 .storefront .avatar { width: 88px; height: 88px; font-size: 2rem; }

@@ -27,6 +27,8 @@ interface LayoutProps {
   metadata?: PageMetadata;
   /** The app's route for the same content. */
   appPath?: string;
+  /** Adds "Open your free store" to the footer. */
+  invitesSellers?: boolean;
   children: Child;
 }
 
@@ -67,7 +69,7 @@ function MetadataTags({ page, title, metadata }: Omit<LayoutProps, 'children'>) 
   );
 }
 
-function Footer({ page }: { page: PageContext }) {
+function Footer({ page, invitesSellers }: Pick<LayoutProps, 'page' | 'invitesSellers'>) {
   const { footer } = page.text.web;
   const otherLanguage = page.language === 'en' ? 'fr' : 'en';
   const links = [
@@ -78,10 +80,14 @@ function Footer({ page }: { page: PageContext }) {
   return (
     <footer class="bar">
       <nav class="container" aria-label={footer.label}>
-        <p class="serif">{footer.pitch}</p>
-        <a class="link pitch" href={page.buildLink('/')}>
-          {footer.pitchLink}
-        </a>
+        {invitesSellers && (
+          <>
+            <p class="serif">{footer.pitch}</p>
+            <a class="link pitch" href={page.buildLink('/')}>
+              {footer.pitchLink}
+            </a>
+          </>
+        )}
         <ul class="meta">
           <li>
             <a class="link" href={page.buildLanguageLink(otherLanguage)} lang={otherLanguage}>
@@ -101,7 +107,7 @@ function Footer({ page }: { page: PageContext }) {
   );
 }
 
-export function Layout({ page, title, metadata, appPath, children }: LayoutProps) {
+export function Layout({ page, title, metadata, appPath, invitesSellers, children }: LayoutProps) {
   const { appName } = page.text.common;
   return (
     <>
@@ -135,7 +141,7 @@ export function Layout({ page, title, metadata, appPath, children }: LayoutProps
             </div>
           </header>
           <main>{children}</main>
-          <Footer page={page} />
+          <Footer page={page} invitesSellers={invitesSellers} />
         </body>
       </html>
     </>

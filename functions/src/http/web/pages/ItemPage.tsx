@@ -104,7 +104,13 @@ export function ItemPage(props: ItemPageProps) {
   };
 
   return (
-    <Layout page={page} title={title} metadata={metadata} appPath={`/i/${listing.id}`}>
+    <Layout
+      page={page}
+      title={title}
+      metadata={metadata}
+      appPath={`/i/${listing.id}`}
+      invitesSellers
+    >
       <div class="container stack item">
         <Gallery {...props} />
         <div class="stack">

@@ -12,7 +12,10 @@ interface MessagePageProps {
 }
 
 export function MessagePage({ page, title, message, action }: MessagePageProps) {
-  const { label, href } = action ?? { label: page.text.common.goHome, href: page.buildLink('/') };
+  const { label, href } = action ?? {
+    label: page.text.web.home.discover,
+    href: page.buildLink('/'),
+  };
   return (
     <Layout page={page} title={title}>
       <Message title={title} message={message}>

@@ -135,6 +135,7 @@ export function StorePage(props: StorePageProps) {
       title={store.name}
       metadata={buildMetadata(props)}
       appPath={`/s/${store.slug}`}
+      invitesSellers
     >
       <Storefront page={page} store={store} />
       <div class="container" id="items">

@@ -3,7 +3,6 @@ import { Hono } from 'hono';
 import type { ServerContext } from '../../../dependencies';
 import { serveMedia } from '../../serveMedia';
 import assets from '../assets.json';
-import { getBasePath } from '../pageContext';
 
 const APP_LINK_HEADERS = { 'Cache-Control': 'public, max-age=3600' };
 
@@ -37,7 +36,7 @@ export function createFileRoutes(serverContext: ServerContext) {
   });
 
   routes.get('/.well-known/apple-app-site-association', (context) => {
-    const components = ['/s/*', '/i/*'].map((path) => ({ '/': getBasePath(settings) + path }));
+    const components = [{ '/': '/s/*' }, { '/': '/i/*' }];
     const details = settings.iosAppId ? [{ appIDs: [settings.iosAppId], components }] : [];
     return context.json({ applinks: { details } }, 200, APP_LINK_HEADERS);
   });

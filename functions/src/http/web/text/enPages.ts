@@ -14,6 +14,7 @@ export const enPages = {
     title: 'The shops of your city, one message away',
     message:
       'Compare prices in your city and order on WhatsApp. Sellers get a free store and a cashier that works without a network.',
+    discover: 'Find shops on Etala',
     playStore: 'Get it on Google Play',
     appStore: 'Download on the App Store',
   },

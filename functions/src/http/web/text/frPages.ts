@@ -16,6 +16,7 @@ export const frPages: typeof enPages = {
     title: 'Les boutiques de votre ville, à un message de vous',
     message:
       'Comparez les prix dans votre ville et commandez sur WhatsApp. Les vendeurs ont une boutique gratuite et une caisse qui marche sans réseau.',
+    discover: 'Trouver des boutiques sur Etala',
     playStore: 'Disponible sur Google Play',
     appStore: 'Télécharger dans l’App Store',
   },
