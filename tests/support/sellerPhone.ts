@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { DEFAULT_LOW_STOCK_THRESHOLD, type ItemInput } from '@/domain/item';
 import type { ParseResult } from '@/domain/parseResult';
 import { calculateSaleTotal, type SaleLine } from '@/domain/sale';
+import { NetworkError } from '@/services/connectivity';
 import type { SaleInput } from '@/services/seller/actions/cashierActions';
 import { writeSessionRecord } from '@/services/seller/local/sessionRecord';
 import { createSellerSession, type SellerSession } from '@/services/seller/sellerSession';
@@ -21,6 +22,8 @@ export interface SellerPhone {
   goOffline(): Promise<void>;
   /** Restores the network and syncs. */
   goOnline(): Promise<void>;
+  /** Fails the requests in flight as their timeout would. They can still reach the server. */
+  expireRequests(): void;
   restart(): Promise<void>;
   close(): Promise<void>;
 }
@@ -32,9 +35,27 @@ export async function storeSellerSignIn(phone: SimulatedPhone, seller: SellerAcc
 }
 
 export async function startSellerPhone(phone: SimulatedPhone): Promise<SellerPhone> {
+  const expireFunctions = new Set<() => void>();
+
+  function createSession() {
+    const { store, runRequest } = phone.context.connectivity;
+    const runExpirableRequest: typeof runRequest = (request, timeoutMs) => {
+      const expiry = new Promise<never>((_resolve, reject) => {
+        expireFunctions.add(() => reject(new NetworkError('request expired by the test')));
+      });
+      return runRequest(() => Promise.race([request(), expiry]), timeoutMs);
+    };
+    const connectivity = { store, runRequest: runExpirableRequest };
+    return createSellerSession({ ...phone.context, connectivity });
+  }
+
   const sellerPhone: SellerPhone = {
     phone,
-    session: createSellerSession(phone.context),
+    session: createSession(),
+    expireRequests() {
+      for (const expireRequest of expireFunctions) expireRequest();
+      expireFunctions.clear();
+    },
     getState: () => sellerPhone.session.state.getState(),
     async goOffline() {
       await sellerPhone.session.syncNow();
@@ -47,7 +68,7 @@ export async function startSellerPhone(phone: SimulatedPhone): Promise<SellerPho
     async restart() {
       sellerPhone.session.stop();
       await phone.restart();
-      sellerPhone.session = createSellerSession(phone.context);
+      sellerPhone.session = createSession();
       await sellerPhone.session.start();
     },
     async close() {

@@ -35,8 +35,8 @@ export async function setUpSeller(project = createIsolatedProject()) {
 }
 
 /** Creates a store and a signed-in phone. */
-export async function setUpStore(city?: City) {
-  const { projectId, firestore } = createIsolatedProject();
+export async function setUpStore(city?: City, project = createIsolatedProject()) {
+  const { projectId, firestore } = project;
   const { seller, store } = await seedStore({ projectId, city });
   const { mediaStore, addPhone } = createPhoneFactory(seller, projectId);
   return {
@@ -56,8 +56,8 @@ export async function setUpStore(city?: City) {
 }
 
 /** Creates a store with one synced draft item. */
-export async function setUpItem(stock: number | null) {
-  const setup = await setUpStore();
+export async function setUpItem(stock: number | null, project = createIsolatedProject()) {
+  const setup = await setUpStore(undefined, project);
   const itemId = randomUUID();
   await getValue(setup.phoneA.session.createItem(itemId, buildItemInput({ stock })));
   await setup.phoneA.session.syncNow();
