@@ -63,8 +63,6 @@ export const cashier = {
   stock: {
     title: 'Stock bas',
     seeAll: 'Voir les {{formattedCount}}',
-    emptyTitle: 'Rien ne manque',
-    emptyMessage: 'Un article apparaît ici quand son stock descend à son seuil d’alerte.',
     restock: 'Ajouter',
     restockItem: 'Ajouter du stock\u00a0: {{name}}',
     quantityAdded: 'Quantité à ajouter',
@@ -131,8 +129,7 @@ export const cashier = {
     overpaidNote:
       'Cette somme sera déduite de son prochain achat à crédit. Si un versement a été noté deux fois, ouvrez-le plus bas et annulez-le.',
     statement: 'Relevé',
-    balanceAfter: 'Reste {{amount}}',
-    paidAtSale: '{{paid}} payés sur {{total}}',
+    paidAtSale: '{{amount}} payés ce jour-là',
     edit: 'Modifier le client',
     missingTitle: 'Client introuvable',
     missingMessage: 'Ce client n’est pas dans vos données sur ce téléphone.',
@@ -152,10 +149,9 @@ export const cashier = {
     emptyTitle: 'Personne ne vous doit',
     emptyMessage:
       'Les ventes à crédit apparaissent ici. Vous pouvez aussi recopier les dettes de votre cahier.',
-    allCustomers: 'Tous les clients',
     payment: 'Versement',
-    remainder: 'Il restera {{amount}} à payer.',
-    settlesDebt: 'La dette sera soldée.',
+    remainder: 'il restera {{amount}}',
+    settlesDebt: 'tout sera réglé',
     recordPayment: 'Enregistrer le versement',
     paymentRecorded: '{{amount}} reçus de {{name}}',
     seeStatement: 'Voir le relevé',

@@ -1,0 +1,5 @@
+import { CashierGate, SalesHistoryScreen } from '@/features/cashier';
+
+export default function SalesHistoryRoute() {
+  return <CashierGate>{(store) => <SalesHistoryScreen store={store} />}</CashierGate>;
+}

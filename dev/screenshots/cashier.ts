@@ -1,0 +1,154 @@
+import type { Scenario, ScenarioContext } from './support/scenario';
+
+const LONG_NAME = 'Adjoua Marie-Christelle Kouassi épouse N’Guessan du grand marché de Treichville';
+const LONG_LABEL =
+  'Terrain viabilisé de 2 500 m² avec titre foncier, route de Bingerville, lot n° 4';
+
+async function pressInOrder({ press }: ScenarioContext, labels: (string | RegExp)[]) {
+  for (const label of labels) await press(label);
+}
+
+function addItem({ press, t }: ScenarioContext, name: string) {
+  return press(t('cashier.sale.addLine', { name }));
+}
+
+export default [
+  { name: 'signed-out', path: '/cashier' },
+  {
+    name: 'reports',
+    path: '/cashier',
+    seller: 'chez-awa',
+    async run({ t, press, fill, capture, scrollDown }) {
+      await capture('today');
+      await press(/^\p{L}+,? \d+ \p{L}+, /u);
+      await capture('past-day');
+      await scrollDown(2000);
+      await capture('lists');
+      await press(t('cashier.stock.restockItem', { name: 'Boubou' }));
+      await fill(t('cashier.stock.quantityAdded'), '12');
+      await capture('restock');
+    },
+  },
+  {
+    name: 'sale',
+    path: '/sales/new',
+    seller: 'chez-awa',
+    async run(context) {
+      const { t, press, fill, capture } = context;
+      await capture('empty-cart');
+      for (const name of ['Pagne', 'Pagne', 'Foulard']) await addItem(context, name);
+      await capture('cart');
+      await fill(t('cashier.sale.findItem'), 'moto');
+      await capture('no-match');
+      await press(t('cashier.sale.creditOrEdit'));
+      await fill(t('cashier.payment.amountReceived'), '25000');
+      await capture('change');
+      await press(t('cashier.sale.editLine', { name: '2 × Pagne' }));
+      await capture('line');
+      await pressInOrder(context, [t('common.close'), t('cashier.statuses.credit')]);
+      await press(t('cashier.payment.save'));
+      await capture('customer-missing');
+      await press(t('cashier.statuses.partial'));
+      await fill(t('cashier.payment.paidNow'), '5 000');
+      await press('Mariam');
+      await capture('partly-paid');
+      await press(t('cashier.payment.save'));
+      await capture('receipt');
+      await press(t('cashier.sale.title'));
+      await addItem(context, 'Chapeau');
+      await press(`${t('cashier.sale.paid')},`);
+      await capture('shortage');
+    },
+  },
+  {
+    name: 'history',
+    path: '/sales',
+    seller: 'chez-awa',
+    async run({ t, press, capture, scrollDown }) {
+      await capture('list');
+      await press(t('cashier.export.title'));
+      await capture('export');
+      await press(t('common.close'));
+      await press(/^2 × Chemise/);
+      await press(t('cashier.receipt.cancel.sale.action'));
+      await capture('cancel');
+      await press(t('cashier.receipt.cancel.sale.confirm'));
+      await capture('cancelled');
+      await press(t('common.back'));
+      await scrollDown(200);
+      await capture('earlier-days');
+      await press(t('cashier.history.paymentFrom', { name: 'Yao' }));
+      await capture('payment-receipt');
+    },
+  },
+  {
+    name: 'debts',
+    path: '/debts',
+    seller: 'chez-awa',
+    async run(context) {
+      const { t, press, fill, capture, openPath } = context;
+      await capture('list');
+      await press('Yao');
+      await fill(t('cashier.debts.payment'), '120 000');
+      await press(t('cashier.debts.recordPayment'));
+      await capture('payment-rejected');
+      await press(t('cashier.debts.seeStatement'));
+      await capture('statement');
+      await press(t('cashier.customer.edit'));
+      await capture('edit-customer');
+      await pressInOrder(context, [t('common.close'), `${t('cashier.kinds.sale')},`]);
+      await press(t('cashier.receipt.cancel.sale.action'));
+      await pressInOrder(context, [t('cashier.receipt.cancel.sale.confirm'), t('common.back')]);
+      await capture('overpaid');
+      await openPath('/customers');
+      await capture('customers');
+      await openPath('/debts/new');
+      await capture('old-debt');
+    },
+  },
+  {
+    name: 'empty',
+    path: '/cashier',
+    seller: 'yop-style',
+    async run({ capture, openPath }) {
+      await capture('reports');
+      for (const path of ['sales', 'debts', 'customers', 'sales/payment', 'receipts/unknown']) {
+        await openPath(`/${path}`);
+        await capture(path.replace('/', '-'));
+      }
+    },
+  },
+  {
+    name: 'extremes-offline',
+    path: '/sales/new',
+    seller: 'lagune-immobilier',
+    async run(context) {
+      const { t, press, fill, capture, setNetwork, waitForIdle } = context;
+      await waitForIdle();
+      await setNetwork('offline');
+      await addItem(context, 'Immeuble');
+      await press(t('cashier.otherAmount'));
+      await fill(t('cashier.sale.amount'), '2500000000');
+      await fill(t('cashier.sale.label'), LONG_LABEL);
+      await capture('free-amount');
+      await press(t('cashier.sale.addToSale'));
+      await capture('cart');
+      await pressInOrder(context, [t('cashier.sale.creditOrEdit'), t('cashier.statuses.partial')]);
+      await fill(t('cashier.payment.paidNow'), '2 500 000 000');
+      await fill(t('cashier.customer.name'), LONG_NAME);
+      await capture('payment');
+      await press(t('cashier.payment.save'));
+      await capture('receipt');
+      await press(t('common.close'));
+      await capture('reports');
+      await press(t('cashier.history.title'));
+      await capture('history');
+      await pressInOrder(context, [t('common.back'), t('cashier.reports.stillOwed')]);
+      await capture('debts');
+      await press('Adjoua');
+      await capture('debt-payment');
+      await press(t('cashier.debts.seeStatement'));
+      await capture('statement');
+    },
+  },
+] satisfies Scenario[];

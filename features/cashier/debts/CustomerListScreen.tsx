@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import {
+  Avatar,
+  Header,
+  ListRow,
+  ListSkeleton,
+  Screen,
+  SearchField,
+  StateMessage,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import type { Customer } from '@/domain/customer';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
+import type { Store } from '@/domain/store';
+import { useCustomers } from '@/hooks/seller/useCashierHistory';
+
+import { CashierList } from '../shared/CashierList';
+import { createCustomerFilter } from '../shared/customerFilter';
+import { openCustomer } from '../shared/openCustomer';
+import { ReadFailure } from '../shared/ReadFailure';
+import { useCashierLabels } from '../shared/useCashierLabels';
+import { useCustomerBalance } from '../shared/useCustomerBalance';
+
+function CustomerRow({ customer, currency }: { customer: Customer; currency: string }) {
+  const { describeBalance } = useCashierLabels();
+  const balanceMinor = useCustomerBalance(customer.id);
+  return (
+    <ListRow
+      title={customer.name}
+      subtitle={describeBalance(balanceMinor, currency)}
+      leading={<Avatar name={customer.name} />}
+      onPress={() => openCustomer(customer.id)}
+    />
+  );
+}
+
+function MatchingCustomers({ queryText, currency }: { queryText: string; currency: string }) {
+  const { t } = useTranslation();
+  const { data: customers, isError, refetch } = useCustomers();
+  const filterCustomers = useMemo(() => createCustomerFilter(customers ?? []), [customers]);
+
+  if (isError) return <ReadFailure onRetry={() => void refetch()} />;
+  if (!customers) return <ListSkeleton photoSize={44} />;
+  return (
+    <CashierList
+      data={filterCustomers(queryText)}
+      keyExtractor={(customer) => customer.id}
+      renderItem={({ item }) => <CustomerRow customer={item} currency={currency} />}
+      ListEmptyComponent={
+        <StateMessage
+          icon="people-outline"
+          title={t('cashier.customer.noMatchTitle')}
+          message={t('cashier.customer.noMatchMessage')}
+        />
+      }
+    />
+  );
+}
+
+/** Every customer, including those who owe nothing. */
+export function CustomerListScreen({ store }: { store: Store }) {
+  const { t } = useTranslation();
+  const [queryText, setQueryText] = useState('');
+  return (
+    <Screen header={<Header title={t('cashier.customer.listTitle')} />}>
+      <SearchField
+        placeholder={t('cashier.customer.find')}
+        value={queryText}
+        onChangeText={setQueryText}
+        maxLength={MAX_NAME_LENGTH}
+        style={styles.searchField}
+      />
+      <MatchingCustomers queryText={queryText} currency={store.currency} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchField: { marginHorizontal: spacing.lg, marginTop: spacing.md, marginBottom: spacing.sm },
+});

@@ -1,0 +1,93 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Footer, Header, IconButton, ListSkeleton, Screen } from '@/components/ui';
+import { UnavailableScreen } from '@/components/UnavailableScreen';
+import type { Store } from '@/domain/store';
+import { useCustomerStatement } from '@/hooks/seller/useCashierHistory';
+
+import { CashierList } from '../shared/CashierList';
+import { ReadFailure } from '../shared/ReadFailure';
+import { SectionTitle } from '../shared/SectionTitle';
+import { CustomerSummary } from './CustomerSummary';
+import { DebtPaymentSheet } from './DebtPaymentSheet';
+import { EditCustomerSheet } from './EditCustomerSheet';
+import { ReminderButton } from './ReminderButton';
+import { StatementRow } from './StatementRow';
+
+export function CustomerScreen({ store, customerId }: { store: Store; customerId: string }) {
+  const { t } = useTranslation();
+  const { data: statement, isError, refetch } = useCustomerStatement(customerId);
+  const [openSheet, setOpenSheet] = useState<'payment' | 'edit' | null>(null);
+  const title = t('cashier.customer.title');
+
+  if (statement === null) {
+    return (
+      <UnavailableScreen
+        icon="person-outline"
+        title={t('cashier.customer.missingTitle')}
+        message={t('cashier.customer.missingMessage')}
+      />
+    );
+  }
+  if (!statement) {
+    return (
+      <Screen header={<Header title={title} />}>
+        {isError ? <ReadFailure onRetry={() => void refetch()} /> : <ListSkeleton />}
+      </Screen>
+    );
+  }
+
+  const { customer, balanceMinor, entries } = statement;
+  const sheetProps = { store, customer, onClose: () => setOpenSheet(null) };
+  const headerActions = (
+    <>
+      <IconButton
+        icon="add"
+        accessibilityLabel={t('cashier.debts.addOld')}
+        onPress={() => router.navigate({ pathname: '/debts/new', params: { customerId } })}
+      />
+      <IconButton
+        icon="pencil-outline"
+        accessibilityLabel={t('cashier.customer.edit')}
+        onPress={() => setOpenSheet('edit')}
+      />
+    </>
+  );
+  const footer = (
+    <Footer>
+      <Button
+        label={t('cashier.debts.recordPayment')}
+        variant="accent"
+        onPress={() => setOpenSheet('payment')}
+      />
+      <ReminderButton store={store} customer={customer} />
+    </Footer>
+  );
+
+  return (
+    <Screen
+      header={<Header title={title} actions={headerActions} />}
+      footer={balanceMinor > 0 && footer}
+    >
+      <CashierList
+        data={entries}
+        keyExtractor={(entry) => entry.id}
+        renderItem={({ item }) => <StatementRow entry={item} currency={store.currency} />}
+        ListHeaderComponent={
+          <>
+            <CustomerSummary
+              customer={customer}
+              balanceMinor={balanceMinor}
+              currency={store.currency}
+            />
+            <SectionTitle title={t('cashier.customer.statement')} />
+          </>
+        }
+      />
+      {openSheet === 'payment' && <DebtPaymentSheet {...sheetProps} />}
+      {openSheet === 'edit' && <EditCustomerSheet {...sheetProps} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,115 @@
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import {
+  Amount,
+  Button,
+  Footer,
+  Header,
+  IconButton,
+  Screen,
+  StateMessage,
+  Text,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import type { Customer } from '@/domain/customer';
+import type { Debt } from '@/domain/ledger';
+import type { Store } from '@/domain/store';
+import { useDebts } from '@/hooks/seller/useCashierFigures';
+
+import { CashierList } from '../shared/CashierList';
+import { ExportButton } from '../shared/ExportButton';
+import { openCustomer } from '../shared/openCustomer';
+import { DebtPaymentSheet } from './DebtPaymentSheet';
+import { DebtRow } from './DebtRow';
+import { ReminderButton } from './ReminderButton';
+
+export function DebtsScreen({ store }: { store: Store }) {
+  const { t } = useTranslation();
+  const { debts, outstandingBalanceMinor } = useDebts();
+  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
+  const [payer, setPayer] = useState<Customer | null>(null);
+
+  function selectDebt({ customer, balanceMinor }: Debt) {
+    if (balanceMinor > 0) setPayer(customer);
+    else openCustomer(customer.id);
+  }
+
+  function openStatement(customerId: string) {
+    setPayer(null);
+    openCustomer(customerId);
+  }
+
+  const headerActions = (
+    <>
+      <IconButton
+        icon="search-outline"
+        accessibilityLabel={t('cashier.customer.find')}
+        onPress={() => router.navigate('/customers')}
+      />
+      <ExportButton />
+    </>
+  );
+  const footer = (
+    <Footer>
+      <Button
+        label={t('cashier.debts.addOld')}
+        icon="add"
+        variant="outline"
+        onPress={() => router.navigate('/debts/new')}
+      />
+    </Footer>
+  );
+  const total = (
+    <View accessible style={styles.total}>
+      <Text variant="small" color="textSecondary">
+        {debtorCount > 0
+          ? t('cashier.debts.owedBy', { count: debtorCount })
+          : t('cashier.debts.emptyTitle')}
+      </Text>
+      <Amount
+        amountMinor={outstandingBalanceMinor}
+        currency={store.currency}
+        variant="figureLarge"
+      />
+    </View>
+  );
+
+  return (
+    <Screen
+      header={<Header title={t('cashier.debts.title')} actions={headerActions} />}
+      footer={footer}
+    >
+      {debts.length === 0 ? (
+        <StateMessage
+          icon="wallet-outline"
+          title={t('cashier.debts.emptyTitle')}
+          message={t('cashier.debts.emptyMessage')}
+        />
+      ) : (
+        <CashierList
+          data={debts}
+          keyExtractor={(debt) => debt.customer.id}
+          renderItem={({ item: debt }) => (
+            <DebtRow debt={debt} currency={store.currency} onPress={() => selectDebt(debt)} />
+          )}
+          ListHeaderComponent={total}
+        />
+      )}
+      {payer && (
+        <DebtPaymentSheet store={store} customer={payer} onClose={() => setPayer(null)}>
+          <ReminderButton store={store} customer={payer} />
+          <Button
+            label={t('cashier.debts.seeStatement')}
+            variant="link"
+            onPress={() => openStatement(payer.id)}
+          />
+        </DebtPaymentSheet>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ total: { padding: spacing.lg, paddingBottom: spacing.sm } });

@@ -1,0 +1,38 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatBusinessDay } from '@/domain/dayFormat';
+import type { StatementEntry } from '@/domain/ledger';
+import { formatAmount } from '@/domain/money';
+import { useLanguage } from '@/hooks/usePreferences';
+
+import { EntryRow } from '../shared/EntryRow';
+import { useCashierLabels } from '../shared/useCashierLabels';
+
+export function StatementRow({ entry, currency }: { entry: StatementEntry; currency: string }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { describeBalance } = useCashierLabels();
+  const { kind, total_minor, paid_minor, is_cancelled } = entry;
+  const isPayment = kind === 'payment';
+
+  const day = formatBusinessDay(entry.business_day, language, 'full');
+  const paidAtSale = t('cashier.customer.paidAtSale', {
+    amount: formatAmount(paid_minor, currency),
+  });
+
+  return (
+    <EntryRow
+      record={entry}
+      title={t(`cashier.kinds.${kind}`)}
+      subtitle={!isPayment && paid_minor > 0 ? `${day}\n${paidAtSale}` : day}
+      amountMinor={isPayment ? -paid_minor : total_minor}
+      currency={currency}
+      isCancelled={is_cancelled}
+      note={
+        is_cancelled
+          ? { label: t('cashier.statuses.cancelled'), tone: 'neutral' }
+          : { label: describeBalance(entry.balanceAfterMinor, currency) }
+      }
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { countDaysBetween } from '@/domain/businessDay';
+import { formatBusinessDay } from '@/domain/dayFormat';
+import type { DayTotal } from '@/domain/salesFigures';
+import { useLanguage } from '@/hooks/usePreferences';
+
+const RELATIVE_DAY_KEYS = ['cashier.today', 'cashier.yesterday'] as const;
+
+interface DayHeaderProps {
+  dayTotal: DayTotal;
+  today: string;
+  currency: string;
+}
+
+export function DayHeader({ dayTotal, today, currency }: DayHeaderProps) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { businessDay, amountReceivedMinor } = dayTotal;
+  const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(businessDay, today)];
+  const isThisYear = businessDay.slice(0, 4) === today.slice(0, 4);
+
+  return (
+    <View accessible role="heading" style={styles.header}>
+      {relativeDayKey ? (
+        <Text variant="subheading">{t(relativeDayKey)}</Text>
+      ) : (
+        <Text variant="bodyBold" style={styles.date}>
+          {formatBusinessDay(businessDay, language, isThisYear ? 'weekdayDayMonth' : 'full')}
+        </Text>
+      )}
+      <View style={styles.total}>
+        <Text variant="caption" color="textSecondary">
+          {t('cashier.history.takings')}
+        </Text>
+        <Amount amountMinor={amountReceivedMinor} currency={currency} variant="smallBold" />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.xl,
+    paddingBottom: spacing.xs,
+  },
+  date: { textTransform: 'capitalize' },
+  total: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+});

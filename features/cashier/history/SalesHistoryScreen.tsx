@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Header, ListSkeleton, Screen, StateMessage } from '@/components/ui';
+import { getEntryOverview } from '@/domain/cashierEntry';
+import type { CashierEntry } from '@/domain/ledger';
+import type { DayTotal } from '@/domain/salesFigures';
+import type { Store } from '@/domain/store';
+import { useToday } from '@/hooks/seller/useCashierFigures';
+import { useSalesHistory } from '@/hooks/seller/useCashierHistory';
+
+import { CashierList } from '../shared/CashierList';
+import { ExportButton } from '../shared/ExportButton';
+import { ReadFailure } from '../shared/ReadFailure';
+import { DayHeader } from './DayHeader';
+import { HistoryRow } from './HistoryRow';
+
+type Row = CashierEntry | { type: 'day'; dayTotal: DayTotal };
+
+function getRowKey(row: Row): string {
+  return row.type === 'day' ? row.dayTotal.businessDay : getEntryOverview(row).record.id;
+}
+
+function History({ store }: { store: Store }) {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { data: days, isError, refetch, hasNextPage, fetchNextPage } = useSalesHistory();
+  const failure = isError ? <ReadFailure onRetry={() => void refetch()} /> : null;
+
+  if (!days) return failure ?? <ListSkeleton photoSize={40} />;
+  if (days.length === 0 && !hasNextPage) {
+    return (
+      <StateMessage
+        icon="receipt-outline"
+        title={t('cashier.history.emptyTitle')}
+        message={t('cashier.history.emptyMessage')}
+      >
+        <Button
+          label={t('cashier.sale.title')}
+          icon="add"
+          variant="accent"
+          onPress={() => router.navigate('/sales/new')}
+        />
+      </StateMessage>
+    );
+  }
+
+  const rows = days.flatMap((day): Row[] => [{ type: 'day', dayTotal: day }, ...day.entries]);
+  return (
+    <CashierList
+      testID="sales-history"
+      data={rows}
+      keyExtractor={getRowKey}
+      getItemType={(row) => row.type}
+      renderItem={({ item: row }) =>
+        row.type === 'day' ? (
+          <DayHeader dayTotal={row.dayTotal} today={today} currency={store.currency} />
+        ) : (
+          <HistoryRow entry={row} store={store} />
+        )
+      }
+      onEndReached={() => {
+        if (hasNextPage) void fetchNextPage();
+      }}
+      ListFooterComponent={failure}
+    />
+  );
+}
+
+export function SalesHistoryScreen({ store }: { store: Store }) {
+  const { t } = useTranslation();
+  return (
+    <Screen header={<Header title={t('cashier.history.title')} actions={<ExportButton />} />}>
+      <History store={store} />
+    </Screen>
+  );
+}

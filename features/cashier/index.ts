@@ -1,0 +1,10 @@
+export { CustomerListScreen } from './debts/CustomerListScreen';
+export { CustomerScreen } from './debts/CustomerScreen';
+export { DebtsScreen } from './debts/DebtsScreen';
+export { OpeningBalanceScreen } from './debts/OpeningBalanceScreen';
+export { SalesHistoryScreen } from './history/SalesHistoryScreen';
+export { ReceiptScreen } from './receipt/ReceiptScreen';
+export { ReportsScreen } from './reports/ReportsScreen';
+export { NewSaleScreen } from './sale/NewSaleScreen';
+export { PaymentScreen } from './sale/PaymentScreen';
+export { CashierGate } from './shared/CashierGate';

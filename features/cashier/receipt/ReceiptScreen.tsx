@@ -1,0 +1,129 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+
+import { Button, Footer, Header, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
+import { UnavailableScreen } from '@/components/UnavailableScreen';
+import { spacing } from '@/constants/theme';
+import { getEntryOverview } from '@/domain/cashierEntry';
+import type { CashierEntry } from '@/domain/ledger';
+import { buildStoreUrl } from '@/domain/links';
+import type { Store } from '@/domain/store';
+import { useCashierEntry } from '@/hooks/seller/useCashierHistory';
+import { useSellerState } from '@/hooks/seller/useSellerState';
+import { useLanguage } from '@/hooks/usePreferences';
+import { useServices } from '@/hooks/useServices';
+
+import { AmountCallout } from '../shared/AmountCallout';
+import { openCustomer } from '../shared/openCustomer';
+import { ReadFailure } from '../shared/ReadFailure';
+import { useCustomerBalance } from '../shared/useCustomerBalance';
+import { useSendMessage } from '../shared/useSendMessage';
+import { CancelEntryButton } from './CancelEntryButton';
+import { buildReceiptContent, formatReceiptMessage } from './receiptContent';
+import { ReceiptPaper } from './ReceiptPaper';
+import { SavedHeader } from './SavedHeader';
+
+interface ReceiptProps {
+  store: Store;
+  /** The change to hand back for a sale just recorded, or null when the receipt is reopened. */
+  changeMinor: number | null;
+}
+
+function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierEntry }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const { config } = useServices();
+  const sendMessage = useSendMessage();
+  const { customer } = getEntryOverview(entry).record;
+  const customerBalanceMinor = useCustomerBalance(customer?.id ?? null);
+  // The slug can still change until the server has accepted the store.
+  const isSlugFinal = useSellerState((state) => state.isStoreSynced);
+
+  const storeUrl = isSlugFinal ? buildStoreUrl(config.publicBaseUrl, store.slug) : null;
+  const context = { store, storeUrl, customerBalanceMinor, language, t };
+  const content = buildReceiptContent(entry, context);
+  const isJustRecorded = changeMinor !== null;
+  const isConfirmation = isJustRecorded && !content.isCancelled;
+
+  const footer = (
+    <Footer>
+      <Button
+        label={t('cashier.receipt.share')}
+        icon="logo-whatsapp"
+        onPress={() => sendMessage(customer?.phone ?? null, formatReceiptMessage(content, t))}
+      />
+      {isJustRecorded && (
+        <Button
+          label={t('cashier.sale.title')}
+          variant="outline"
+          onPress={() => router.dismissTo('/sales/new')}
+        />
+      )}
+    </Footer>
+  );
+
+  return (
+    <Screen
+      background="barBackground"
+      header={isConfirmation ? <SavedHeader /> : <Header title={t('cashier.receipt.title')} />}
+      footer={footer}
+    >
+      <ScrollView contentContainerStyle={styles.content}>
+        {isConfirmation && changeMinor > 0 && (
+          <AmountCallout
+            label={t('cashier.changeDue')}
+            amountMinor={changeMinor}
+            currency={store.currency}
+            tone="success"
+          />
+        )}
+        <ReceiptPaper content={content} />
+        <View>
+          {customer && (
+            <Button
+              label={t('cashier.receipt.seeCustomer')}
+              variant="link"
+              onPress={() => openCustomer(customer.id)}
+            />
+          )}
+          {!content.isCancelled && <CancelEntryButton entry={entry} currency={store.currency} />}
+        </View>
+      </ScrollView>
+    </Screen>
+  );
+}
+
+/** The receipt of a sale, an opening balance or a payment. */
+export function ReceiptScreen({
+  entryId,
+  businessDay,
+  ...props
+}: ReceiptProps & { entryId: string; businessDay: string }) {
+  const { t } = useTranslation();
+  const { data: entry, isError, refetch } = useCashierEntry(entryId, businessDay);
+
+  if (entry) return <Receipt {...props} entry={entry} />;
+  if (entry === null) {
+    return (
+      <UnavailableScreen
+        icon="receipt-outline"
+        title={t('cashier.receipt.missingTitle')}
+        message={t('cashier.receipt.missingMessage')}
+      />
+    );
+  }
+  return (
+    <Screen background="barBackground" header={<Header title={t('cashier.receipt.title')} />}>
+      {isError ? (
+        <ReadFailure onRetry={() => void refetch()} />
+      ) : (
+        <Skeleton style={styles.content}>
+          <SkeletonBlock height={280} />
+        </Skeleton>
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });

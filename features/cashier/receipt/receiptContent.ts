@@ -1,0 +1,128 @@
+import type { TFunction } from 'i18next';
+
+import { getLocalTime } from '@/domain/businessDay';
+import { getEntryOverview } from '@/domain/cashierEntry';
+import { formatBusinessDay } from '@/domain/dayFormat';
+import type { Language } from '@/domain/language';
+import type { CashierEntry } from '@/domain/ledger';
+import { formatAmount, formatCount } from '@/domain/money';
+import { calculateSaleTotal } from '@/domain/sale';
+import type { Store } from '@/domain/store';
+
+interface ReceiptLine {
+  name: string;
+  quantity: number;
+  unitMinor: number;
+  amountMinor: number;
+}
+
+export interface ReceiptFigure {
+  role: 'total' | 'detail' | 'balance';
+  label: string;
+  amountMinor: number;
+}
+
+/** What a receipt says. The screen and the WhatsApp message are both rendered from it. */
+export interface ReceiptContent {
+  storeName: string;
+  currency: string;
+  dateTime: string;
+  customerName: string | null;
+  isCancelled: boolean;
+  lines: ReceiptLine[];
+  figures: ReceiptFigure[];
+  storeUrl: string | null;
+}
+
+interface ReceiptContext {
+  store: Pick<Store, 'name' | 'currency' | 'time_zone'>;
+  storeUrl: string | null;
+  /** The customer's current balance over all their sales, or 0 without a customer. */
+  customerBalanceMinor: number;
+  language: Language;
+  t: TFunction;
+}
+
+function listFigures(entry: CashierEntry, context: ReceiptContext): ReceiptFigure[] {
+  const { customerBalanceMinor, t } = context;
+  const { kind, status, amountMinor } = getEntryOverview(entry);
+  const totalLabel = {
+    sale: t('cashier.total'),
+    opening_balance: t('cashier.kinds.opening_balance'),
+    payment: t('cashier.receipt.paymentReceived'),
+  }[kind];
+  const total: ReceiptFigure = { role: 'total', label: totalLabel, amountMinor };
+  if (status === 'cancelled') return [total];
+
+  const customerBalance = {
+    label: t('cashier.receipt.accountBalance'),
+    amountMinor: Math.max(0, customerBalanceMinor),
+  };
+  if (entry.type === 'payment') return [total, { role: 'balance', ...customerBalance }];
+
+  const { balanceDueMinor } = entry;
+  const paidMinor = amountMinor - balanceDueMinor;
+  const figures: ReceiptFigure[] = [
+    total,
+    { role: 'detail', label: t('cashier.receipt.amountPaid'), amountMinor: paidMinor },
+    { role: 'balance', label: t('cashier.balanceDue'), amountMinor: balanceDueMinor },
+  ];
+  const hasOtherDebts = customerBalanceMinor > balanceDueMinor;
+  return hasOtherDebts ? [...figures, { role: 'detail', ...customerBalance }] : figures;
+}
+
+export function buildReceiptContent(entry: CashierEntry, context: ReceiptContext): ReceiptContent {
+  const { store, storeUrl, language, t } = context;
+  const { record, status } = getEntryOverview(entry);
+  const day = formatBusinessDay(record.business_day, language, 'full');
+  return {
+    storeName: store.name,
+    currency: store.currency,
+    dateTime: `${day}, ${getLocalTime(record.created_at, store.time_zone)}`,
+    customerName: record.customer?.name ?? null,
+    isCancelled: status === 'cancelled',
+    lines: (entry.type === 'sale' ? entry.sale.lines : []).map((line) => ({
+      name: line.label || t('cashier.unnamedLine'),
+      quantity: line.qty,
+      unitMinor: line.unit_minor,
+      amountMinor: calculateSaleTotal([line]),
+    })),
+    figures: listFigures(entry, context),
+    storeUrl,
+  };
+}
+
+/** "2 × 500 F". An asterisk would be read as formatting by WhatsApp. */
+export function formatUnitPrice({ quantity, unitMinor }: ReceiptLine, currency: string): string {
+  return `${formatCount(quantity)} × ${formatAmount(unitMinor, currency)}`;
+}
+
+export function formatReceiptMessage(content: ReceiptContent, t: TFunction): string {
+  const { currency, customerName, storeUrl } = content;
+  const formatField = (label: string, value: string) =>
+    t('cashier.receipt.field', { label, value });
+
+  const paragraphs = [
+    [
+      content.storeName,
+      `${t('cashier.receipt.title')} · ${content.dateTime}`,
+      customerName && formatField(t('cashier.customer.title'), customerName),
+      content.isCancelled && t('cashier.statuses.cancelled').toUpperCase(),
+    ],
+    content.lines.map(
+      (line) =>
+        `${line.name}\n${formatUnitPrice(line, currency)} = ${formatAmount(line.amountMinor, currency)}`,
+    ),
+    content.figures.map(({ label, amountMinor }) =>
+      formatField(label, formatAmount(amountMinor, currency)),
+    ),
+    [
+      t('cashier.receipt.thanks'),
+      storeUrl && formatField(t('cashier.receipt.catalogue'), storeUrl),
+    ],
+  ];
+  return paragraphs
+    .map((textLines) => textLines.filter(Boolean).join('\n'))
+    .filter(Boolean)
+    .join('\n\n');
+}

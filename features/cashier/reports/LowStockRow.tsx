@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Badge, Icon, Text, Touchable } from '@/components/ui';
+import { colors, radius, sizes, spacing } from '@/constants/theme';
+import type { Item } from '@/domain/item';
+
+import { ItemPhoto } from '../shared/ItemPhoto';
+import { useCashierLabels } from '../shared/useCashierLabels';
+
+export function LowStockRow({ item, onRestock }: { item: Item; onRestock: (item: Item) => void }) {
+  const { t } = useTranslation();
+  const { describeStock } = useCashierLabels();
+  const stockText = describeStock(item.stock ?? 0);
+
+  return (
+    <Touchable
+      accessibilityLabel={`${t('cashier.stock.restockItem', { name: item.name })}, ${stockText}`}
+      onPress={() => onRestock(item)}
+      style={styles.row}
+    >
+      <ItemPhoto item={item} />
+      <View style={styles.text}>
+        <Text numberOfLines={2}>{item.name}</Text>
+        <Badge label={stockText} tone={item.stock === 0 ? 'accent' : 'warning'} />
+      </View>
+      <View style={styles.action}>
+        <Icon name="add" size={16} />
+        <Text variant="smallMedium">{t('cashier.stock.restock')}</Text>
+      </View>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
+  text: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  action: {
+    minHeight: sizes.chip,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radius.full,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+  },
+});

@@ -1,0 +1,25 @@
+import { useDeferredValue, useMemo } from 'react';
+
+import { normalizeBarcode } from '@/domain/barcode';
+import { sortRankedItemsFirst } from '@/domain/cart';
+import type { Item } from '@/domain/item';
+import { createTypeaheadFilter } from '@/domain/search';
+import { useBestSellers } from '@/hooks/seller/useCashierFigures';
+import { useSellerItems } from '@/hooks/seller/useSellerItems';
+
+/** Returns the items whose barcode or name matches `queryText`, most sold first. */
+export function useSaleItems(queryText: string): Item[] {
+  const items = useSellerItems();
+  const bestSellers = useBestSellers();
+  const deferredText = useDeferredValue(queryText);
+
+  // The filter indexes every name on first use, so it must outlive each keystroke.
+  const filterItems = useMemo(() => {
+    const rankedItemIds = bestSellers.map(({ itemId }) => itemId);
+    return createTypeaheadFilter(sortRankedItemsFirst(items, rankedItemIds));
+  }, [items, bestSellers]);
+
+  const typedBarcode = normalizeBarcode(deferredText);
+  const barcodeMatches = items.filter(({ barcode }) => barcode === typedBarcode);
+  return barcodeMatches.length > 0 ? barcodeMatches : filterItems(deferredText);
+}

@@ -1,0 +1,19 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { spacing } from '@/constants/theme';
+
+/** A recycling list with the settings that every cashier list needs. */
+export function CashierList<Row>(props: FlashListProps<Row>) {
+  const insets = useSafeAreaInsets();
+  return (
+    <FlashList
+      // By default FlashList would keep a new first row scrolled out of view.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+
+export function SectionTitle({ title, caption }: { title: string; caption?: string }) {
+  return (
+    <View style={styles.row}>
+      <Text variant="subheading" role="heading">
+        {title}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.lg,
+  },
+});
