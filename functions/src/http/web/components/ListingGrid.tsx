@@ -2,6 +2,7 @@
 import { getThumbnailUrl } from '@/domain/links';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
 import { formatAmount } from '@/domain/money';
+import { calculateDropPercent } from '@/domain/priceDrop';
 
 import { buildOrderUrl } from '../orderUrl';
 import type { PageContext } from '../pageContext';
@@ -15,7 +16,7 @@ function ListingCard({ page, listing }: { page: PageContext; listing: Listing })
   const { catalogue, web } = page.text;
   const price = formatAmount(listing.price_minor, listing.currency);
   const previousMinor = getPriceBeforeRecentDrop(listing, Date.now());
-  const percent = previousMinor ? Math.round(100 - (100 * listing.price_minor) / previousMinor) : 0;
+  const percent = previousMinor ? calculateDropPercent(previousMinor, listing.price_minor) : 0;
   return (
     <li class="card">
       <a href={page.buildLink(`/i/${listing.id}`)}>

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { Button, StateMessage } from '@/components/ui';
+import { useSellerState } from '@/hooks/seller/useSellerState';
+import { useServices } from '@/hooks/useServices';
+
+/** Says why the store has no working link. */
+export function UnpublishedStoreMessage() {
+  const { t } = useTranslation();
+  const { config, sellerSession } = useServices();
+  const accessIssue = useSellerState((state) => state.accessIssue);
+  const isSyncing = useSellerState((state) => state.isSyncing);
+  const isStoreRejected = useSellerState((state) =>
+    state.pendingChanges.some(
+      ({ type, rejectionCode }) => type === 'create_store' && rejectionCode,
+    ),
+  );
+
+  if (accessIssue === 'suspended') {
+    return (
+      <StateMessage
+        icon="lock-closed-outline"
+        title={t('share.suspended.title')}
+        message={t('share.suspended.message', { email: config.supportEmail })}
+      />
+    );
+  }
+  if (isStoreRejected || accessIssue === 'sign_in_required') {
+    return (
+      <StateMessage
+        icon="alert-circle-outline"
+        title={t('share.rejected.title')}
+        message={t('share.rejected.message')}
+      >
+        <Button label={t('share.rejected.openBackup')} onPress={() => router.push('/backup')} />
+      </StateMessage>
+    );
+  }
+  return (
+    <StateMessage
+      icon="cloud-offline-outline"
+      title={t('share.unsynced.title')}
+      message={t('share.unsynced.message')}
+    >
+      <Button
+        label={t('share.unsynced.retry')}
+        isLoading={isSyncing}
+        onPress={() => void sellerSession.syncNow()}
+      />
+    </StateMessage>
+  );
+}

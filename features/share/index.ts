@@ -1,0 +1,1 @@
+export { ShareCatalogueScreen } from './ShareCatalogueScreen';
