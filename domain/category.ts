@@ -1,7 +1,7 @@
 import { findMentions, type Mention } from './categoryMentions';
 import type { BusinessType, Category } from './taxonomy';
 
-/** The categories whose goods have accessories. A "coque en cuir" is not a leather good. */
+/** The categories whose hints say what an accessory is for. A "coque orange" is not food. */
 const ACCESSORY_CATEGORIES: Category[] = [
   'phones',
   'computers',
@@ -11,10 +11,13 @@ const ACCESSORY_CATEGORIES: Category[] = [
   'building_materials',
 ];
 
+const CONTAINER_PATTERN = /^(assiette|bag|basket|bassine|bucket|panier|sac|seau)s?$/;
+
 // The head product decides unless several other words agree against it, as in
 // "Carrot brightening body serum".
 const HEAD_WEIGHT = 2.4;
 const MENTION_WEIGHTS = { english: 1.25, french: 1.25, accessories: 0.25, hints: 0.6 };
+const MIN_WEIGHT_MARGIN = 0.2;
 
 const DEFAULT_CATEGORIES: Record<BusinessType, Category> = {
   shop: 'other',
@@ -39,11 +42,18 @@ export function getDefaultCategory(businessType: BusinessType): Category {
   return DEFAULT_CATEGORIES[businessType];
 }
 
+/** True for "sac de riz" and "bucket of paint", which sell the contents. */
+function isContainerOf({ phrase }: Mention, next: Mention | undefined): boolean {
+  const isBulkGood = next?.category === 'food' || next?.category === 'building_materials';
+  return CONTAINER_PATTERN.test(phrase) && isBulkGood && next.kind !== 'hints' && !next.isAdjacent;
+}
+
 /** Returns the first product that `mentions` names, or the last noun of its English compound. */
 function findHead(mentions: Mention[]): Mention | undefined {
   const firstIndex = mentions.findIndex(({ kind, isExtra }) => kind !== 'hints' && !isExtra);
   if (firstIndex === -1) return undefined;
   const [first, ...following] = mentions.slice(firstIndex);
+  if (first && isContainerOf(first, following[0])) return findHead(following);
   let head = first;
   for (const mention of following) {
     const canBeHead = mention.kind === 'english' || mention.kind === 'accessories';
@@ -53,24 +63,25 @@ function findHead(mentions: Mention[]): Mention | undefined {
   return head;
 }
 
-/** Returns the category with the most weight in `mentions`; the first mentioned wins a tie. */
+/** Returns the category with the most weight in `mentions`, unless another is nearly equal. */
 function selectCategory(mentions: Mention[], head?: Mention): Category | undefined {
   const weights = new Map<Category, number>();
   for (const mention of mentions) {
     const weight = mention === head ? HEAD_WEIGHT : MENTION_WEIGHTS[mention.kind];
     weights.set(mention.category, (weights.get(mention.category) ?? 0) + weight);
   }
-  return [...weights].sort((first, second) => second[1] - first[1])[0]?.[0];
+  const [best, runnerUp] = [...weights].sort((first, second) => second[1] - first[1]);
+  return best && best[1] - (runnerUp?.[1] ?? 0) >= MIN_WEIGHT_MARGIN ? best[0] : undefined;
 }
 
-/** Returns the category that `name` suggests, or null when the lexicon knows none of its words. */
+/** Returns the category that `name` suggests, or null when its words are unknown or conflict. */
 export function inferCategory(name: string): Category | null {
   const mentions = findMentions(name);
   const head = findHead(mentions);
   if (head?.kind !== 'accessories') return selectCategory(mentions, head) ?? null;
 
-  const owners = mentions.filter(
-    ({ kind, category }) => kind !== 'accessories' && ACCESSORY_CATEGORIES.includes(category),
+  const owners = mentions.filter(({ kind, category }) =>
+    kind === 'hints' ? ACCESSORY_CATEGORIES.includes(category) : kind !== 'accessories',
   );
   return selectCategory(owners, findHead(owners)) ?? head.category;
 }

@@ -3,8 +3,15 @@ import { distance } from 'fastest-levenshtein';
 import { CATEGORY_LEXICONS } from './categoryLexicon';
 import { MAX_SEARCH_TEXT_LENGTH } from './limits';
 import { CATEGORY_NAME_TEXT } from './searchCategoryNames';
+import { DESCRIPTORS } from './searchDescriptors';
 import { SYNONYM_RULES } from './searchSynonyms';
-import { createWord, isFillerToken, removePluralSuffix, splitTokens } from './searchWords';
+import {
+  createWord,
+  isFillerToken,
+  isNumeric,
+  removePluralSuffix,
+  splitTokens,
+} from './searchWords';
 
 const LETTER_RUN_PATTERN = /[\p{L}\p{M}]+/gu;
 const MIN_CORRECTED_LENGTH = 3;
@@ -39,12 +46,13 @@ export function createVocabulary(texts: string[]): Vocabulary {
 
 let builtInVocabulary: Vocabulary | undefined;
 
-/** The words of the synonym table, the category lexicon with its brands, and the category names. */
+/** Every word of the built-in tables: goods, brands, trades and descriptors. */
 export function getBuiltInVocabulary(): Vocabulary {
   return (builtInVocabulary ??= createVocabulary([
     ...SYNONYM_RULES,
     ...Object.values(CATEGORY_LEXICONS).flatMap((lexicon) => Object.values(lexicon)),
     CATEGORY_NAME_TEXT,
+    DESCRIPTORS,
   ]));
 }
 
@@ -59,7 +67,9 @@ function countEdits(typed: string, expected: string): number {
   const singular = removePluralSuffix(expected);
   const countEditsTo = (form: string) => {
     const editCount = distance(typed, form);
-    return editCount === 2 && isAdjacentSwap(typed, form) ? 1 : editCount;
+    if (editCount === 2 && isAdjacentSwap(typed, form)) return 1;
+    // A swap or an omission is likelier than one particular wrong letter.
+    return typed.length < form.length ? editCount : editCount + 0.1;
   };
   // The listed form wins a tie, because the other one may not be a word.
   return Math.min(
@@ -96,16 +106,25 @@ function listCandidates(token: string, vocabulary: Vocabulary): string[] {
   ].slice(0, MAX_CANDIDATES_PER_WORD);
 }
 
+function isKnownToken(token: string): boolean {
+  return isFillerToken(token, 0, [token]) || getBuiltInVocabulary().has(createWord(token).stem);
+}
+
+/** Returns the longest token of `queryText` that neither is nor starts a built-in word. */
+export function findRareToken(queryText: string): string | undefined {
+  const startsKnownWord = (token: string) =>
+    [...getBuiltInVocabulary().values()].some((word) => word.token.startsWith(token));
+  return splitTokens(queryText)
+    .filter((token) => token.length > MIN_CORRECTED_LENGTH && !isNumeric(token))
+    .sort((first, second) => second.length - first.length)
+    .find((token) => !isKnownToken(token) && !startsKnownWord(token));
+}
+
 /** Returns the words of `queryText`, as typed, that may be misspelled. */
 export function listUnknownWords(queryText: string): string[] {
-  const vocabulary = getBuiltInVocabulary();
   return [...new Set(queryText.match(LETTER_RUN_PATTERN))].filter((typedWord) => {
     const token = getToken(typedWord);
-    return (
-      token.length >= MIN_CORRECTED_LENGTH &&
-      !isFillerToken(token, 0, [token]) &&
-      !vocabulary.has(createWord(token).stem)
-    );
+    return token.length >= MIN_CORRECTED_LENGTH && !isKnownToken(token);
   });
 }
 

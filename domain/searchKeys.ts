@@ -1,7 +1,7 @@
 import type { Listing, StoreSummary } from './listing';
 import { parseQuery, type QueryTerm, type WordPattern } from './searchQuery';
 import { isCommonStem } from './searchSelectivity';
-import { MIN_PREFIX_LENGTH, extractNameWords, isNumeric } from './searchWords';
+import { MIN_PREFIX_LENGTH, extractNameWords, isNumeric, type Word } from './searchWords';
 import type { BusinessType, Category } from './taxonomy';
 
 /** Every entry has this key, so a search without text uses the same indexes as one with text. */
@@ -40,8 +40,13 @@ export function getCategoryKey(category: Category): string {
   return `#${category}`;
 }
 
+/** Surrogates are masked, because Firestore rejects a string that ends in half a pair. */
+export function getPrefixKey(text: string, length = MAX_KEY_LENGTH): string {
+  return text.slice(0, length).replace(/[\uD800-\uDFFF]/g, '_');
+}
+
 function getPairComponent(text: string): string {
-  return text.slice(0, isNumeric(text) ? MAX_KEY_LENGTH : MIN_PREFIX_LENGTH);
+  return getPrefixKey(text, isNumeric(text) ? MAX_KEY_LENGTH : MIN_PREFIX_LENGTH);
 }
 
 function getPairKey(firstComponent: string, secondComponent: string): string {
@@ -54,19 +59,24 @@ function listPairs<Value>(values: Value[]): [Value, Value][] {
   );
 }
 
-function listPrefixKeys(text: string): string[] {
-  const longestKey = text.slice(0, MAX_KEY_LENGTH);
-  if (isNumeric(text) || text.length < MIN_PREFIX_LENGTH) return [longestKey];
+function getWholeWordKey(stem: string): string {
+  return `=${getPrefixKey(stem)}`;
+}
+
+function listPrefixKeys({ text }: Word): string[] {
+  if (isNumeric(text) || text.length < MIN_PREFIX_LENGTH) return [];
+  const longestKey = getPrefixKey(text);
   return Array.from({ length: longestKey.length - MIN_PREFIX_LENGTH + 1 }, (_value, index) =>
     longestKey.slice(0, MIN_PREFIX_LENGTH + index),
   );
 }
 
 function buildTextKeys(text: string): string[] {
-  const words = extractNameWords(text).map((word) => word.text);
-  const components = [...new Set(words.map(getPairComponent))];
+  const words = extractNameWords(text);
+  const components = [...new Set(words.map(({ stem }) => getPairComponent(stem)))];
+  const wordKeys = words.flatMap((word) => [getWholeWordKey(word.stem), ...listPrefixKeys(word)]);
   const pairKeys = listPairs(components).map((pair) => getPairKey(...pair));
-  return [...new Set([...words.flatMap(listPrefixKeys), ...pairKeys])];
+  return [...new Set([...wordKeys, ...pairKeys])];
 }
 
 /** The `search_keys` of a `search_entries` document. */
@@ -87,28 +97,35 @@ function estimateRarity({ stem }: WordPattern): number {
 
 /** Returns one key that every name satisfying all of `patterns` has. */
 function selectKey(patterns: WordPattern[]): string {
-  const stems = [...patterns]
-    .sort((first, second) => estimateRarity(second) - estimateRarity(first))
-    .map(({ stem }) => stem);
-  const [rarestStem = UNIVERSAL_KEY] = stems;
-  const firstComponent = getPairComponent(rarestStem);
-  const secondComponent = stems.map(getPairComponent).find((other) => other !== firstComponent);
-  return secondComponent === undefined
-    ? rarestStem.slice(0, MAX_KEY_LENGTH)
-    : getPairKey(firstComponent, secondComponent);
-}
-
-function listTermKeys(terms: QueryTerm[]): string[] {
-  const combinations = terms.reduce<WordPattern[][]>(
-    (partials, { alternatives }) =>
-      partials.flatMap((partial) => alternatives.map((patterns) => [...partial, ...patterns])),
-    [[]],
+  const [rarest, ...others] = [...patterns].sort(
+    (first, second) => estimateRarity(second) - estimateRarity(first),
   );
-  return [...new Set(combinations.map(selectKey))];
+  if (!rarest) return UNIVERSAL_KEY;
+  const firstComponent = getPairComponent(rarest.stem);
+  const secondComponent = others
+    .map(({ stem }) => getPairComponent(stem))
+    .find((component) => component !== firstComponent);
+  if (secondComponent !== undefined) return getPairKey(firstComponent, secondComponent);
+  return rarest.prefix ? getPrefixKey(rarest.stem) : getWholeWordKey(rarest.stem);
 }
 
-function estimateTermRarity({ alternatives: [typedPatterns = []] }: QueryTerm): number {
-  return Math.max(...typedPatterns.map(estimateRarity));
+/**
+ * Returns keys for each alternative of `term`. The first `pairedCount` alternatives are paired
+ * with every alternative of `partner`, which takes more keys and reads fewer entries.
+ */
+function listTermKeys(term: QueryTerm, partner: QueryTerm | undefined, pairedCount: number) {
+  const keys = term.alternatives.flatMap((patterns, index) =>
+    partner && index < pairedCount
+      ? partner.alternatives.map((partnerPatterns) => selectKey([...patterns, ...partnerPatterns]))
+      : selectKey(patterns),
+  );
+  return [...new Set(keys)];
+}
+
+/** Everyday words have the most synonyms, so each alternative makes a term less rare. */
+function estimateTermRarity({ alternatives }: QueryTerm): number {
+  const [typedPatterns = []] = alternatives;
+  return Math.max(...typedPatterns.map(estimateRarity)) - Math.min(alternatives.length / 2, 2.5);
 }
 
 /**
@@ -120,9 +137,11 @@ export function selectQueryKeys(queryText: string): string[] {
   const terms = parseQuery(queryText).sort(
     (first, second) => estimateTermRarity(second) - estimateTermRarity(first),
   );
-  if (terms.length === 0 && queryText.trim() !== '') return [];
-  for (const selectedTerms of [...listPairs(terms), ...terms.map((term) => [term])]) {
-    const keys = listTermKeys(selectedTerms);
+  const [term, partner] = terms;
+  if (!term) return queryText.trim() === '' ? [UNIVERSAL_KEY] : [];
+
+  for (let pairedCount = term.alternatives.length; pairedCount >= 0; pairedCount--) {
+    const keys = listTermKeys(term, partner, pairedCount);
     if (keys.length <= MAX_QUERY_KEY_COUNT) return keys;
   }
   return [UNIVERSAL_KEY];

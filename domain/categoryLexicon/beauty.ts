@@ -17,7 +17,10 @@ export const BEAUTY: Lexicon = {
     mouthwash, dental floss, sanitary pads, tampons, menstrual cup, diapers, wipes, sanitizer,
     condoms, vitamins, supplement, thermometer, blood pressure monitor, body milk, cleansing milk,
     rose water, makeup bag, cosmetic bag, makeup brush, manicure set, wax strips, hair removal,
-    highlighter, headband, knee brace`,
+    highlighter, headband, knee brace, tea tree, makeup mirror, massage gun, massage chair,
+    peeling oil, perfume oil, first aid kit, cotton buds, cotton wool, nail stickers, nail cutter,
+    nail care, skin care, hair care, shower cap, hair bonnet, body polish, hot water bottle,
+    creatine, whey protein`,
   french: `
     parfum, eau de toilette, eau de parfum, brume, musc, déo, crème, lait corporel, lait de corps,
     lait de toilette, lait hydratant, lait éclaircissant, lait clarifiant, pommade, baume,
@@ -34,7 +37,10 @@ export const BEAUTY: Lexicon = {
     lingettes, préservatifs, vitamines, complément alimentaire, paracétamol, pansement,
     thermomètre, tensiomètre, bandeau, serre-tête, pince à cheveux, cire à épiler,
     bandes épilatoires, trousse de toilette, gratte-langue, fil dentaire, huile de jojoba,
-    orthèse, attelle, genouillère, casque séchoir`,
+    orthèse, attelle, genouillère, casque séchoir, pistolet de massage, appareil de massage,
+    masseur, arbre à thé, premiers soins, bonnet de bain, bonnet de nuit, bonnet perruque,
+    coton-tige, argile, gant de toilette, filet de bain, huile de coco, huile de nigelle,
+    huile d'amande, huile de carotte, lait démaquillant, gélules, comprimés`,
   hints: `
     hair, cheveux, capillaire, skin, peau, face, facial, visage, body, corps, nail, ongles, lip,
     lèvres, eye, yeux, eyebrow, sourcils, beard, barbe, teeth, dents, dentaire, dental, beauty,
@@ -46,5 +52,6 @@ export const BEAUTY: Lexicon = {
     oral-b, gillette, rexona, dettol, pampers, yves rocher, mixa, lattafa, darling, x-pression,
     skincare, cleansing, firming, peel, spot, pimples, dread, nappy, chébé, ricin, nigelle,
     bioderma, clarins, eucerin, avène, roche-posay, dior, kemei, wahl, babyliss, barber, haleine,
-    médical`,
+    médical, musk, gluta, glutathione, tone, teint, taches, clay, toe, foot, vergetures, anti-âge,
+    niacinamide, hyaluronic, kojic, cuticle, rhinestone, victoria secret`,
 };

@@ -11,7 +11,7 @@ export const COMPUTERS: Lexicon = {
     memory card, sd card, hard drive, hard disk, external drive, enclosure, motherboard,
     graphics card, sound card, capture card, graphics tablet, drawing tablet, laptop bag,
     laptop backpack, laptop sleeve, laptop stand, laptop cooler, software, antivirus, presenter,
-    joystick, gamepad, game controller`,
+    joystick, gamepad, game controller, mice, laptop charger, laptop battery, usb adapter`,
   french: `
     ordinateur, ordi, pc, pc portable, unité centrale, station de travail, serveur, moniteur,
     clavier, souris, tapis de souris, imprimante, photocopieuse, photocopieur, cartouche, encre,
@@ -23,7 +23,8 @@ export const COMPUTERS: Lexicon = {
     mac mini, thinkpad, ideapad, thinkcentre, thinkbook, elitebook, probook, zbook, elitedesk,
     prodesk, pavilion, latitude, inspiron, optiplex, vostro, alienware, vivobook, zenbook,
     surface pro, laserjet, deskjet, officejet, pixma, ecotank, geforce, ssd, hdd, mac book,
-    surface book, pâte thermique, câble usb, rallonge usb, étiqueteuse`,
+    surface book, pâte thermique, câble usb, rallonge usb, étiqueteuse, surface go, vaio,
+    chargeur ordinateur, chargeur pc, support ventilé`,
   accessories: `
     cable, adapter, adaptor, converter, splitter, hub, stand, power supply, adaptateur,
     convertisseur, cordon, support, boîtier`,
@@ -33,5 +34,5 @@ export const COMPUTERS: Lexicon = {
     windows, logitech, canon, epson, brother, kyocera, ricoh, sandisk, kingston, seagate, tp-link,
     d-link, tenda, cisco, mikrotik, starlink, hdmi, vga, rj45, ethernet, wifi, otg, usb, gamer,
     gaming, desktop, notebook, ups, informatique, impression, gigabyte, kaspersky, cpu, gpu, mbps,
-    ghz, réseau, network`,
+    ghz, réseau, network, ergonomic, dpi`,
 };

@@ -12,7 +12,9 @@ export const FASHION: Lexicon = {
     bag, handbag, tote, backpack, purse, wallet, suitcase, luggage, briefcase, wristwatch, watch,
     sunglasses, eyeglasses, jewellery, jewelry, necklace, pendant, earrings, bangle, anklet,
     wedding ring, engagement ring, cufflinks, brooch, waist beads, fabric, lace material, capris,
-    cargo shorts, denim shorts, overcoat, turtleneck`,
+    cargo shorts, denim shorts, overcoat, turtleneck, stand collar, school bag, shoulder bag,
+    crossbody bag, key holder, keychain, card holder, nightdress, bathrobe, waistcoat,
+    kaftan dress`,
   french: `
     vêtement, habit, tenue, robe, jupe, chemise, chemisier, chemisette, tee-shirt, polo, tricot,
     débardeur, tunique, pull, sweat, gilet, veste, blouson, manteau, doudoune, imperméable,
@@ -26,11 +28,13 @@ export const FASHION: Lexicon = {
     djellaba, djalaba, jalabiya, gandoura, takchita, abaya, kimono, agbada, dashiki, buba, gele,
     aso oke, aso ebi, adire, ankara, kitenge, kanga, leso, dera, kaba, kanzu, shuka, friperie,
     mitumba, okrika, layette, barboteuse, grenouillère, smoking, col roulé, body bébé,
-    body enfant, monture, djallaba, jellaba, djalabé, jalabé, tailleur femme, pyjama`,
+    body enfant, monture, djallaba, jellaba, djalabé, jalabé, tailleur femme, pyjama, porte-clés,
+    porte-cartes, tenu, chaîne en or, chaîne en argent, bretelles, paréo`,
   hints: `
     wax, ensemble, short, top, slip, cap, tie, ring, gloves, gants, denim, cotton, coton, soie,
     silk, satin, dentelle, lace, sleeve, sleeved, manches, col, collar, brodé, wear, maternity,
     senator, native, complet, zara, lacoste, gucci, chanel, louis vuitton, levis, ralph lauren,
     vlisco, uniwax, getzner, rolex, casio, curren, naviforce, ray-ban, capuche, hooded, slim fit,
-    printed, versace, traditionnel`,
+    printed, versace, traditionnel, sleeveless, streetwear, neck, crochet, taille m, taille l, xl,
+    xxl, baptême`,
 };

@@ -34,7 +34,7 @@ export const FOOD: Lexicon = {
     fufu, eba, amala, semovita, egusi, ogbono, jollof, suya, kilishi, akara, moi moi, puff puff,
     chin chin, zobo, kunu, ponmo, waakye, banku, kenkey, kelewele, shito, sobolo, ugali, unga,
     sukuma, chapati, mandazi, samosa, pilau, githeri, nyama choma, omena, matoke, injera, tajine,
-    harissa`,
+    harissa, clou de girofle, graines de chia`,
   hints: `
     huile, oil, lait, eau, fruit, orange, citron, lemon, menthe, vanille, curcuma, girofle,
     moringa, snack, chips, menu, plat, repas, meal, braisé, grillé, fumé, fried, grilled, smoked,

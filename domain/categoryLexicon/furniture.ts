@@ -4,11 +4,11 @@ export const FURNITURE: Lexicon = {
   english: `
     furniture, sofa, couch, settee, armchair, recliner, chair, stool, bench, bean bag, table,
     desk, coffee table, dining set, dressing table, tv stand, tv console, tv unit, bed, bunk bed,
-    cot, crib, headboard, mattress, nightstand, wardrobe, closet, cupboard, cabinet,
-    chest of drawers, dresser, sideboard, shelf, shelves, bookshelf, bookcase, shoe rack,
-    clothes rack, coat rack, room divider, mirror, curtains, blinds, carpet, rug, pillow,
-    throw pillow, cushion, duvet, blanket, bedsheet, bed sheet, mosquito net, wall art,
-    wall clock, photo frame, lamp shade, table lamp, floor lamp, chandelier`,
+    crib, headboard, mattress, nightstand, wardrobe, closet, cupboard, cabinet, chest of drawers,
+    dresser, sideboard, shelf, shelves, bookshelf, bookcase, shoe rack, clothes rack, coat rack,
+    room divider, mirror, curtains, blinds, carpet, rug, pillow, throw pillow, cushion, duvet,
+    blanket, bedsheet, bed sheet, mosquito net, wall art, wall clock, photo frame, lamp shade,
+    table lamp, floor lamp, chandelier, baby cot`,
   french: `
     meuble, mobilier, canapé, fauteuil, divan, banquette, pouf, chaise, tabouret, banc, salon,
     salle à manger, chambre à coucher, bureau, guéridon, coiffeuse, lit, berceau, sommier,

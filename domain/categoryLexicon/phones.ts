@@ -9,7 +9,8 @@ export const PHONES: Lexicon = {
     portable speaker, power bank, powerbank, charging bank, screen protector, screen guard,
     tempered glass, selfie stick, ring light, tripod, gimbal, stylus, sim card, airtime,
     car charger, phone holder, walkie talkie, galaxy watch, redmi watch, phone cooler,
-    usb-c cable, type-c cable, lightning cable, data cable`,
+    usb-c cable, type-c cable, lightning cable, data cable, finger sleeves, phone stand,
+    phone case, wall charger, fast charger, travel charger`,
   french: `
     téléphone, téléphone portable, cellulaire, tablette, montre connectée, montre intelligente,
     montre bluetooth, bracelet connecté, écouteur, oreillette, casque bluetooth, casque audio,
@@ -19,7 +20,7 @@ export const PHONES: Lexicon = {
     iphone, ipad, airpods, galaxy, redmi, camon, tecno, infinix, itel, oppo, vivo, realme, nokia,
     motorola, oneplus, google pixel, wiko, poco, blackberry, umidigi, ulefone, blackview, doogee,
     oukitel, gionee, alcatel, zte, xperia, freebuds, freepods, matepad, câble de charge,
-    câble type-c, boîtier de charge`,
+    câble type-c, boîtier de charge, chargeur rapide, chargeur secteur, support téléphone`,
   accessories: `
     case, cover, back cover, pouch, charger, charging cable, charging station, battery, screen,
     lcd, holder, earpads, microphone, speaker, coque, housse, étui, chargeur, écran, afficheur,
@@ -27,5 +28,6 @@ export const PHONES: Lexicon = {
   hints: `
     samsung, huawei, xiaomi, honor, apple, oraimo, anker, baseus, jbl, zealot, android, ios, sim,
     dual sim, mah, rom, tws, amoled, magsafe, lightning, bluetooth, selfie, mobile, tablet, tab,
-    pro max, spark, phantom, buds, fast charging, charge rapide, hmd, 4g, 5g, lte, lite, charging`,
+    pro max, spark, phantom, buds, fast charging, charge rapide, hmd, 4g, 5g, lte, lite, charging,
+    ericsson, xs, note, stockage`,
 };

@@ -65,8 +65,9 @@ kaftan, caftan, قفطان
 djellaba, jellaba, djalaba, djallaba, jalabiya, jalabia, kanzu, جلابة
 abaya, عباية
 thrift, friperie, fripe, mitumba, okrika, yougou yougou
-shoe, chaussure, soulier, footwear, viatu, حذاء, أحذية > sneakers, baskets, sandal, sandale, boot,
-  botte, bottine, escarpin, mocassin, loafer
+shoe, chaussure > baskets, sandal, sandale, sneakers, boot, botte, bottine, escarpin, mocassin,
+  loafer
+shoe, chaussure, soulier, footwear, viatu, حذاء, أحذية
 sneakers, trainers, baskets, tennis
 sandal, sandale, sandalette
 slippers, slides, flip flops, claquettes, tongs, tapettes, pantoufles > babouches

@@ -1,6 +1,7 @@
 import type { Listing } from '@/domain/listing';
 import { createQueryMatcher } from '@/domain/search';
 import { findCategoryByName } from '@/domain/searchCategoryNames';
+import { findRareToken } from '@/domain/searchCorrection';
 import { getCategoryKey, selectQueryKeys } from '@/domain/searchKeys';
 
 import { scanPage, type Page, type PageLimits } from './scanPage';
@@ -18,10 +19,9 @@ export function findListings(index: SearchIndex, search: ListingSearch): Promise
   const { text, after, isEligible = () => true } = search;
   const matchesName = createQueryMatcher(text);
   const namedCategory = findCategoryByName(text);
-  const keys = [
-    ...selectQueryKeys(text),
-    ...(namedCategory ? [getCategoryKey(namedCategory)] : []),
-  ];
+  // The pair key of "samsumg galaxy" selects every Samsung Galaxy, and the typo's own key none.
+  const nameKeys = selectQueryKeys(findRareToken(text) ?? text);
+  const keys = namedCategory ? [...nameKeys, getCategoryKey(namedCategory)] : nameKeys;
   if (keys.length === 0) return Promise.resolve({ matches: [], resumeAfter: null });
 
   return scanPage<Listing>(

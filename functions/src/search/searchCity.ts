@@ -5,6 +5,7 @@ import {
   listCorrections,
   listUnknownWords,
 } from '@/domain/searchCorrection';
+import { getPrefixKey } from '@/domain/searchKeys';
 import type { SearchCriteria, SearchResponse } from '@/domain/searchRequest';
 import { MIN_PREFIX_LENGTH, extractNameWords } from '@/domain/searchWords';
 
@@ -60,7 +61,7 @@ function hasResults({ listings, stores }: SearchResponse): boolean {
 async function readCityVocabulary(index: SearchIndex, { cityId, text }: SearchCriteria) {
   const keys = listUnknownWords(text)
     .flatMap(extractNameWords)
-    .map((word) => word.text.slice(0, MIN_PREFIX_LENGTH))
+    .map((word) => getPrefixKey(word.text, MIN_PREFIX_LENGTH))
     .slice(0, 3);
   if (keys.length === 0) return createVocabulary([]);
   const batch = { keys, after: null, limit: VOCABULARY_SAMPLE_SIZE };

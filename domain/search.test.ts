@@ -1,0 +1,77 @@
+import fc from 'fast-check';
+
+import { createTypeaheadFilter, matchesQuery } from './search';
+
+describe.each([
+  ['RÉFRIGÉRATEUR 2PORTES', ['refrigerateur', 'réfri', 'frigo', 'fridge', '2 portes'], ['four']],
+  ['Œufs frais', ['oeufs', 'oeuf', 'eggs'], ['boeuf']],
+  ['iPhone 13 128Go', ['iphone 13', '13 iphone', 'iphone13', '128 gb'], ['iphone 12', 'iphone 1']],
+  ['Robe mariage', ['robe de mariage', 'robes', 'wedding dress'], ['robe enfant']],
+  ['TV Samsung 43"', ['tv', 'télé samsung', 'tv 43 pouces'], ['tv lg']],
+  ['Samsung Galaxy A15', ['a15', 'galaxy a 15', 'téléphone samsung'], ['s15', 'a1']],
+  ['Samsung Galaxy S24', ['s24'], ['samsung a24']],
+  ['Huile Dinor 1,5L', ['1.5 l', 'oil 1.5 litres'], ['huile 5l']],
+  ['Power bank 20,000mAh', ['20000 mah', '20 000mah', 'powerbank', 'batterie externe'], ['20 mah']],
+  ['Men’s watches', ['montre homme', "man's watch"], ['women']],
+  ['AA batteries', ['battery', 'piles'], ['batteur']],
+  ['Jus d’orange', ['orange', "jus d'orange", 'jus d orange', 'orange juice'], ['dor']],
+  ['N’dolé au poisson', ['ndole', "n'dolé"], ['poison']],
+  ['Machine à laver LG', ['washing machine', 'laver machine', 'lave-linge'], ['sewing machine']],
+  ['Lunettes de soleil', ['sunglasses', 'glasses'], ['verre']],
+  ['Tempered glass', ['verre trempé', 'glass'], ['lunettes']],
+  ['Robe courte', ['short dress'], ['shorts']],
+  ['Thé vert menthe', ['thé', 'the', 'tea', 'the vert', 'green tea'], ['café']],
+  ['The North Face jacket', ['the north face', 'the jacket'], ['tea']],
+  ['Robe verte', ['green dress'], ['thé vert']],
+  ['Apple iPhone 15', ['apple'], ['pomme']],
+  ['Vitamine C', ['vitamin c'], ['vitamine d']],
+  ['Bague en or', ['gold ring', 'bague or'], ['bague argent']],
+  ['Boîte à outils', ['toolbox'], ['bois']],
+  ['Baskets Nike', ['chaussures nike', 'sneakers'], ['sandales']],
+  ['Chaussures en cuir', ['leather shoes'], ['baskets']],
+  ['Jus de bissap', ['zobo', 'sobolo'], ['gnamakoudji']],
+  ['Kɔkɔ ne Ɛtɔ', ['koko', 'eto', 'kɔkɔ'], ['kaka']],
+  ['Ẹ̀wà Àgọ̀yìn', ['ewa agoyin', 'ẹwa'], ['eba']],
+  ['الثَّلَّاجَة ٢٠٠ لتر', ['ثلاجة', 'ثلاجه', '200', 'frigo'], ['غسالة']],
+  ['𝐑𝐨𝐛𝐞 🔥 wax™', ['robe wax'], ['🔥']],
+])('matchesQuery on %s', (itemName, matchingQueries, otherQueries) => {
+  test.each(matchingQueries)('accepts %s', (queryText) => {
+    expect(matchesQuery(itemName, queryText)).toBe(true);
+  });
+
+  test.each(otherQueries)('rejects %s', (queryText) => {
+    expect(matchesQuery(itemName, queryText)).toBe(false);
+  });
+});
+
+test('matchesQuery accepts every name for a blank query', () => {
+  expect(matchesQuery('Robe wax', '  ')).toBe(true);
+});
+
+test('matchesQuery treats regular expression syntax as punctuation', () => {
+  expect(matchesQuery('Riz (5 kg)', 'riz.* [5')).toBe(true);
+});
+
+test('matchesQuery finds any name that has a word by the name itself', () => {
+  fc.assert(
+    fc.property(fc.string({ unit: 'grapheme', maxLength: 40 }), (text) =>
+      matchesQuery(`Riz ${text}`, `Riz ${text}`),
+    ),
+    { seed: 1, numRuns: 500 },
+  );
+});
+
+describe('createTypeaheadFilter', () => {
+  const filterItems = createTypeaheadFilter([{ name: 'Riz parfumé' }, { name: 'Savon noir' }]);
+
+  test.each(['r', 'ri', 'riz', 'riz p', 'riz pa', 'riz par', 'rice'])(
+    'keeps the item at the keystroke %s',
+    (queryText) => {
+      expect(filterItems(queryText)).toEqual([{ name: 'Riz parfumé' }]);
+    },
+  );
+
+  test('keeps every item for a blank query', () => {
+    expect(filterItems('')).toHaveLength(2);
+  });
+});

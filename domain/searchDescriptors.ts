@@ -1,0 +1,21 @@
+/** Words for typo correction that have no synonym and suggest no category. */
+export const DESCRIPTORS = `
+  original, originale, authentique, genuine, premium, quality, qualité, luxury, luxe, classic,
+  classique, modern, moderne, vintage, elegant, élégant, stylish, style, design, casual, sport,
+  sports, leisure, business, professional, professionnel, professionnelle, industrial, standard,
+  universal, universel, compatible, generic, imported, importé, local, handmade, artisanal,
+  promo, promotion, solde, discount, wholesale, cheap, free, gratuit, gift, cadeau, warranty,
+  garantie, disponible, available, mini, micro, maxi, medium, moyen, super, ultra, extra, plus,
+  multi, multifunction, multifonction, multipurpose, purpose, single, simple, double, dual, triple,
+  full, complete, high, haut, haute, low, heavy, duty, light, léger, slim, thin, thick, soft, doux,
+  hard, strong, solid, durable, flexible, adjustable, réglable, rechargeable, digital, numérique,
+  manual, manuel, magnetic, magnétique, smart, touch, touchscreen, tactile, backlit, fast, rapide,
+  speed, instant, magic, magique, silent, wired, filaire, power, capacity, capacité, storage,
+  combo, series, type, model, modèle, edition, vertical, horizontal, round, rond, square, carré,
+  metal, métal, metallic, ceramic, céramique, crystal, cristal, acrylic, nylon, velvet, velours,
+  linen, canvas, bamboo, bambou, colour, color, couleur, multicolore, transparent, clear, dark,
+  beige, navy, khaki, kaki, striped, rayé, plaid, floral, fleurs, print, imprimé, summer, winter,
+  spring, autumn, rain, pluie, beach, plage, outdoor, indoor, extérieur, intérieur, home, family,
+  famille, adult, adulte, shoulder, waist, ankle, head, cooling, heating, wash, clean, remover,
+  protection, audio, video, vidéo, stereo, music, musique, call, clip, football, fitness, terrace,
+  terrasse, balcony, balcon, parking, spacieux, magnifique, east, west, north, south, centre, near`;
