@@ -74,6 +74,8 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
     deviceScaleFactor: 2,
     locale: `${language}-CI`,
     reducedMotion: 'reduce',
+    // The public web pages' policy would refuse CAPTURE_STYLE.
+    bypassCSP: true,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
   const page = await browserContext.newPage();
