@@ -8,19 +8,29 @@ import { ListingGrid, ListingGridSkeleton } from '@/components/listings/ListingG
 import { Button, Screen, StateMessage } from '@/components/ui';
 import type { City } from '@/domain/city';
 import { CATEGORIES, type Category } from '@/domain/taxonomy';
+import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useListings } from '@/hooks/useCatalogue';
 
 import { HomeHeader } from './HomeHeader';
 
 function EmptyCityMessage() {
   const { t } = useTranslation();
+  const hasStore = useSellerState((state) => state.status === 'ready');
   return (
     <StateMessage title={t('catalogue.home.emptyTitle')} message={t('catalogue.home.emptyMessage')}>
-      <Button
-        label={t('common.openStore')}
-        icon="storefront-outline"
-        onPress={() => router.push('/open-store')}
-      />
+      {hasStore ? (
+        <Button
+          label={t('catalogue.home.addItem')}
+          icon="add"
+          onPress={() => router.push('/items/new')}
+        />
+      ) : (
+        <Button
+          label={t('common.openStore')}
+          icon="storefront-outline"
+          onPress={() => router.push('/open-store')}
+        />
+      )}
     </StateMessage>
   );
 }
