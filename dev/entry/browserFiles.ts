@@ -37,9 +37,10 @@ export const browserFileStore: FileStore = {
   },
 };
 
-/** Saves an image as a download. */
+/** Saves an image as a download. A scenario denies the permission through localStorage. */
 export const browserPhotoLibrary: PhotoLibrary = {
   async saveImage(uri) {
+    if (localStorage.getItem('preview-gallery') === 'denied') return 'permission_denied';
     downloadFile(uri, 'etala.png');
     return 'saved';
   },
