@@ -3,10 +3,11 @@ import * as Linking from 'expo-linking';
 import * as Sharing from 'expo-sharing';
 import type { RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { captureRef } from 'react-native-view-shot';
 
-import { Button, ErrorMessage, Footer, Sheet, Text, useToast } from '@/components/ui';
+import { Button, ErrorMessage, Footer, IconButton, Sheet, Text, useToast } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useServices } from '@/hooks/useServices';
 
 export function PosterActions({ posterRef }: { posterRef: RefObject<View | null> }) {
@@ -26,23 +27,25 @@ export function PosterActions({ posterRef }: { posterRef: RefObject<View | null>
       if (outcome === 'saved') showToast(t('share.poster.saved'));
     },
   });
-  const { mutate: exportPoster, isPending, variables: destination } = posterExport;
+  const { mutate: exportPoster, isPending } = posterExport;
 
   return (
     <Footer>
       {posterExport.isError && <ErrorMessage message={t('share.poster.failed')} />}
-      <Button
-        label={t('share.poster.save')}
-        icon="download-outline"
-        isLoading={isPending && destination === 'gallery'}
-        onPress={() => exportPoster('gallery')}
-      />
-      <Button
-        label={t('share.poster.share')}
-        variant="link"
-        isLoading={isPending && destination === 'share_sheet'}
-        onPress={() => exportPoster('share_sheet')}
-      />
+      <View style={styles.row}>
+        <Button
+          label={t('share.poster.save')}
+          icon="download-outline"
+          isLoading={isPending}
+          onPress={() => exportPoster('gallery')}
+          style={styles.saveButton}
+        />
+        <IconButton
+          icon="share-social-outline"
+          accessibilityLabel={t('share.poster.share')}
+          onPress={() => !isPending && exportPoster('share_sheet')}
+        />
+      </View>
       {posterExport.data === 'permission_denied' && (
         <Sheet title={t('share.poster.deniedTitle')} onClose={posterExport.reset}>
           <Text color="textSecondary">{t('share.poster.deniedMessage')}</Text>
@@ -61,3 +64,8 @@ export function PosterActions({ posterRef }: { posterRef: RefObject<View | null>
     </Footer>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  saveButton: { flex: 1 },
+});

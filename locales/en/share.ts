@@ -27,7 +27,7 @@ export const share = {
   },
   rejected: {
     title: 'Your store could not go online',
-    message: 'Backup shows why, and what you can do.',
+    message: 'The Backup screen shows why, and what you can do about it.',
     openBackup: 'Open Backup',
   },
   suspended: {
