@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
 import { formatAmount } from '@/domain/money';
+import { calculateDropPercent } from '@/domain/priceDrop';
 import { useOpenListing } from '@/hooks/useCatalogue';
 import { useMountTime } from '@/hooks/useMountTime';
 
@@ -21,8 +22,7 @@ export function ListingCard({ listing, showsStore = true }: ListingCardProps) {
   const openListing = useOpenListing();
   const previousPriceMinor = getPriceBeforeRecentDrop(listing, useMountTime());
   const percent =
-    previousPriceMinor &&
-    Math.min(99, Math.max(1, Math.round(100 - (100 * listing.price_minor) / previousPriceMinor)));
+    previousPriceMinor && calculateDropPercent(previousPriceMinor, listing.price_minor);
 
   const accessibilityLabel = [
     listing.name,

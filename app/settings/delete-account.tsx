@@ -1,0 +1,5 @@
+import { DeletionScreen } from '@/features/settings';
+
+export default function DeleteAccountRoute() {
+  return <DeletionScreen scope="account" />;
+}

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+
+import { createCity } from '@/domain/city';
+import { COLLECTIONS } from '@/domain/collections';
+import type { Item } from '@/domain/item';
+
+import { getDemoItemId } from '../demo/demoIds';
+import { renderPicture } from '../demo/renderPicture';
+import { updateRecord, writeItem, writePhoto, writeSeller, writeStore } from '../demo/writeRecords';
+import { createDevServerContext } from '../functions/createDevServerContext';
+import { waitUntil } from '../scripts/waitUntil';
+import type { Scenario } from './support/scenario';
+
+const LONG_STORE_NAME =
+  'Établissements Kouassi Yao et Frères : import, export et immobilier de prestige';
+const LONG_ITEM_NAME =
+  'Immeuble de bureaux R+6 avec parking souterrain et groupe électrogène au Plateau';
+
+/** A store outside the demo's cities, so that its edits show in no other scenario. */
+async function seedEditableStore() {
+  const context = createDevServerContext();
+  const seller = { id: randomUUID(), phone: '+2250700000099' };
+  await writeSeller(context, seller);
+  const store = await writeStore(context, seller, createCity('CI', 'Yamoussoukro'), {
+    name: LONG_STORE_NAME,
+    slug: `kouassi-${seller.id}`,
+  });
+
+  function waitForListedPrice(item: Item, priceMinor: number | undefined) {
+    const reference = context.firestore.collection(COLLECTIONS.listings).doc(item.id);
+    return waitUntil(async () => (await reference.get()).get('price_minor') === priceMinor);
+  }
+
+  return {
+    store,
+    async addItem(name: string, priceMinor: number, emojiName: string) {
+      const photoUrl = await writePhoto(context, store, await renderPicture(emojiName, 1));
+      const fields = { name, price_minor: priceMinor, photo_urls: [photoUrl] };
+      const item = await writeItem(context, store, fields);
+      await waitForListedPrice(item, priceMinor);
+      return item;
+    },
+    /** `changes` either sets a price or removes the listing. */
+    async editItem(item: Item, changes: Partial<Item>) {
+      await updateRecord(context, item, changes);
+      await waitForListedPrice(item, changes.price_minor);
+    },
+  };
+}
+
+export default [
+  {
+    name: 'empty',
+    path: '/favourites',
+    async run({ t, press, capture, openPath }) {
+      await capture('items');
+      await press(t('favourites.store.tab'));
+      await capture('shops');
+      await openPath('/notifications');
+      await capture('notifications');
+    },
+  },
+  {
+    name: 'saved',
+    path: `/i/${getDemoItemId('adjame-phone', 'Tecno Spark 20 128 Go')}`,
+    async run({ t, press, capture, openPath, setNetwork, waitForIdle, scrollDown }) {
+      const { store, addItem, editItem } = await seedEditableStore();
+      const shoes = await addItem('Baskets noires 42', 14_000, 'running-shoe');
+      const building = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'hotel');
+      const dress = await addItem('Robe wax manches courtes', 15_000, 'dress');
+
+      await press(t('favourites.save', { name: 'Tecno Spark 20 128 Go' }));
+      await capture('permission');
+      await press(t('favourites.alerts.notNow'));
+      await openPath('/s/chez-awa');
+      await press(t('favourites.follow'));
+      await openPath(`/s/${store.slug}`);
+      await press(t('favourites.follow'));
+      await scrollDown(200);
+      for (const { name } of [shoes, building, dress]) await press(t('favourites.save', { name }));
+      await capture('store');
+
+      await setNetwork('offline');
+      await openPath('/notifications');
+      await capture('notifications-failed');
+      await setNetwork('stalled');
+      await openPath('/notifications');
+      await capture('notifications-loading');
+      await setNetwork('online');
+      await waitForIdle();
+
+      await editItem(building, { price_minor: 2_500_000_000 });
+      await editItem(dress, { price_minor: 12_500 });
+      await editItem(shoes, { deleted_at: Date.now() });
+      await openPath('/');
+      await capture('bell');
+      await press(t('favourites.notices.title'));
+      await capture('notifications');
+      await press(t('common.back'));
+      await press(t('common.tabs.favourites'));
+      await capture('items');
+      await press(t('favourites.store.tab'));
+      await capture('shops');
+
+      await setNetwork('offline');
+      await openPath('/favourites');
+      await scrollDown(400);
+      await capture('items-offline');
+      await openPath('/notifications');
+      await capture('notifications-offline');
+    },
+  },
+  {
+    name: 'report',
+    path: `/i/${getDemoItemId('yop-style', 'Robe fleurie')}`,
+    async run({ t, press, capture }) {
+      await press(t('favourites.report.action'));
+      await press(t('favourites.report.reasons.wrong_price.label'));
+      await capture('reasons');
+      await press(t('favourites.report.send'));
+      await capture('sent');
+    },
+  },
+  {
+    name: 'block',
+    path: '/settings/blocked-shops',
+    async run({ t, press, capture, openPath }) {
+      await capture('none');
+      await openPath('/s/quincaillerie-du-pont');
+      await press(t('favourites.storeMenu.open'));
+      await capture('menu');
+      await press(t('favourites.storeMenu.block'));
+      await capture('confirmation');
+      await press(new RegExp(`^${t('favourites.block.confirm')}$`));
+      await capture('store');
+      await openPath('/settings/blocked-shops');
+      await capture('list');
+    },
+  },
+] satisfies Scenario[];

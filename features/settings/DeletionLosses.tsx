@@ -1,0 +1,66 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Amount, Icon, Panel, Text, type IconName } from '@/components/ui';
+import { spacing } from '@/constants/theme';
+import { formatCount } from '@/domain/money';
+import type { Store } from '@/domain/store';
+import { useDebts } from '@/hooks/seller/useCashierFigures';
+import { useSellerState } from '@/hooks/seller/useSellerState';
+
+export function LossLine({ icon, text }: { icon: IconName; text: string }) {
+  return (
+    <View style={styles.line}>
+      <Icon name={icon} color="textSecondary" />
+      <Text style={styles.text}>{text}</Text>
+    </View>
+  );
+}
+
+export function StoreLosses({ store }: { store: Store }) {
+  const { t } = useTranslation();
+  const itemCount = useSellerState((state) => Object.keys(state.items).length);
+  const { debts, outstandingBalanceMinor } = useDebts();
+  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
+
+  return (
+    <>
+      {debtorCount > 0 && (
+        <Panel background="errorTint" style={styles.debts}>
+          <Text variant="smallMedium" color="errorText">
+            {t('settings.deletion.losses.owed', { count: debtorCount })}
+          </Text>
+          <Amount
+            amountMinor={outstandingBalanceMinor}
+            currency={store.currency}
+            variant="figure"
+            color="errorText"
+          />
+          <Text variant="small" color="errorText">
+            {t('settings.deletion.losses.debts')}
+          </Text>
+        </Panel>
+      )}
+      <LossLine
+        icon="storefront-outline"
+        text={t('settings.deletion.losses.store', { name: store.name })}
+      />
+      {itemCount > 0 && (
+        <LossLine
+          icon="pricetags-outline"
+          text={t('settings.deletion.losses.items', {
+            count: itemCount,
+            formattedCount: formatCount(itemCount),
+          })}
+        />
+      )}
+      <LossLine icon="receipt-outline" text={t('settings.deletion.losses.cashier')} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1 },
+  debts: { gap: spacing.xs },
+});

@@ -1,0 +1,2 @@
+export { DeletionScreen } from './DeletionScreen';
+export { SettingsScreen } from './SettingsScreen';
