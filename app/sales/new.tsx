@@ -1,5 +1,9 @@
+import { useLocalSearchParams } from 'expo-router';
+
 import { CashierGate, NewSaleScreen } from '@/features/cashier';
 
 export default function NewSaleRoute() {
-  return <CashierGate>{(store) => <NewSaleScreen store={store} />}</CashierGate>;
+  // A receipt returns here with its sale's id, which resets the search text and the scroll offset.
+  const { after } = useLocalSearchParams<{ after?: string }>();
+  return <CashierGate>{(store) => <NewSaleScreen key={after} store={store} />}</CashierGate>;
 }

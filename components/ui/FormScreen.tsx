@@ -1,6 +1,10 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import {
+  KeyboardAwareScrollView,
+  KeyboardStickyView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -12,10 +16,11 @@ interface FormScreenProps extends PropsWithChildren {
   header: ReactNode;
   /** The pinned footer's buttons. */
   actions?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A scrolling screen on which the keyboard covers neither the focused field nor `actions`. */
-export function FormScreen({ header, actions, children }: FormScreenProps) {
+export function FormScreen({ header, actions, scrollRef, children }: FormScreenProps) {
   const insets = useSafeAreaInsets();
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -30,6 +35,7 @@ export function FormScreen({ header, actions, children }: FormScreenProps) {
   return (
     <Screen header={header} footer={footer}>
       <KeyboardAwareScrollView
+        ref={scrollRef}
         bottomOffset={footerHeight + spacing.xxl}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + insets.bottom }]}

@@ -41,19 +41,12 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
 
   const { customer, balanceMinor, entries } = statement;
   const sheetProps = { store, customer, onClose: () => setOpenSheet(null) };
-  const headerActions = (
-    <>
-      <IconButton
-        icon="add"
-        accessibilityLabel={t('cashier.debts.addOld')}
-        onPress={() => router.navigate({ pathname: '/debts/new', params: { customerId } })}
-      />
-      <IconButton
-        icon="pencil-outline"
-        accessibilityLabel={t('cashier.customer.edit')}
-        onPress={() => setOpenSheet('edit')}
-      />
-    </>
+  const editButton = (
+    <IconButton
+      icon="create-outline"
+      accessibilityLabel={t('cashier.customer.edit')}
+      onPress={() => setOpenSheet('edit')}
+    />
   );
   const footer = (
     <Footer>
@@ -68,7 +61,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
 
   return (
     <Screen
-      header={<Header title={title} actions={headerActions} />}
+      header={<Header title={title} actions={editButton} />}
       footer={balanceMinor > 0 && footer}
     >
       <CashierList
@@ -84,6 +77,13 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
             />
             <SectionTitle title={t('cashier.customer.statement')} />
           </>
+        }
+        ListFooterComponent={
+          <Button
+            label={t('cashier.debts.addOld')}
+            variant="link"
+            onPress={() => router.navigate({ pathname: '/debts/new', params: { customerId } })}
+          />
         }
       />
       {openSheet === 'payment' && <DebtPaymentSheet {...sheetProps} />}

@@ -31,7 +31,7 @@ export function HistoryRow({ entry, store }: { entry: CashierEntry; store: Store
     const [firstLine, ...otherLines] = entry.sale.lines;
     if (!firstLine) return t('cashier.kinds.opening_balance');
     const name = firstLine.qty > 1 ? describeLine(firstLine) : getLineName(firstLine);
-    return otherLines.length > 0 ? `${name}, +${otherLines.length}` : name;
+    return otherLines.length > 0 ? `${name},\u00a0+${otherLines.length}` : name;
   }
 
   return (

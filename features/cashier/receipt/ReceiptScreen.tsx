@@ -35,7 +35,7 @@ function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierE
   const language = useLanguage();
   const { config } = useServices();
   const sendMessage = useSendMessage();
-  const { customer } = getEntryOverview(entry).record;
+  const { id, customer } = getEntryOverview(entry).record;
   const customerBalanceMinor = useCustomerBalance(customer?.id ?? null);
   // The slug can still change until the server has accepted the store.
   const isSlugFinal = useSellerState((state) => state.isStoreSynced);
@@ -57,7 +57,7 @@ function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierE
         <Button
           label={t('cashier.sale.title')}
           variant="outline"
-          onPress={() => router.dismissTo('/sales/new')}
+          onPress={() => router.dismissTo({ pathname: '/sales/new', params: { after: id } })}
         />
       )}
     </Footer>

@@ -39,7 +39,7 @@ export function CartSummary({ store, cart }: SaleProps) {
               {name}
             </Text>
             <Amount amountMinor={amountMinor} currency={currency} variant="small" />
-            <Icon name="pencil-outline" size={16} color="textSecondary" />
+            <Icon name="create-outline" size={18} color="textSecondary" />
           </Touchable>
         );
       })}

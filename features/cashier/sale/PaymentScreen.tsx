@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
 import { AmountField } from '@/components/AmountField';
@@ -51,6 +52,7 @@ function PaymentForm({ store, cart }: SaleProps) {
   const { currency } = store;
   const getErrorText = useErrorText(currency);
   const { lines, mode, amountText, customer: customerDraft } = useStore(cart);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isRecorded, setIsRecorded] = useState(false);
   const { checkOut, isSaving, saveError, shortagePrompt } = useCheckout({ store, cart }, (href) => {
@@ -76,6 +78,9 @@ function PaymentForm({ store, cart }: SaleProps) {
     setHasSubmitted(true);
     if ('value' in tender && 'value' in customer) {
       checkOut({ ...tender.value, customer: customer.value });
+    } else {
+      // The fields follow the lines, so a long cart would hide their errors.
+      scrollRef.current?.scrollToEnd();
     }
   }
 
@@ -112,7 +117,7 @@ function PaymentForm({ store, cart }: SaleProps) {
   );
 
   return (
-    <FormScreen header={<PaymentHeader />} actions={actions}>
+    <FormScreen header={<PaymentHeader />} actions={actions} scrollRef={scrollRef}>
       <CartSummary store={store} cart={cart} />
       <PaymentModePicker selectedMode={mode} onSelect={selectMode} />
       {mode !== 'credit' && (
