@@ -49,26 +49,22 @@ export function createFunctions({ globalOptions, loadRuntimeDependencies }: Func
       (await import('./callable/deletion')).deleteAccount(context, request),
     ),
 
-    onItemWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.items), async ({ data }) => {
-      if (data) await (await import('./triggers/itemWritten')).handleItemWritten(context, data);
+    onItemWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.items), async (event) => {
+      const { handleItemWritten } = await import('./triggers/itemWritten');
+      if (event.data) await handleItemWritten(context, event.data);
     }),
-    onStoreWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.stores), async ({ data }) => {
-      if (data) await (await import('./triggers/storeWritten')).handleStoreWritten(context, data);
+    onStoreWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.stores), async (event) => {
+      const { handleStoreWritten } = await import('./triggers/storeWritten');
+      if (event.data) await handleStoreWritten(context, event.data);
     }),
-    onSellerWritten: onDocumentWritten(
-      buildTriggerOptions(COLLECTIONS.sellers),
-      async ({ data }) => {
-        if (data)
-          await (await import('./triggers/sellerWritten')).handleSellerWritten(context, data);
-      },
-    ),
-    onReportCreated: onDocumentCreated(
-      buildTriggerOptions(COLLECTIONS.reports),
-      async ({ data }) => {
-        if (data)
-          await (await import('./triggers/reportCreated')).handleReportCreated(context, data);
-      },
-    ),
+    onSellerWritten: onDocumentWritten(buildTriggerOptions(COLLECTIONS.sellers), async (event) => {
+      const { handleSellerWritten } = await import('./triggers/sellerWritten');
+      if (event.data) await handleSellerWritten(context, event.data);
+    }),
+    onReportCreated: onDocumentCreated(buildTriggerOptions(COLLECTIONS.reports), async (event) => {
+      const { handleReportCreated } = await import('./triggers/reportCreated');
+      if (event.data) await handleReportCreated(context, event.data);
+    }),
 
     maintenance: onSchedule(
       { schedule: 'every 30 minutes', timeoutSeconds: JOB_TIMEOUT_SECONDS },
