@@ -26,6 +26,11 @@ async function installBuildOutput(): Promise<string> {
   for (const file of ['package.json', BUNDLE_PATH]) {
     await cp(path.join(FUNCTIONS_DIRECTORY, file), path.join(directory, file));
   }
+  // As in the `lock` script, npm keeps the locked versions and drops the other workspaces' packages.
+  await cp(
+    path.join(ROOT_DIRECTORY, 'package-lock.json'),
+    path.join(directory, 'package-lock.json'),
+  );
   execFileSync('npm', ['install', '--omit=dev', '--no-audit', '--no-fund'], {
     cwd: directory,
     stdio: 'inherit',
