@@ -1,5 +1,9 @@
-import { useController, type Control, type FieldPathByValue } from 'react-hook-form';
-import type { FieldValues } from 'react-hook-form';
+import {
+  useController,
+  type Control,
+  type FieldPathByValue,
+  type FieldValues,
+} from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from '../ui';
 

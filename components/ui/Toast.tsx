@@ -7,7 +7,7 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { Text } from './Text';
 
 const TOAST_DURATION_MS = 3500;
-const FOOTER_CLEARANCE = 96;
+const FOOTER_CLEARANCE = 144;
 
 const ToastContext = createContext<(message: string) => void>(() => undefined);
 

@@ -12,6 +12,7 @@ import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
 import type { PendingChange } from '@/services/seller/sellerState';
 
+import { BackupContents } from './BackupContents';
 import { BackupSummary } from './BackupSummary';
 import { ChangeRow, describeChange } from './ChangeRow';
 
@@ -57,6 +58,7 @@ export function BackupScreen({ store }: { store: Store }) {
           )
         }
         ListHeaderComponent={<BackupSummary timeZone={store.time_zone} />}
+        ListEmptyComponent={BackupContents}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         {...refresh}

@@ -8,6 +8,7 @@ import { useSyncSummary, type SyncStatus } from '@/components/seller/useSyncSumm
 import { Button, Icon, Panel, Text, useToast } from '@/components/ui';
 import { spacing, tones } from '@/constants/theme';
 import { useSellerState } from '@/hooks/seller/useSellerState';
+import { useLanguage } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 
 import { formatTimestamp } from './formatTimestamp';
@@ -51,6 +52,7 @@ function BackupActions({ status }: { status: SyncStatus }) {
 export function BackupSummary({ timeZone }: { timeZone: string }) {
   const { t } = useTranslation();
   const { config } = useServices();
+  const language = useLanguage();
   const { status, tone, icon } = useSyncSummary();
   const lastSyncedAt = useSellerState((state) => state.lastSyncedAt);
   const { text: color, background } = tones[tone];
@@ -67,7 +69,9 @@ export function BackupSummary({ timeZone }: { timeZone: string }) {
       <BackupActions status={status} />
       {lastSyncedAt !== null && (
         <Text variant="caption" color="textSecondary">
-          {t('seller.backup.lastBackup', { time: formatTimestamp(lastSyncedAt, timeZone) })}
+          {t('seller.backup.lastBackup', {
+            time: formatTimestamp(lastSyncedAt, timeZone, language),
+          })}
         </Text>
       )}
     </Panel>

@@ -6,6 +6,7 @@ import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { Amount, Button, ErrorMessage, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Store } from '@/domain/store';
+import { useLanguage } from '@/hooks/usePreferences';
 import type { PendingChange } from '@/services/seller/sellerState';
 
 import { formatTimestamp } from './formatTimestamp';
@@ -23,6 +24,7 @@ interface ChangeRowProps {
 
 export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
   const { refreshing, onRefresh } = useSyncRefresh();
   const description = describeChange(t, change);
 
@@ -32,7 +34,7 @@ export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
         <View style={styles.fill}>
           <Text numberOfLines={2}>{description}</Text>
           <Text variant="caption" color="textSecondary">
-            {formatTimestamp(change.createdAt, store.time_zone)}
+            {formatTimestamp(change.createdAt, store.time_zone, language)}
           </Text>
         </View>
         {change.amountMinor !== null && (

@@ -1,7 +1,9 @@
 import { getBusinessDay, getLocalTime } from '@/domain/businessDay';
+import { formatBusinessDay } from '@/domain/dayFormat';
+import type { Language } from '@/domain/language';
 
-/** Formats a time in the store's zone as "10/01 09:41", day first. */
-export function formatTimestamp(timestampMs: number, timeZone: string): string {
-  const [, month, day] = getBusinessDay(timestampMs, timeZone).split('-');
-  return `${day}/${month} ${getLocalTime(timestampMs, timeZone)}`;
+/** Formats a time in the store's zone as "10 January 2027, 09:41". */
+export function formatTimestamp(timestampMs: number, timeZone: string, language: Language): string {
+  const day = formatBusinessDay(getBusinessDay(timestampMs, timeZone), language, 'full');
+  return `${day}, ${getLocalTime(timestampMs, timeZone)}`;
 }

@@ -11,6 +11,7 @@ import { Button, ErrorMessage, FormScreen, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ItemInput } from '@/domain/item';
 import { isLargePriceChange, type ItemFormValues } from '@/domain/itemForm';
+import { formatAmountInput, parseAmount } from '@/domain/money';
 
 import { CategoryField } from './CategoryField';
 import { DetailFields } from './DetailFields';
@@ -24,6 +25,12 @@ function PriceField({ control, currency }: { control: ItemFormControl; currency:
     field: { ref, value, onChange },
     fieldState: { error },
   } = useController({ control, name: 'price' });
+
+  function groupDigits() {
+    const result = parseAmount(value, currency);
+    if ('value' in result) onChange(formatAmountInput(result.value, currency));
+  }
+
   return (
     <AmountField
       ref={ref}
@@ -32,12 +39,19 @@ function PriceField({ control, currency }: { control: ItemFormControl; currency:
       currency={currency}
       value={value}
       onChangeText={onChange}
+      onBlur={groupDigits}
       error={error?.message}
     />
   );
 }
 
-export function ItemForm({ header, ...options }: ItemFormOptions & { header: ReactNode }) {
+interface ItemFormProps extends ItemFormOptions {
+  header: ReactNode;
+  /** Shown above the fields. */
+  notice: ReactNode;
+}
+
+export function ItemForm({ header, notice, ...options }: ItemFormProps) {
   const { store, initialState, unfinishedForm } = options;
   const { original, values } = initialState;
   const { t } = useTranslation();
@@ -91,6 +105,7 @@ export function ItemForm({ header, ...options }: ItemFormOptions & { header: Rea
 
   return (
     <FormScreen header={header} actions={actions}>
+      {notice}
       <PhotosField control={control} photoImport={photoImport} />
       <PriceField control={control} currency={store.currency} />
       <FormTextField control={control} name="name" label={t('items.form.name')} />

@@ -1,7 +1,9 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Banner, ConfirmDialog, Screen } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { formatItemForm } from '@/domain/itemForm';
 import type { Store } from '@/domain/store';
 import { useServices } from '@/hooks/useServices';
@@ -50,6 +52,7 @@ function ResumableItemForm({
       icon="time-outline"
       message={t('items.form.restored')}
       action={{ label: t('items.form.startOver'), onPress: () => setIsConfirming(true) }}
+      style={styles.banner}
     />
   );
 
@@ -57,12 +60,8 @@ function ResumableItemForm({
     <>
       <ItemForm
         key={restoredState ? 'restored' : 'blank'}
-        header={
-          <>
-            {header}
-            {restoredBanner}
-          </>
-        }
+        header={header}
+        notice={restoredBanner}
         store={store}
         initialState={state}
         pristineValues={
@@ -90,3 +89,5 @@ export function ItemFormLoader(props: ItemFormLoaderProps) {
   if (!unfinishedForm) return <Screen header={props.header} />;
   return <ResumableItemForm {...props} unfinishedForm={unfinishedForm} />;
 }
+
+const styles = StyleSheet.create({ banner: { margin: -spacing.lg, marginBottom: 0 } });

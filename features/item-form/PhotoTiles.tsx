@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, Photo, Text, Touchable, type IconName } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { Badge, Icon, Photo, Text, Touchable } from '@/components/ui';
+import { colors, radius, sizes, spacing } from '@/constants/theme';
 import { usePhotoUri } from '@/hooks/seller/usePhotoUri';
 
 interface PhotoTileProps {
@@ -32,7 +32,7 @@ export function PendingPhotoTile() {
   const { t } = useTranslation();
   return (
     <View style={styles.cell}>
-      <View style={[styles.square, styles.pending]}>
+      <View style={styles.pending}>
         <ActivityIndicator
           accessibilityLabel={t('items.photos.preparing')}
           color={colors.accentFill}
@@ -42,36 +42,71 @@ export function PendingPhotoTile() {
   );
 }
 
-interface SourceTileProps {
-  icon: IconName;
-  label: string;
+interface SourceTilesProps {
+  /** The number of tiles before these. */
+  photoCount: number;
   hasError: boolean;
-  onPress: () => void;
+  onOpenCamera: () => void;
+  onOpenGallery: () => void;
 }
 
-export function SourceTile({ icon, label, hasError, onPress }: SourceTileProps) {
+/** Camera and Gallery: they fill the first row, and share one cell from the second photo on. */
+export function SourceTiles({
+  photoCount,
+  hasError,
+  onOpenCamera,
+  onOpenGallery,
+}: SourceTilesProps) {
+  const { t } = useTranslation();
+  const isStacked = photoCount >= 2;
+  const sources = [
+    { icon: 'camera-outline', label: t('items.photos.camera'), onPress: onOpenCamera },
+    { icon: 'images-outline', label: t('items.photos.gallery'), onPress: onOpenGallery },
+  ] as const;
+
   return (
-    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.cell}>
-      <View style={[styles.square, styles.source, hasError && styles.invalid]}>
-        <Icon name={icon} size={26} />
-        <Text variant="small" numberOfLines={1} adjustsFontSizeToFit>
-          {label}
-        </Text>
-      </View>
-    </Touchable>
+    <View style={isStacked ? [styles.cell, styles.stackedSources] : styles.sourceRow}>
+      {sources.map(({ icon, label, onPress }) => (
+        <Touchable
+          key={icon}
+          accessibilityLabel={label}
+          onPress={onPress}
+          style={[styles.source, isStacked && styles.stackedSource, hasError && styles.invalid]}
+        >
+          <Icon name={icon} size={isStacked ? 18 : 26} />
+          <Text variant="small" numberOfLines={1} adjustsFontSizeToFit style={styles.sourceLabel}>
+            {label}
+          </Text>
+        </Touchable>
+      ))}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   cell: { width: '33.33%', padding: spacing.xs },
-  square: { aspectRatio: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
-  pending: { backgroundColor: colors.panelBackground },
+  pending: { aspectRatio: 1, justifyContent: 'center', backgroundColor: colors.panelBackground },
+  sourceRow: {
+    flex: 1,
+    minHeight: 104,
+    flexDirection: 'row',
+    gap: spacing.sm,
+    padding: spacing.xs,
+  },
+  stackedSources: { gap: spacing.xs },
   source: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,
     borderRadius: radius.field,
   },
+  stackedSource: { flexDirection: 'row' },
+  sourceLabel: { flexShrink: 1 },
   invalid: { borderColor: colors.errorText, backgroundColor: colors.errorTint },
   coverBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

@@ -11,7 +11,7 @@ import type { usePhotoImport } from '@/hooks/seller/usePhotoImport';
 
 import type { ItemFormControl } from './itemResolver';
 import { PhotoCamera } from './PhotoCamera';
-import { PendingPhotoTile, PhotoTile, SourceTile } from './PhotoTiles';
+import { PendingPhotoTile, PhotoTile, SourceTiles } from './PhotoTiles';
 
 function getCaptionKey(photoCount: number) {
   if (photoCount === 0) return 'none';
@@ -66,20 +66,12 @@ export function PhotosField({ control, photoImport }: PhotosFieldProps) {
           <PendingPhotoTile key={index} />
         ))}
         {freeCount > 0 && (
-          <>
-            <SourceTile
-              icon="camera-outline"
-              label={t('items.photos.camera')}
-              hasError={Boolean(error)}
-              onPress={() => setIsCameraOpen(true)}
-            />
-            <SourceTile
-              icon="images-outline"
-              label={t('items.photos.gallery')}
-              hasError={Boolean(error)}
-              onPress={() => void pickPhotos()}
-            />
-          </>
+          <SourceTiles
+            photoCount={MAX_PHOTO_COUNT - freeCount}
+            hasError={Boolean(error)}
+            onOpenCamera={() => setIsCameraOpen(true)}
+            onOpenGallery={() => void pickPhotos()}
+          />
         )}
       </View>
       {error?.message ? (

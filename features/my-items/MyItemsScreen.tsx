@@ -93,7 +93,7 @@ export function MyItemsScreen({ filterParameter, addedItemId }: MyItemsScreenPro
     </Footer>
   );
 
-  const emptyState = hasItems ? (
+  const noMatchState = (
     <StateMessage
       icon="search-outline"
       title={t('items.list.noMatchTitle')}
@@ -101,21 +101,28 @@ export function MyItemsScreen({ filterParameter, addedItemId }: MyItemsScreenPro
     >
       <Button label={t('items.list.showAll')} variant="outline" onPress={showAllItems} />
     </StateMessage>
-  ) : (
-    <StateMessage title={t('items.list.emptyTitle')} message={t('items.list.emptyMessage')} />
   );
+
+  if (!hasItems) {
+    return (
+      <Screen header={header} footer={footer}>
+        <SyncBanner />
+        <StateMessage title={t('items.list.emptyTitle')} message={t('items.list.emptyMessage')} />
+      </Screen>
+    );
+  }
 
   return (
     <Screen header={header} footer={footer}>
       <SyncBanner />
       {addedItemId && <AddedItemBanner itemId={addedItemId} />}
-      {hasItems && <FilterChips items={items} selectedFilter={filter} onSelect={setFilter} />}
+      <FilterChips items={items} selectedFilter={filter} onSelect={setFilter} />
       <FlashList
         key={filter}
         data={visibleItems}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <ItemRow item={item} onAction={requestAction} />}
-        ListEmptyComponent={emptyState}
+        ListEmptyComponent={noMatchState}
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"

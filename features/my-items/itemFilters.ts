@@ -1,13 +1,14 @@
 import { getItemStatus, type Item } from '@/domain/item';
 import { isLowStock } from '@/domain/stock';
 
+/** In the order of the chips: what needs the seller's attention is visible without scrolling. */
 export const ITEM_FILTERS = [
   'all',
+  'low_stock',
   'hidden',
   'pending_upload',
-  'active',
-  'low_stock',
   'sold_out',
+  'active',
   'draft',
 ] as const;
 export type ItemFilter = (typeof ITEM_FILTERS)[number];

@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { Button, ErrorMessage, FormScreen, Text } from '@/components/ui';
-import { colors, radius, spacing, typography } from '@/constants/theme';
+import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { formatPhoneNumber } from '@/domain/phone';
 import { useServices } from '@/hooks/useServices';
@@ -90,7 +90,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
     <FormScreen header={header}>
       <View>
         <StepIntro title={t('seller.signIn.codeTitle')}>{t('seller.signIn.codeMessage')}</StepIntro>
-        <View style={styles.numberRow}>
+        <View style={[styles.numberRow, styles.sentNumber]}>
           <Text variant="bodyMedium">{formatPhoneNumber(sentCode.phone)}</Text>
           {canChangeNumber && (
             <Button
@@ -138,6 +138,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
+  sentNumber: { minHeight: sizes.touchTarget, marginTop: -spacing.sm },
   digits: { gap: spacing.sm },
   digitBox: {
     flex: 1,

@@ -1,12 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import type { SignInRejection } from '@/domain/signIn';
 import { useServices } from '@/hooks/useServices';
-
-interface SignInFailure {
-  errorCode: SignInRejection['errorCode'] | 'offline' | 'unknown';
-  remainingAttemptCount?: number;
-}
+import type { SignInFailure } from '@/services/seller/remote/accountRequests';
 
 /** Returns a function that puts a failure of `requestCode` or `verifyCode` in the seller's words. */
 export function useSignInErrorText() {

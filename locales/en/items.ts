@@ -55,7 +55,7 @@ export const items = {
   },
   priceChange: {
     title: 'Is this the right price?',
-    drop: 'From {{oldPrice}} to {{newPrice}} is less than half. Buyers who saved this item will be told.',
+    drop: '{{newPrice}} is less than half of {{oldPrice}}. Buyers who saved this item will be told.',
     rise: 'From {{oldPrice}} to {{newPrice}} is a big rise. Check the number of zeros.',
     confirm: 'Yes, change the price',
     correct: 'Correct it',

@@ -174,6 +174,12 @@ export const seller = {
         'Nothing is sent until you confirm your number. Everything on this phone is kept.',
       unreadable: 'It has been kept. To get your backup again, sign out in Settings, then sign in.',
     },
+    contents: {
+      store: 'Your store’s details',
+      items: 'Items, photos and stock',
+      sales: 'Sales and payments',
+      debts: 'Customers and what they owe',
+    },
     lastBackup: 'Last backup: {{time}}',
     sendNow: 'Send now',
     checkNow: 'Check now',

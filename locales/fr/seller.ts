@@ -180,6 +180,12 @@ export const seller = {
       unreadable:
         'Elles sont conservées. Pour récupérer votre sauvegarde, déconnectez-vous dans Réglages, puis reconnectez-vous.',
     },
+    contents: {
+      store: 'Les infos de votre boutique',
+      items: 'Articles, photos et stock',
+      sales: 'Ventes et paiements',
+      debts: 'Clients et crédits',
+    },
     lastBackup: 'Dernière sauvegarde : {{time}}',
     sendNow: 'Envoyer maintenant',
     checkNow: 'Vérifier maintenant',
