@@ -68,7 +68,7 @@ thrift, friperie, fripe, mitumba, okrika, yougou yougou
 shoe, chaussure > baskets, sandal, sandale, sneakers, boot, botte, bottine, escarpin, mocassin,
   loafer
 shoe, chaussure, soulier, footwear, viatu, حذاء, أحذية
-sneakers, trainers, baskets, tennis
+sneakers, trainers, baskets, tennis, sports shoes, chaussures de sport
 sandal, sandale, sandalette
 slippers, slides, flip flops, claquettes, tongs, tapettes, pantoufles > babouches
 boot, botte, bottine
