@@ -68,6 +68,8 @@ process.env.EXPO_PUBLIC_USE_RN_FETCH = '1';
 module.exports = {
   projects: [nodeProject, createPhoneProject('android'), createPhoneProject('ios')],
   testTimeout: 120_000,
+  // Each rendered test file leaves React Native's modules in memory.
+  workerIdleMemoryLimit: '1500MB',
   // Firebase Auth leaves its 30 s request timer running after a failed fetch.
   forceExit: true,
 };

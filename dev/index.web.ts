@@ -4,7 +4,10 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { browserFileStore, browserPhotoLibrary } from './entry/browserFiles';
+import { adaptTextInputToBrowser } from './entry/browserTextInput';
 import { createFakePushClient } from './fakes/fakePushClient';
+
+adaptTextInputToBrowser();
 
 void LoadSkiaWeb({ locateFile: (fileName) => `/${fileName}` }).then(() => {
   // Skia's modules read CanvasKit when they are evaluated, so the app is loaded after it.
