@@ -26,7 +26,7 @@ export interface PriceAlerts {
   state: StoreApi<PriceAlertState>;
   /** `on` also requests the OS permission. */
   saveChoice(choice: Exclude<AlertChoice, 'unasked'>): Promise<void>;
-  /** Brings the device record in line with the permission, the choice and the language. */
+  /** Updates the device record from the permission, the choice and the language. Never rejects. */
   syncDevice(): Promise<void>;
 }
 
@@ -71,10 +71,14 @@ export async function loadPriceAlerts(
   }
 
   async function syncDevice() {
-    state.setState({ permission: await pushClient.getPermission() });
-    // Without a network there is no token; the next foreground or reconnect tries again.
-    if (isTokenNeeded()) fetchedToken ??= await pushClient.fetchToken().catch(() => null);
-    await runRegistrationTask(registerChanges);
+    try {
+      state.setState({ permission: await pushClient.getPermission() });
+      // Without a network there is no new token, but a new language is still registered.
+      if (isTokenNeeded()) fetchedToken ??= await pushClient.fetchToken().catch(() => null);
+      await runRegistrationTask(registerChanges);
+    } catch {
+      // The next foreground or reconnect calls this function again.
+    }
   }
 
   async function saveChoice(choice: AlertChoice) {
