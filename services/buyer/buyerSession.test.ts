@@ -143,8 +143,10 @@ test('favourites are sent under a new account when Firebase has deleted the old 
   const listing = await buyer.saveListing();
   const deletedDeviceId = await waitForDeviceId(buyer.phone);
   await getAdminClient().auth.deleteUser(deletedDeviceId);
+  // The SDK reloads the user at each start, and signs out when the account is gone.
+  const { currentUser } = buyer.phone.dependencies.buyerClient.auth;
+  await expect(currentUser.reload()).rejects.toThrow('auth/user-token-expired');
 
-  await buyer.restart();
   await buyer.session.syncNow();
 
   const [favourite] = await waitForDeviceDocuments(buyer.phone, 'favourites');
