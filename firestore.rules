@@ -16,8 +16,10 @@ service cloud.firestore {
       return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
     }
 
+    // `size` counts UTF-16 units. The pattern counts code points, as the app's schemas do.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string && value.size() >= minLength
+        && (value.size() <= maxLength || value.matches('(?s).{0,' + string(maxLength) + '}'));
     }
 
     function isNullOrText(value, maxLength) {

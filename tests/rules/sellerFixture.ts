@@ -67,5 +67,6 @@ export async function expectDenied(request) {
 
 /** Returns the rows `[field, last valid value, first invalid value]` of a text field's bound. */
 export function buildTextBound(field, maxLength) {
-  return [field, 'é'.repeat(maxLength), 'é'.repeat(maxLength + 1)];
+  // The schemas count an emoji as one character, although it is two UTF-16 units.
+  return [field, '🛒'.repeat(maxLength), 'a'.repeat(maxLength + 1)];
 }

@@ -37,14 +37,16 @@ export async function storeSellerSignIn(phone: SimulatedPhone, seller: SellerAcc
 export async function startSellerPhone(phone: SimulatedPhone): Promise<SellerPhone> {
   const expireFunctions = new Set<() => void>();
 
+  function createExpiry() {
+    return new Promise<never>((_resolve, reject) => {
+      expireFunctions.add(() => reject(new NetworkError('request expired by the test')));
+    });
+  }
+
   function createSession() {
     const { store, runRequest } = phone.context.connectivity;
-    const runExpirableRequest: typeof runRequest = (request, timeoutMs) => {
-      const expiry = new Promise<never>((_resolve, reject) => {
-        expireFunctions.add(() => reject(new NetworkError('request expired by the test')));
-      });
-      return runRequest(() => Promise.race([request(), expiry]), timeoutMs);
-    };
+    const runExpirableRequest: typeof runRequest = (request, timeoutMs) =>
+      runRequest(() => Promise.race([request(), createExpiry()]), timeoutMs);
     const connectivity = { store, runRequest: runExpirableRequest };
     return createSellerSession({ ...phone.context, connectivity });
   }

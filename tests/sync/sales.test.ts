@@ -170,6 +170,24 @@ test('a clock that is reset to the past dates a sale no earlier than the last sy
   expect(sale.created_at).toBeGreaterThanOrEqual(store.created_at);
 });
 
+test('a token that the server finds expired is renewed', async () => {
+  const { phoneA, readRecords } = await setUpStore();
+  const sendRequest = globalThis.fetch;
+  jest.spyOn(globalThis, 'fetch').mockImplementation(async (url, options) => {
+    const isRenewed = phoneA.phone.network.requests.some(({ path }) =>
+      path.includes('securetoken'),
+    );
+    const isRejected = String(url).includes('/documents') && !isRenewed;
+    return isRejected ? Response.json({}, { status: 401 }) : sendRequest(url, options);
+  });
+
+  await getValue(phoneA.session.recordSale(buildSaleInput({})));
+  await phoneA.session.syncNow();
+  await phoneA.session.syncNow();
+
+  expect(await readRecords('sales')).toHaveLength(1);
+});
+
 describe('recordSale', () => {
   const line = { item_id: null, label: '', qty: 1, unit_minor: 100 };
   let session;

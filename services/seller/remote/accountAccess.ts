@@ -75,6 +75,8 @@ export function createAccountAccess(
     } catch (error) {
       await assertSignedIn();
       if (hasErrorCode(error, 'permission-denied')) await checkAccount();
+      // The SDK renews a token by the phone's clock, so it misses the expiry if that was set back.
+      if (hasErrorCode(error, 'unauthenticated')) await auth.currentUser?.getIdToken(true);
       throw error;
     }
   }
