@@ -91,10 +91,12 @@ export async function startNetworkProxy(): Promise<NetworkProxy> {
     if (mode === 'response_lost') return void outgoing.destroy();
 
     await simulateTransfer('download', response.rawHeaders.join().length + responseBody.length);
-    outgoing.writeHead(response.statusCode ?? 502, response.headers).end(responseBody);
+    // Otherwise fetch would reuse a socket that dropConnections has destroyed, and fail.
+    const headers = { ...response.headers, connection: 'close' };
+    outgoing.writeHead(response.statusCode ?? 502, headers).end(responseBody);
   }
 
-  const server = createServer({ keepAliveTimeout: 0 }, (incoming, outgoing) => {
+  const server = createServer((incoming, outgoing) => {
     handleRequest(incoming, outgoing).catch(() => outgoing.destroy());
   });
   await once(server.listen(0, LOOPBACK_HOST), 'listening');
