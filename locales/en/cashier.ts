@@ -151,6 +151,7 @@ export const cashier = {
     payment: 'Payment',
     remainder: '{{amount}} after this payment',
     settlesDebt: 'this settles it',
+    takePayment: 'Take a payment',
     recordPayment: 'Record payment',
     paymentRecorded: '{{amount}} received from {{name}}',
     seeStatement: 'See the statement',

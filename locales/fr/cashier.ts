@@ -152,6 +152,7 @@ export const cashier = {
     payment: 'Versement',
     remainder: 'il restera {{amount}}',
     settlesDebt: 'tout sera réglé',
+    takePayment: 'Encaisser un versement',
     recordPayment: 'Enregistrer le versement',
     paymentRecorded: '{{amount}} reçus de {{name}}',
     seeStatement: 'Voir le relevé',

@@ -51,7 +51,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
   const footer = (
     <Footer>
       <Button
-        label={t('cashier.debts.recordPayment')}
+        label={t('cashier.debts.takePayment')}
         variant="accent"
         onPress={() => setOpenSheet('payment')}
       />

@@ -1,0 +1,74 @@
+import { screen } from '@testing-library/react-native';
+
+import { createIsolatedProject } from '@/tests/support/admin';
+import { createAppPhone } from '@/tests/support/appPhone';
+import { seedItem, seedStore } from '@/tests/support/fixtures';
+import { fill, press } from '@/tests/support/userActions';
+
+import { CHARGER, findButton, openCashier, startSale } from './support';
+
+const mockRenderedNames = [];
+
+// Returns `componentModule` with one component that records each of its renders.
+function mockRenderRecording(componentModule, componentName, getName = () => componentName) {
+  const renderComponent = componentModule[componentName];
+  return {
+    [componentName]: (props) => {
+      'use no memo';
+      mockRenderedNames.push(getName(props));
+      return renderComponent(props);
+    },
+  };
+}
+
+jest.mock('@/features/cashier/sale/SaleRow', () =>
+  mockRenderRecording(
+    jest.requireActual('@/features/cashier/sale/SaleRow'),
+    'SaleRow',
+    (props) => props.defaultLine.label,
+  ),
+);
+jest.mock('@/features/cashier/sale/SaleFooter', () =>
+  mockRenderRecording(jest.requireActual('@/features/cashier/sale/SaleFooter'), 'SaleFooter'),
+);
+jest.mock('@/features/cashier/sale/FreeAmountRows', () =>
+  mockRenderRecording(
+    jest.requireActual('@/features/cashier/sale/FreeAmountRows'),
+    'FreeAmountRows',
+  ),
+);
+jest.mock('@/features/cashier/shared/CashierList', () =>
+  mockRenderRecording(jest.requireActual('@/features/cashier/shared/CashierList'), 'CashierList'),
+);
+
+test('tapping a quantity re-renders only its row and the total', async () => {
+  const items = [CHARGER, { name: 'Headset', price_minor: 1000 }, { name: 'Cable' }];
+  await openCashier({ items, network: 'offline' });
+  await startSale();
+  await press(/^Add Headset/);
+  await findButton('Paid, 8 500 F');
+  mockRenderedNames.length = 0;
+
+  await press('One more Charger');
+
+  await findButton('Paid, 16 000 F');
+  expect(mockRenderedNames).toEqual(['Charger', 'SaleFooter']);
+});
+
+test('with 3 000 items, New sale renders only a window of rows and searches all of them', async () => {
+  const { projectId } = createIsolatedProject();
+  const { seller, store, city } = await seedStore({ projectId });
+  const seedDraft = (name) => seedItem(store, { projectId, name, status: 'draft', photo_urls: [] });
+  await seedDraft('Charger');
+  for (let batchIndex = 0; batchIndex < 30; batchIndex += 1) {
+    await Promise.all(Array.from({ length: 100 }, () => seedDraft(`Cable ${batchIndex}`)));
+  }
+  const phone = await createAppPhone({ city, sellerId: seller.id, projectId });
+  await phone.launch('/sales/new');
+  const rows = await screen.findAllByLabelText(/^Add Cable/, {}, { timeout: 90_000 });
+
+  await fill('Find an item', 'charg');
+
+  expect(rows.length).toBeLessThan(100);
+  expect(await findButton(/^Add Charger/)).toBeOnTheScreen();
+});
