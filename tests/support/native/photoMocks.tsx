@@ -83,9 +83,11 @@ type ImageSize = { width?: number | null; height?: number | null };
 async function renderImage(source: string | { bytes: Buffer }, size: ImageSize | null) {
   const { fileStore } = getDevice();
   const input = typeof source === 'string' ? await fileStore.readBytes(source) : source.bytes;
+  // With one dimension given, the native module keeps the aspect ratio.
+  const fit = size?.width && size.height ? 'fill' : 'inside';
   const { data: bytes, info } = await sharp(Buffer.from(input))
     .autoOrient()
-    .resize({ width: size?.width ?? undefined, height: size?.height ?? undefined, fit: 'fill' })
+    .resize({ width: size?.width ?? undefined, height: size?.height ?? undefined, fit })
     .png({ compressionLevel: 0 })
     .toBuffer({ resolveWithObject: true });
   const { width, height } = info;
