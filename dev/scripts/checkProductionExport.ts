@@ -2,16 +2,15 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { ROOT_DIRECTORY } from '../emulators/profiles';
-import { startProcess } from './childProcess';
 import { runScript } from './cleanup';
+import { exportProductionBundles } from './exportProductionBundles';
 
 const PLATFORMS = ['android', 'ios'];
-const EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|tests|benchmarks|functions)\/|\.test\.tsx?$/;
 
 /** Lists the source files of the bundle of `platform`, relative to the project root. */
-function listBundledSources(platform: string): string[] {
-  const bundleDirectory = path.join(EXPORT_DIRECTORY, '_expo/static/js', platform);
+function listBundledSources(exportDirectory: string, platform: string): string[] {
+  const bundleDirectory = path.join(exportDirectory, '_expo/static/js', platform);
   return readdirSync(bundleDirectory)
     .filter((fileName) => fileName.endsWith('.map'))
     .flatMap((fileName) => {
@@ -22,26 +21,9 @@ function listBundledSources(platform: string): string[] {
 }
 
 runScript(async () => {
-  const exportArguments = ['export', '--source-maps', '--output-dir', EXPORT_DIRECTORY];
-  // Hermes ships no compiler for Linux on Arm.
-  if (process.platform === 'linux' && process.arch !== 'x64') exportArguments.push('--no-bytecode');
-  const exitCode = await startProcess(
-    process.execPath,
-    [
-      require.resolve('expo/bin/cli'),
-      ...exportArguments,
-      ...PLATFORMS.flatMap((name) => ['--platform', name]),
-    ],
-    {
-      cwd: ROOT_DIRECTORY,
-      stdio: 'inherit',
-      env: { ...process.env, EXPO_ROUTER_DISABLE_NATIVE_TABS_MD: '1' },
-    },
-  ).exitCode;
-  if (exitCode !== 0) return exitCode;
-
+  const exportDirectory = await exportProductionBundles(PLATFORMS, 'inherit');
   for (const platform of PLATFORMS) {
-    const sources = listBundledSources(platform);
+    const sources = listBundledSources(exportDirectory, platform);
     // Guards the check itself against a change in how the source map spells paths.
     if (!sources.includes('/components/AppRoot.tsx')) {
       throw new Error(`the ${platform} source map does not list /components/AppRoot.tsx`);
