@@ -1,6 +1,12 @@
 import { CATEGORY_LEXICONS } from './categoryLexicon';
 import type { Lexicon } from './categoryLexicon/lexicon';
-import { createWord, isFillerToken, splitSignificantTokens, splitNameTokens } from './searchWords';
+import {
+  createWord,
+  isFillerToken,
+  foldText,
+  splitFoldedPhrase,
+  splitNameTokens,
+} from './searchWords';
 import { CATEGORIES, type Category } from './taxonomy';
 
 interface LexiconEntry {
@@ -33,8 +39,9 @@ function buildIndex(): Map<string, LexiconEntry> {
   const index = new Map<string, LexiconEntry>();
   for (const kind of ENTRY_KINDS) {
     for (const category of CATEGORIES) {
-      for (const phrase of CATEGORY_LEXICONS[category][kind]?.split(',') ?? []) {
-        for (const key of listEntryKeys(splitSignificantTokens(phrase))) {
+      for (const phrase of foldText(CATEGORY_LEXICONS[category][kind] ?? '').match(/[^,]+/g) ??
+        []) {
+        for (const key of listEntryKeys(splitFoldedPhrase(phrase))) {
           if (!index.has(key)) index.set(key, { category, kind });
         }
       }

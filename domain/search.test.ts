@@ -28,7 +28,7 @@ describe.each([
   ['Bague en or', ['gold ring', 'bague or'], ['bague argent']],
   ['Boîte à outils', ['toolbox'], ['bois']],
   ['Baskets Nike', ['chaussures nike', 'sneakers'], ['sandales']],
-  ['Chaussures en cuir', ['leather shoes'], ['baskets']],
+  ['Chaussures en cuir', ['leather shoes', 'chaussure cui'], ['baskets']],
   ['Jus de bissap', ['zobo', 'sobolo'], ['gnamakoudji']],
   ['Kɔkɔ ne Ɛtɔ', ['koko', 'eto', 'kɔkɔ'], ['kaka']],
   ['Ẹ̀wà Àgọ̀yìn', ['ewa agoyin', 'ẹwa'], ['eba']],

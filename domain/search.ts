@@ -23,6 +23,11 @@ export function matchesQuery(itemName: string, queryText: string): boolean {
   return createQueryMatcher(queryText)(itemName);
 }
 
+/** `matchesQuery` without prefixes, for a query made of complete words. */
+export function matchesWholeWords(itemName: string, queryText: string): boolean {
+  return compileQuery(queryText, Infinity)(extractNameWords(itemName));
+}
+
 /**
  * Returns a function that filters `records` by name on every keystroke. Names are split once,
  * on the first query. It keeps all that `matchesQuery` accepts, and also treats one or two

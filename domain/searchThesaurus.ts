@@ -1,5 +1,5 @@
 import { SYNONYM_RULES } from './searchSynonyms';
-import { extractSignificantWords, type Word } from './searchWords';
+import { createWord, foldText, splitFoldedPhrase, type Word } from './searchWords';
 
 /** A word or a phrase of the synonym table. */
 export interface Expression {
@@ -15,17 +15,20 @@ export interface ThesaurusEntry {
 
 let entriesByFirstStem: Map<string, ThesaurusEntry[]> | undefined;
 
-function parseExpressions(list: string): Expression[] {
-  return list
+function parseExpressions(foldedList: string): Expression[] {
+  return foldedList
     .split(',')
-    .map((text) => ({ words: extractSignificantWords(text), isExact: text.includes('=') }))
+    .map((text) => ({
+      words: splitFoldedPhrase(text).map(createWord),
+      isExact: text.includes('='),
+    }))
     .filter(({ words }) => words.length > 0);
 }
 
 function buildIndex(): Map<string, ThesaurusEntry[]> {
   const index = new Map<string, ThesaurusEntry[]>();
   for (const rule of SYNONYM_RULES) {
-    const [equivalentList = '', narrowerList = ''] = rule.split('>');
+    const [equivalentList = '', narrowerList = ''] = foldText(rule).split('>');
     const equivalents = parseExpressions(equivalentList);
     const synonyms = [...equivalents, ...parseExpressions(narrowerList)];
     for (const source of equivalents) {

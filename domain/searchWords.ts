@@ -49,21 +49,31 @@ const TEA_NEIGHBOURS = new Set(
 
 const LABELLED_WORDS = new Set(['classe', 'size', 'taille', 'type', 'vitamin', 'vitamine']);
 
-/** Splits `text` into runs of letters or digits, in lower case and without accents. */
-export function splitTokens(text: string): string[] {
-  const foldedText = text
-    .replace(/[’‘ʼ`´]/g, "'")
-    .replace(/[™®©]/g, ' ')
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\p{M}\p{Cf}]/gu, '')
-    .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
-    // Both ranges of Arabic-Indic digits start at a multiple of 16.
-    .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
-    .replace(/(\d)[ .,](?=000(?!\d))/g, '$1')
-    .replace(/\b[dl]'(?=[a-z])|'s\b/g, ' ')
-    .replace(/([a-z])'(?=[a-z])/g, '$1');
+/** Lowers the case of `text`, and removes its accents, ligatures, elisions and apostrophes. */
+export function foldText(text: string): string {
+  return (
+    text
+      .replace(/[’‘ʼ`´]/g, "'")
+      .replace(/[™®©]/g, ' ')
+      .normalize('NFKD')
+      .toLowerCase()
+      .replace(/[\p{M}\p{Cf}]/gu, '')
+      .replace(REPLACED_LETTER_PATTERN, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+      // Both ranges of Arabic-Indic digits start at a multiple of 16.
+      .replace(/[٠-٩۰-۹]/g, (digit) => String(digit.charCodeAt(0) % 16))
+      .replace(/(\d)[ .,](?=000(?!\d))/g, '$1')
+      .replace(/\b[dl]'(?=[a-z])|'s\b/g, ' ')
+      .replace(/([a-z])'(?=[a-z])/g, '$1')
+  );
+}
+
+function splitFoldedText(foldedText: string): string[] {
   return (foldedText.match(TOKEN_PATTERN) ?? []).map((token) => token.replace(',', '.'));
+}
+
+/** Splits `text` into folded runs of letters or digits. */
+export function splitTokens(text: string): string[] {
+  return splitFoldedText(foldText(text));
 }
 
 export function isNumeric(text: string): boolean {
@@ -91,11 +101,16 @@ export function isFillerToken(token: string, index: number, tokens: string[]): b
   return FILLER_WORDS.has(token) && !(token.length === 1 && isLabel);
 }
 
-/** Returns the tokens of `text` without its filler words, unless it has no other word. */
-export function splitSignificantTokens(text: string): string[] {
-  const tokens = splitTokens(text);
+/** `splitSignificantTokens` for the word tables, which are folded whole to load faster. */
+export function splitFoldedPhrase(foldedText: string): string[] {
+  const tokens = splitFoldedText(foldedText);
   const significantTokens = tokens.filter((token, index) => !isFillerToken(token, index, tokens));
   return significantTokens.length > 0 ? significantTokens : tokens;
+}
+
+/** Returns the tokens of `text` without its filler words, unless it has no other word. */
+export function splitSignificantTokens(text: string): string[] {
+  return splitFoldedPhrase(foldText(text));
 }
 
 export function extractSignificantWords(text: string): Word[] {

@@ -20,7 +20,8 @@ export const PHONES: Lexicon = {
     iphone, ipad, airpods, galaxy, redmi, camon, tecno, infinix, itel, oppo, vivo, realme, nokia,
     motorola, oneplus, google pixel, wiko, poco, blackberry, umidigi, ulefone, blackview, doogee,
     oukitel, gionee, alcatel, zte, xperia, freebuds, freepods, matepad, câble de charge,
-    câble type-c, boîtier de charge, chargeur rapide, chargeur secteur, support téléphone`,
+    câble type-c, boîtier de charge, chargeur rapide, chargeur secteur, support téléphone,
+    anti-choc`,
   accessories: `
     case, cover, back cover, pouch, charger, charging cable, charging station, battery, screen,
     lcd, holder, earpads, microphone, speaker, coque, housse, étui, chargeur, écran, afficheur,

@@ -22,8 +22,12 @@ function StoreRows({ stores }: { stores: PublicStore[] }) {
     <ListRow
       key={store.id}
       title={store.name}
-      subtitle={describeStore(store, store.city_name)}
-      value={store.item_count > 0 ? formatItemCount(store.item_count) : undefined}
+      subtitle={[
+        describeStore(store, store.city_name),
+        store.item_count > 0 && formatItemCount(store.item_count),
+      ]
+        .filter(Boolean)
+        .join(' · ')}
       leading={<Avatar name={store.name} logoUri={store.logo_url} />}
       onPress={() => router.push(`/s/${store.slug}`)}
     />

@@ -141,6 +141,11 @@ describe('similar listings', () => {
     expect(await findSimilarNames([{ name: 'Écran iPhone 13', price_minor: 90_000 }])).toEqual([]);
   });
 
+  test('a product whose name only starts the same is left out', async () => {
+    const listings = [{ name: 'Tablette Tecno', price_minor: 90_000 }];
+    expect(await findSimilarNames(listings, { name: 'Table en bois' })).toEqual([]);
+  });
+
   test('a name in the other language is found', async () => {
     const listings = [{ name: 'Hisense fridge', price_minor: 250_000 }];
     const names = await findSimilarNames(listings, { name: 'Joli réfrigérateur Hisense' });

@@ -1,6 +1,6 @@
 import { findProductPhrase } from '@/domain/category';
 import type { Listing } from '@/domain/listing';
-import { matchesQuery } from '@/domain/search';
+import { matchesWholeWords } from '@/domain/search';
 import type { SimilarListingsRequest } from '@/domain/searchRequest';
 import { splitSignificantTokens } from '@/domain/searchWords';
 
@@ -37,7 +37,7 @@ export async function findSimilarListings(
   const isSameProduct = (listing: Listing) =>
     productPhrase === null
       ? listing.category === category
-      : matchesQuery(findProductPhrase(listing.name) ?? listing.name, productPhrase);
+      : matchesWholeWords(findProductPhrase(listing.name) ?? listing.name, productPhrase);
 
   const results: Listing[] = [];
   for (const text of listWideningQueries(name, productPhrase)) {
