@@ -41,5 +41,20 @@ export default [
       await capture('delete-offline');
     },
   },
+  {
+    name: 'sign-out-unsent',
+    path: '/items',
+    seller: 'adjame-phone',
+    async run({ t, press, fill, openPath, setNetwork, waitForIdle }) {
+      await setNetwork('offline');
+      await press(t('items.list.actionsFor', { name: 'Tecno Spark 20 128 Go' }));
+      await press(t('items.actions.editStock'));
+      await fill(t('items.form.stock'), '5');
+      await press(t('common.save'));
+      await waitForIdle();
+      await openPath('/settings');
+      await press(t('settings.signOut.action'));
+    },
+  },
   { name: 'delete-account-without-store', path: '/settings/delete-account', seller: 'new' },
 ] satisfies Scenario[];

@@ -47,16 +47,16 @@ export function NoticeRow({ notice }: { notice: Notice }) {
     >
       <Photo uri={notice.photo_url} size={64} />
       <View style={styles.text}>
-        <View style={styles.heading}>
-          <Text variant={notice.read ? 'body' : 'bodyMedium'} numberOfLines={2} style={styles.name}>
-            {notice.item_name}
+        <Text variant={notice.read ? 'body' : 'bodyMedium'} numberOfLines={2}>
+          {notice.item_name}
+        </Text>
+        <PriceDropBadge {...drop} />
+        <View style={styles.status}>
+          <Text variant="caption" color="textSecondary">
+            {age}
           </Text>
           {unreadLabel && <Badge tone="accent" label={unreadLabel} />}
         </View>
-        <PriceDropBadge {...drop} />
-        <Text variant="caption" color="textSecondary">
-          {age}
-        </Text>
       </View>
     </Touchable>
   );
@@ -74,6 +74,5 @@ const styles = StyleSheet.create({
   },
   unreadRow: { backgroundColor: colors.inputBackground },
   text: { flex: 1, gap: spacing.xs },
-  heading: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
-  name: { flex: 1 },
+  status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

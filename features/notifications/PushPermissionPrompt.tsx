@@ -40,6 +40,6 @@ export function PushPermissionPrompt() {
 }
 
 const styles = StyleSheet.create({
-  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  reason: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginTop: spacing.sm },
   reasonText: { flex: 1 },
 });

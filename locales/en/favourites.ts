@@ -15,7 +15,7 @@ export const favourites = {
   store: {
     tab: 'Shops',
     emptyTitle: 'No shops followed yet',
-    emptyMessage: 'Tap Follow on a shop’s page to find it here in one tap.',
+    emptyMessage: 'Tap Follow on a shop’s page to keep it here.',
   },
   notices: {
     title: 'Notifications',
@@ -33,7 +33,7 @@ export const favourites = {
   },
   alerts: {
     channelName: 'Price drops',
-    promptTitle: 'Saved. Get an alert if the price drops?',
+    promptTitle: 'Get an alert if the price drops?',
     promptReason: 'We notify you when an item that you saved gets cheaper, and for nothing else.',
     accept: 'Notify me',
     notNow: 'Not now',

@@ -35,7 +35,7 @@ export const favourites = {
   },
   alerts: {
     channelName: 'Baisses de prix',
-    promptTitle: 'Ajouté. On vous prévient si le prix baisse ?',
+    promptTitle: 'Une alerte si le prix baisse ?',
     promptReason:
       'Vous recevez une notification quand un de vos favoris devient moins cher, et rien d’autre.',
     accept: 'Oui, prévenez-moi',
