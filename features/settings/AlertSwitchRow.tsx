@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/components/ui';
 import { useAlertSwitch } from '@/components/useAlertSwitch';
-import { colors, spacing } from '@/constants/theme';
+import { colors, radius, spacing } from '@/constants/theme';
 
-/** The whole row is the control, because the switch alone is smaller than a touch target. */
 export function AlertSwitchRow() {
   const { t } = useTranslation();
   const { isOn, isBlocked, setIsOn } = useAlertSwitch();
@@ -27,13 +26,8 @@ export function AlertSwitchRow() {
           {hint}
         </Text>
       </View>
-      <View aria-hidden style={styles.indicator}>
-        <Switch
-          value={isOn}
-          trackColor={{ false: colors.inputBorder, true: colors.accentFill }}
-          thumbColor={colors.inputBackground}
-          ios_backgroundColor={colors.inputBorder}
-        />
+      <View style={[styles.track, isOn && styles.activeTrack]}>
+        <View style={styles.thumb} />
       </View>
     </Touchable>
   );
@@ -51,5 +45,12 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.divider,
   },
   text: { flex: 1 },
-  indicator: { pointerEvents: 'none' },
+  track: { width: 46, padding: 3, borderRadius: radius.full, backgroundColor: colors.inputBorder },
+  activeTrack: { alignItems: 'flex-end', backgroundColor: colors.accentFill },
+  thumb: {
+    width: 22,
+    height: 22,
+    borderRadius: radius.full,
+    backgroundColor: colors.inputBackground,
+  },
 });

@@ -10,7 +10,7 @@ export const settings = {
   },
   alerts: {
     title: 'Price alerts',
-    hint: 'A notification when a saved item gets cheaper',
+    hint: 'When a saved item gets cheaper',
     blocked: 'Blocked by your phone. Tap to open its settings.',
   },
   support: 'Contact support',
@@ -52,7 +52,7 @@ export const settings = {
       action: 'Delete my store',
       confirmTitle: 'Delete your store?',
       keep: 'Keep my store',
-      note: 'Your store leaves Etala and this phone at once, and our servers within 30 days. You keep your account, and you can open a new store.',
+      note: 'Your store disappears from search and from this phone at once, and from our servers within 30 days. You keep your account, and you can open a new store.',
       done: 'Your store was deleted.',
     },
     account: {
@@ -60,7 +60,7 @@ export const settings = {
       action: 'Delete my account',
       confirmTitle: 'Delete your account?',
       keep: 'Keep my account',
-      note: 'Your data leaves Etala and this phone at once, and our servers within 30 days. Your favourites stay on this phone.',
+      note: 'Your data disappears from search and from this phone at once, and from our servers within 30 days. Your favourites stay on this phone.',
       done: 'Your account was deleted.',
     },
     lossesTitle: 'What you will lose',
@@ -77,7 +77,7 @@ export const settings = {
     },
     exportTitle: 'Keep a copy first',
     exportMessage: 'Send yourself your sales and debts as spreadsheet files.',
-    confirmMessage: 'This cannot be undone. Nobody can bring this data back, not even Etala.',
+    confirmMessage: 'This cannot be undone.',
     confirm: 'Delete for good',
     errors: {
       offline: 'Deleting needs the network. Check your connection, then try again.',

@@ -10,7 +10,7 @@ export const settings = {
   },
   alerts: {
     title: 'Alertes de prix',
-    hint: 'Une notification quand le prix d’un favori baisse',
+    hint: 'Quand le prix d’un favori baisse',
     blocked: 'Bloquées par le téléphone. Touchez pour ouvrir ses réglages.',
   },
   support: 'Contacter l’assistance',
@@ -52,7 +52,7 @@ export const settings = {
       action: 'Supprimer ma boutique',
       confirmTitle: 'Supprimer votre boutique ?',
       keep: 'Garder ma boutique',
-      note: 'Votre boutique quitte Etala et ce téléphone tout de suite, et nos serveurs sous 30 jours. Vous gardez votre compte et vous pouvez ouvrir une autre boutique.',
+      note: 'Votre boutique disparaît tout de suite de la recherche et de ce téléphone, puis de nos serveurs sous 30 jours. Vous gardez votre compte et vous pouvez ouvrir une autre boutique.',
       done: 'Votre boutique est supprimée.',
     },
     account: {
@@ -60,7 +60,7 @@ export const settings = {
       action: 'Supprimer mon compte',
       confirmTitle: 'Supprimer votre compte ?',
       keep: 'Garder mon compte',
-      note: 'Vos données quittent Etala et ce téléphone tout de suite, et nos serveurs sous 30 jours. Vos favoris restent sur ce téléphone.',
+      note: 'Vos données disparaissent tout de suite de la recherche et de ce téléphone, puis de nos serveurs sous 30 jours. Vos favoris restent sur ce téléphone.',
       done: 'Votre compte est supprimé.',
     },
     lossesTitle: 'Ce que vous allez perdre',
@@ -78,7 +78,7 @@ export const settings = {
     },
     exportTitle: 'Gardez d’abord une copie',
     exportMessage: 'Envoyez-vous vos ventes et vos crédits, à ouvrir dans Excel.',
-    confirmMessage: 'C’est définitif. Personne ne pourra récupérer ces données, même pas Etala.',
+    confirmMessage: 'Vous ne pourrez pas revenir en arrière.',
     confirm: 'Supprimer pour de bon',
     errors: {
       offline: 'Il faut du réseau pour supprimer. Vérifiez votre connexion, puis réessayez.',
