@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { createContext, useEffect, useRef, type PropsWithChildren } from 'react';
+import { createContext, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -14,8 +14,8 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-/** True under a Sheet, where a text input must tell the sheet about the keyboard. */
-export const IsInSheetContext = createContext(false);
+/** The state of the enclosing sheet, which a text input must tell about the keyboard. */
+export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -35,6 +35,7 @@ export function Sheet({ title, onClose, isPadded = true, children }: SheetProps)
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  const [hasOpened, setHasOpened] = useState(false);
 
   useEffect(() => modalRef.current?.present(), []);
 
@@ -55,6 +56,7 @@ export function Sheet({ title, onClose, isPadded = true, children }: SheetProps)
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={() => setHasOpened(true)}
       onDismiss={handleDismiss}
       accessible={false}
       stackBehavior="push"
@@ -77,9 +79,9 @@ export function Sheet({ title, onClose, isPadded = true, children }: SheetProps)
               onPress={onClose}
             />
           </View>
-          <IsInSheetContext value>
+          <SheetStateContext value={hasOpened ? 'open' : 'opening'}>
             <View style={isPadded && styles.padded}>{children}</View>
-          </IsInSheetContext>
+          </SheetStateContext>
         </View>
       </BottomSheetScrollView>
     </BottomSheetModal>

@@ -1,15 +1,19 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
-import { use, useState, type ReactNode } from 'react';
+import { use, useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
 import { colors, sizes, spacing, typography, type TextVariant } from '@/constants/theme';
 
 import { Field, type FieldMessages } from './Field';
-import { IsInSheetContext } from './Sheet';
+import { SheetStateContext } from './Sheet';
 import { Text } from './Text';
 
+interface FocusableInput {
+  focus(): void;
+}
+
 export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMessages {
-  ref?: (input: { focus(): void } | null | undefined) => void;
+  ref?: Ref<FocusableInput>;
   label: string;
   variant?: TextVariant;
   leading?: ReactNode;
@@ -17,6 +21,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMess
 }
 
 export function TextField({
+  ref,
+  autoFocus,
   label,
   variant = 'body',
   error,
@@ -28,8 +34,17 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const [input, setInput] = useState<FocusableInput | null>();
+  const sheetState = use(SheetStateContext);
+  const Input = sheetState ? BottomSheetTextInput : TextInput;
   const { fontFamily, fontSize } = typography[variant];
+
+  useImperativeHandle(ref, () => ({ focus: () => input?.focus() }), [input]);
+
+  // A sheet moves above the keyboard only once it is open, so its field takes the focus then.
+  useEffect(() => {
+    if (autoFocus && sheetState === 'open') input?.focus();
+  }, [autoFocus, sheetState, input]);
 
   return (
     <Field error={error} hint={hint} isFocused={isFocused}>
@@ -39,6 +54,8 @@ export function TextField({
           {label}
         </Text>
         <Input
+          ref={setInput}
+          autoFocus={autoFocus && !sheetState}
           accessibilityLabel={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accentFill}

@@ -1,0 +1,7 @@
+flows:
+  - flows/*
+executionOrder:
+  flowsOrder:
+    - publish
+    - order
+    - credit-sale
