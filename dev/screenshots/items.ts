@@ -1,3 +1,4 @@
+import { getDemoItemId } from '../demo/demoIds';
 import type { Scenario } from './support/scenario';
 
 const LONG_ITEM_NAME =
@@ -35,6 +36,32 @@ export default [
       await press(t('common.back'));
       await capture('8-online');
     },
+  },
+  {
+    name: 'rejected',
+    path: '/items/new',
+    seller: 'chez-awa',
+    async run({ page, t, press, fill, choosePhoto, capture }) {
+      await page.route('**/media/**', (route) =>
+        route.fulfill({
+          status: 429,
+          headers: { 'Access-Control-Allow-Origin': '*' },
+          json: { errorCode: 'upload_limit_reached', message: 'daily upload limit reached' },
+        }),
+      );
+      await choosePhoto(t('items.photos.gallery'), 'kimono');
+      await fill(t('items.form.price'), '18000');
+      await fill(t('items.form.name'), 'Kimono en pagne');
+      await press(t('items.form.publish'));
+      await capture('1-banner');
+      await press(t('seller.sync.long.rejected', { count: 1 }));
+      await capture('2-backup');
+    },
+  },
+  {
+    name: 'edit',
+    path: `/items/${getDemoItemId('chez-awa', 'Robe wax manches courtes')}`,
+    seller: 'chez-awa',
   },
   {
     name: 'camera',

@@ -1,0 +1,54 @@
+import { screen } from '@testing-library/react-native';
+
+import { createFakeMediaStore } from '@/dev/fakes/fakeMediaStore';
+import { MediaRejectedError } from '@/services/media/httpMediaStore';
+import { fillItemForm, launchSeller } from '@/tests/support/sellerActions';
+import { fill, press } from '@/tests/support/userActions';
+
+async function openRejectedUpload() {
+  const mediaStore = createFakeMediaStore();
+  mediaStore.startFailing(new MediaRejectedError('upload_limit_reached', 'limit reached'));
+  await launchSeller('/items/new', { mediaStore });
+  await fillItemForm('Robe fleurie');
+  await press('Publish');
+  await press(/^1 change was refused/);
+  return mediaStore;
+}
+
+test('Backup lists a change that waits for the network', async () => {
+  const { phone } = await launchSeller('/items/new');
+  await fill('Price', '500');
+  await fill('Name', 'Retouche');
+  phone.setNetwork('offline');
+  await press('Keep for the cashier only');
+
+  await press(/^No network\. 1 change will be sent later/);
+
+  expect(await screen.findByText('New item · Retouche')).toBeOnTheScreen();
+});
+
+test('Backup gives the reason of a rejected change', async () => {
+  await openRejectedUpload();
+
+  expect(await screen.findByText(/^You reached the daily limit for photos/)).toBeOnTheScreen();
+});
+
+test('Retry sends a rejected change again', async () => {
+  const mediaStore = await openRejectedUpload();
+  mediaStore.stopFailing();
+
+  await press(/^Retry: Photo/);
+
+  await screen.findByText('Everything is backed up');
+  expect(mediaStore.files.size).toBe(1);
+});
+
+test('discarding the rejected change leaves nothing to send', async () => {
+  const mediaStore = await openRejectedUpload();
+
+  await press(/^Discard: Photo/);
+  await press('Discard');
+
+  await screen.findByText('Everything is backed up');
+  expect(mediaStore.files.size).toBe(0);
+});
