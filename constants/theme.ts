@@ -49,6 +49,7 @@ export const fonts = {
   regular: 'Inter-Regular',
   medium: 'Inter-Medium',
   bold: 'Inter-Bold',
+  icons: 'Ionicons',
 } as const;
 
 /** The serif variants are for fixed headings only: their digits make 110 read as IIO. */

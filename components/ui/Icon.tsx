@@ -1,9 +1,10 @@
-import { Ionicons } from '@react-native-vector-icons/ionicons';
-import type { ComponentProps } from 'react';
+import { StyleSheet, Text } from 'react-native';
 
-import { colors, type ColorName } from '@/constants/theme';
+import glyphs from '@/assets/fonts/Ionicons.json';
+import { colors, fonts, type ColorName } from '@/constants/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'];
+/** The font is a subset of Ionicons. To add an icon, see dev/assets/iconNames.ts. */
+export type IconName = keyof typeof glyphs;
 
 interface IconProps {
   name: IconName;
@@ -13,5 +14,16 @@ interface IconProps {
 
 /** A decorative icon. The enclosing control carries the accessibility label. */
 export function Icon({ name, size = 22, color = 'textPrimary' }: IconProps) {
-  return <Ionicons name={name} size={size} color={colors[color]} aria-hidden />;
+  return (
+    <Text
+      aria-hidden
+      allowFontScaling={false}
+      selectable={false}
+      style={[styles.icon, { fontSize: size, color: colors[color] }]}
+    >
+      {String.fromCodePoint(glyphs[name])}
+    </Text>
+  );
 }
+
+const styles = StyleSheet.create({ icon: { fontFamily: fonts.icons } });

@@ -1,9 +1,13 @@
-// Subsets the four OFL fonts into assets/fonts. Run with `npx tsx dev/assets/buildFonts.ts`.
+// Subsets the text and icon fonts into assets/fonts. Run with `npx tsx dev/assets/buildFonts.ts`.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+
+import glyphMap from '@react-native-vector-icons/ionicons/glyphmaps/Ionicons.json';
 import subsetFont from 'subset-font';
 
 import { fonts } from '@/constants/theme';
+
+import { ICON_NAMES } from './iconNames';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '../../assets/fonts');
 const INTER = '@expo-google-fonts/inter';
@@ -40,7 +44,7 @@ function expandRange([first, last]: CodePointRange): string {
   );
 }
 
-async function buildFonts(): Promise<void> {
+async function buildTextFonts(): Promise<void> {
   for (const [name, source, ranges] of FONT_SOURCES) {
     const font = await readFile(require.resolve(source));
     const subset = await subsetFont(font, ranges.map(expandRange).join(''), {
@@ -59,4 +63,19 @@ async function buildFonts(): Promise<void> {
   );
 }
 
-void buildFonts();
+async function buildIconFont(): Promise<void> {
+  const glyphs = Object.fromEntries(ICON_NAMES.map((name) => [name, glyphMap[name]]));
+  const font = await readFile(
+    require.resolve('@react-native-vector-icons/ionicons/fonts/Ionicons.ttf'),
+  );
+  const subset = await subsetFont(font, String.fromCodePoint(...Object.values(glyphs)), {
+    targetFormat: 'sfnt',
+  });
+  await writeFile(path.join(OUTPUT_DIRECTORY, `${fonts.icons}.ttf`), subset);
+  await writeFile(
+    path.join(OUTPUT_DIRECTORY, `${fonts.icons}.json`),
+    `${JSON.stringify(glyphs, null, 2)}\n`,
+  );
+}
+
+void Promise.all([buildTextFonts(), buildIconFont()]);
