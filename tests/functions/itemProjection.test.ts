@@ -152,6 +152,17 @@ test('the store and its city count their listings', async () => {
   expect(await server.readDocument(`cities/${store.city_id}`)).toMatchObject({ item_count: 3 });
 });
 
+test("a city's count stops at 10 000", async () => {
+  const { server, store, item } = await createServerWithListing();
+  const batch = server.firestore.batch();
+  for (let index = 0; index < 10_050; index += 1) {
+    batch.set(server.firestore.doc(`listings/${index}`), { city_id: store.city_id });
+  }
+  await batch.commit();
+  await server.updateItem(item, { status: 'draft' });
+  expect((await server.readDocument(`cities/${store.city_id}`)).item_count).toBe(10_000);
+});
+
 test('concurrent publications are all counted', async () => {
   const server = createTestServer();
   const store = await server.publishStore();

@@ -5,6 +5,7 @@ import { Timestamp } from 'firebase-admin/firestore';
 import sharp from 'sharp';
 
 import { MAX_UPLOAD_BYTES, MAX_UPLOADS_PER_DAY } from '@/domain/limits';
+import { deleteSellerAccount } from '@/functions/src/deletion/requestDeletion';
 import { handleMediaRequest } from '@/functions/src/http/media';
 import { serveMedia } from '@/functions/src/http/serveMedia';
 
@@ -161,6 +162,12 @@ describe('an upload', () => {
   test('by a buyer is rejected', async () => {
     const { send } = await createMediaServer();
     expect((await send(await createJpeg(), { token: 'buyer' })).status).toBe(401);
+  });
+
+  test("with a deleted account's still-valid token is rejected", async () => {
+    const { send, context, store } = await createMediaServer();
+    await deleteSellerAccount(context, store.owner_id);
+    expect((await send(await createJpeg())).body.errorCode).toBe('account_inactive');
   });
 
   test('by a suspended seller is rejected', async () => {
