@@ -61,6 +61,17 @@ export default [
     },
   },
   {
+    name: 'storage-full',
+    path: '/sales/new',
+    seller: 'chez-awa',
+    async run(context) {
+      const { t, page, press } = context;
+      await addItem(context, 'Pagne');
+      await page.evaluate(`Storage.prototype.setItem = () => { throw new Error('disk full'); }`);
+      await press(`${t('cashier.sale.paid')},`);
+    },
+  },
+  {
     name: 'history',
     path: '/sales',
     seller: 'chez-awa',
@@ -116,6 +127,24 @@ export default [
         await openPath(`/${path}`);
         await capture(path.replace('/', '-'));
       }
+    },
+  },
+  {
+    name: 'no-items',
+    path: '/open-store',
+    seller: 'new',
+    async run({ t, press, fill, capture, openPath, waitForIdle }) {
+      await fill(t('seller.storeForm.name'), 'Atelier Adjoua');
+      await press(t('seller.storeForm.submit'));
+      await waitForIdle();
+      await openPath('/cashier');
+      await capture('reports');
+      await press(t('cashier.sale.title'));
+      await capture('free-amount');
+      await fill(t('cashier.sale.amount'), '40000');
+      await fill(t('cashier.sale.label'), 'Robe de mariage');
+      await press(t('cashier.sale.addToSale'));
+      await capture('cart');
     },
   },
   {

@@ -143,9 +143,9 @@ export const cashier = {
     owedBy_one: '{{count}} client vous doit',
     owedBy_other: '{{count}} clients vous doivent',
     sinceToday: 'aujourd’hui',
-    age_one: '{{count}} jour',
-    age_other: '{{count}} jours',
-    oldest: 'depuis {{age}}',
+    age_one: '{{count}}\u00a0jour',
+    age_other: '{{count}}\u00a0jours',
+    oldest: 'depuis\u00a0{{age}}',
     emptyTitle: 'Personne ne vous doit',
     emptyMessage:
       'Les ventes à crédit apparaissent ici. Vous pouvez aussi recopier les dettes de votre cahier.',

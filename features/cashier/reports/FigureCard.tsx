@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.panelBackground,
   },
-  labels: { flex: 1 },
+  labels: { flex: 1, marginRight: spacing.xs },
   amount: { maxWidth: '65%' },
 });

@@ -1,10 +1,12 @@
-import { useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Header, ListSkeleton, Screen, SearchField, StateMessage } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
+import type { Item } from '@/domain/item';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Store } from '@/domain/store';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
@@ -36,7 +38,13 @@ function ItemPicker({ store, cart }: SaleProps) {
   const [editedLine, setEditedLine] = useState(() =>
     hasItems || cart.getState().lines.length > 0 ? null : createFreeAmountLine(generateUuid(), ''),
   );
+  const listRef = useRef<FlashListRef<Item>>(null);
   const emptyCause = hasItems ? 'noMatch' : 'noItems';
+
+  function changeQuery(text: string) {
+    setQueryText(text);
+    listRef.current?.scrollToTop();
+  }
 
   function addFreeAmount() {
     setEditedLine(createFreeAmountLine(generateUuid(), items.length === 0 ? queryText : ''));
@@ -48,13 +56,14 @@ function ItemPicker({ store, cart }: SaleProps) {
         <SearchField
           placeholder={t('cashier.sale.findItem')}
           value={queryText}
-          onChangeText={setQueryText}
+          onChangeText={changeQuery}
           maxLength={MAX_NAME_LENGTH}
           style={styles.searchField}
         />
         <ScanButton store={store} cart={cart} />
       </View>
       <CashierList
+        ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => (

@@ -42,7 +42,12 @@ function EmptyCartMessage() {
       title={t('cashier.payment.emptyTitle')}
       message={t('cashier.payment.emptyMessage')}
     >
-      <Button label={t('cashier.sale.title')} onPress={() => router.dismissTo('/sales/new')} />
+      <Button
+        label={t('cashier.sale.title')}
+        icon="add"
+        variant="accent"
+        onPress={() => router.dismissTo('/sales/new')}
+      />
     </StateMessage>
   );
 }

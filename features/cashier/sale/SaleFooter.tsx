@@ -56,7 +56,8 @@ export function SaleFooter({ store, cart }: SaleProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: { flexDirection: 'row', gap: spacing.sm },
-  secondary: { flexShrink: 1 },
+  // A long total or large text moves the Paid button to a row of its own.
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  secondary: { flexBasis: 104, flexGrow: 3 },
   primary: { flexGrow: 1, minWidth: '52%' },
 });

@@ -1,10 +1,11 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { Ref } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 
 /** A recycling list with the settings that every cashier list needs. */
-export function CashierList<Row>(props: FlashListProps<Row>) {
+export function CashierList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
