@@ -5,7 +5,6 @@ import type { ParseResult } from '@/domain/parseResult';
 import { calculateSaleTotal, type SaleLine } from '@/domain/sale';
 import { NetworkError } from '@/services/connectivity';
 import type { SaleInput } from '@/services/seller/actions/cashierActions';
-import { writeSessionRecord } from '@/services/seller/local/sessionRecord';
 import { createSellerSession, type SellerSession } from '@/services/seller/sellerSession';
 import type { SellerAccount } from '@/services/seller/sellerState';
 
@@ -26,12 +25,6 @@ export interface SellerPhone {
   expireRequests(): void;
   restart(): Promise<void>;
   close(): Promise<void>;
-}
-
-/** Leaves `phone` as a completed sign-in does, so that the next start opens `seller`'s account. */
-export async function storeSellerSignIn(phone: SimulatedPhone, seller: SellerAccount) {
-  await phone.signInAsSeller(seller.id);
-  await writeSessionRecord(phone.storage, { account: seller, erasure: null });
 }
 
 export async function startSellerPhone(phone: SimulatedPhone): Promise<SellerPhone> {
@@ -86,7 +79,7 @@ export async function startSellerPhone(phone: SimulatedPhone): Promise<SellerPho
 /** Resolves to a phone that is signed in as `seller` and has restored the account. */
 export async function createSellerPhone(seller: SellerAccount, options?: PhoneOptions) {
   const phone = await createPhone(options);
-  await storeSellerSignIn(phone, seller);
+  await phone.signInAsSeller(seller.id);
   const sellerPhone = await startSellerPhone(phone);
   await sellerPhone.session.syncNow();
   return sellerPhone;

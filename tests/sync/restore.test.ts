@@ -6,7 +6,7 @@ import { getReportDays } from '@/domain/salesFigures';
 import { createIsolatedProject } from '../support/admin';
 import { seedItem, seedStore } from '../support/fixtures';
 import { generateSalesHistory, SALES_PER_DAY } from '../support/salesHistory';
-import { startSellerPhone, storeSellerSignIn } from '../support/sellerPhone';
+import { startSellerPhone } from '../support/sellerPhone';
 import { createPhone } from '../support/simulatedPhone';
 import { getAmountReceived } from './support';
 
@@ -53,7 +53,7 @@ beforeAll(async () => {
 
   const emptyPhone = await createPhone({ projectId });
   const { network } = emptyPhone;
-  await storeSellerSignIn(emptyPhone, seller);
+  await emptyPhone.signInAsSeller(seller.id);
   network.setMode(() =>
     network.requests.filter(isQuery).length > QUERY_COUNT_BEFORE_INTERRUPTION
       ? 'offline'
