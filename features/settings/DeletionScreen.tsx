@@ -99,7 +99,7 @@ export function DeletionScreen({ scope }: { scope: DeletionScope }) {
           <LossLine
             icon="person-outline"
             text={t('settings.deletion.losses.account', {
-              phone: formatPhoneNumber(account.phone),
+              phone: formatPhoneNumber(account.phone).replaceAll(' ', '\u00A0'),
             })}
           />
         )}

@@ -42,7 +42,7 @@ export const settings = {
     uncountedMessage:
       'Des modifications n’existent que sur ce téléphone. Si vous vous déconnectez maintenant, elles sont perdues pour de bon.',
     openBackup: 'Sauvegarder d’abord',
-    discard: 'Me déconnecter quand même',
+    discard: 'Quitter quand même',
     failed: 'La déconnexion n’a pas abouti. Libérez de la place sur le téléphone et réessayez.',
     done: 'Déconnexion faite.',
   },
@@ -77,7 +77,7 @@ export const settings = {
       account: 'Le compte du {{phone}}',
     },
     exportTitle: 'Gardez d’abord une copie',
-    exportMessage: 'Envoyez-vous vos ventes et vos crédits, à ouvrir dans Excel.',
+    exportMessage: 'Envoyez-vous vos ventes et les dettes des clients, à ouvrir dans Excel.',
     confirmMessage: 'Vous ne pourrez pas revenir en arrière.',
     confirm: 'Supprimer pour de bon',
     errors: {
