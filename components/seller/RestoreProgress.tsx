@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -5,6 +6,7 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/money';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
+import type { SellerState } from '@/services/seller/sellerState';
 
 import { Button, StateMessage, Text } from '../ui';
 
@@ -27,12 +29,36 @@ function ProgressBar({ restoredCount, totalCount }: { restoredCount: number; tot
   );
 }
 
+function AccessIssueMessage({ issue }: { issue: NonNullable<SellerState['accessIssue']> }) {
+  const { t } = useTranslation();
+  const { config, sellerSession } = useServices();
+  return (
+    <StateMessage
+      icon="key-outline"
+      title={t(`seller.backup.headings.${issue}`)}
+      message={t(`seller.restore.${issue}`, { email: config.supportEmail })}
+    >
+      {issue === 'sign_in_required' ? (
+        <Button label={t('seller.signIn.againHeader')} onPress={() => router.push('/open-store')} />
+      ) : (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={() => void sellerSession.syncNow()}
+        />
+      )}
+    </StateMessage>
+  );
+}
+
 /** The download of the seller's backup after sign-in. */
 export function RestoreProgress() {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const progress = useSellerState((state) => state.restoreProgress);
   const isPaused = useSellerState((state) => state.hasSyncFailed && !state.isSyncing);
+  const accessIssue = useSellerState((state) => state.accessIssue);
+  if (accessIssue) return <AccessIssueMessage issue={accessIssue} />;
 
   const activeState = progress
     ? { title: t('seller.restore.progressTitle'), message: t('seller.restore.message') }

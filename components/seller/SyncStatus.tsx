@@ -31,6 +31,7 @@ export function SyncBanner() {
         icon={icon}
         tone={status === 'offline' ? 'dark' : tone}
         message={sentence}
+        hasChevron
         style={styles.banner}
       />
     </BackupLink>

@@ -11,11 +11,13 @@ interface BannerProps {
   icon: IconName;
   tone?: Tone;
   action?: { label: string; onPress: () => void };
+  /** For a banner that the caller makes pressable as a whole. */
+  hasChevron?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A full-width status line that takes space in the layout and covers nothing. */
-export function Banner({ message, icon, tone = 'dark', action, style }: BannerProps) {
+export function Banner({ message, icon, tone = 'dark', action, hasChevron, style }: BannerProps) {
   const { text, background } = tones[tone];
   return (
     <View
@@ -26,6 +28,7 @@ export function Banner({ message, icon, tone = 'dark', action, style }: BannerPr
       <Text variant="small" color={text} style={styles.message}>
         {message}
       </Text>
+      {hasChevron && <Icon name="chevron-forward" size={18} color={text} />}
       {action && (
         <Touchable accessibilityLabel={action.label} onPress={action.onPress} style={styles.action}>
           <Text variant="smallMedium" color={text} style={styles.actionLabel}>

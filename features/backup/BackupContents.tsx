@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useSyncSummary } from '@/components/seller/useSyncSummary';
 import { Icon, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
@@ -11,9 +12,11 @@ const CONTENTS = [
   { key: 'debts', icon: 'people-outline' },
 ] as const;
 
-/** What the backup holds, shown while no change is pending. */
+/** What the backup holds, shown only while everything is backed up. */
 export function BackupContents() {
   const { t } = useTranslation();
+  const { status } = useSyncSummary();
+  if (status !== 'backed_up') return null;
   return CONTENTS.map(({ key, icon }) => (
     <View key={key} style={styles.row}>
       <Icon name={icon} />

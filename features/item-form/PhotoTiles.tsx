@@ -42,6 +42,9 @@ export function PendingPhotoTile() {
   );
 }
 
+/** By photo count, in a grid of three columns. */
+const SOURCE_LAYOUTS = ['tall', 'tall', 'stacked', 'low', 'tall'] as const;
+
 interface SourceTilesProps {
   /** The number of tiles before these. */
   photoCount: number;
@@ -50,7 +53,7 @@ interface SourceTilesProps {
   onOpenGallery: () => void;
 }
 
-/** Camera and Gallery: they fill the first row, and share one cell from the second photo on. */
+/** Camera and Gallery: they fill the rest of the grid's last row, or a low row of their own. */
 export function SourceTiles({
   photoCount,
   hasError,
@@ -58,22 +61,23 @@ export function SourceTiles({
   onOpenGallery,
 }: SourceTilesProps) {
   const { t } = useTranslation();
-  const isStacked = photoCount >= 2;
+  const layout = SOURCE_LAYOUTS[photoCount] ?? 'tall';
+  const isCompact = layout !== 'tall';
   const sources = [
     { icon: 'camera-outline', label: t('items.photos.camera'), onPress: onOpenCamera },
     { icon: 'images-outline', label: t('items.photos.gallery'), onPress: onOpenGallery },
   ] as const;
 
   return (
-    <View style={isStacked ? [styles.cell, styles.stackedSources] : styles.sourceRow}>
+    <View style={[styles.sources, styles[layout]]}>
       {sources.map(({ icon, label, onPress }) => (
         <Touchable
           key={icon}
           accessibilityLabel={label}
           onPress={onPress}
-          style={[styles.source, isStacked && styles.stackedSource, hasError && styles.invalid]}
+          style={[styles.source, isCompact && styles.compactSource, hasError && styles.invalid]}
         >
-          <Icon name={icon} size={isStacked ? 18 : 26} />
+          <Icon name={icon} size={isCompact ? 18 : 26} />
           <Text variant="small" numberOfLines={1} adjustsFontSizeToFit style={styles.sourceLabel}>
             {label}
           </Text>
@@ -84,16 +88,12 @@ export function SourceTiles({
 }
 
 const styles = StyleSheet.create({
-  cell: { width: '33.33%', padding: spacing.xs },
+  cell: { width: '33.33%', alignSelf: 'flex-start', padding: spacing.xs },
   pending: { aspectRatio: 1, justifyContent: 'center', backgroundColor: colors.panelBackground },
-  sourceRow: {
-    flex: 1,
-    minHeight: 104,
-    flexDirection: 'row',
-    gap: spacing.sm,
-    padding: spacing.xs,
-  },
-  stackedSources: { gap: spacing.xs },
+  sources: { flexDirection: 'row', gap: spacing.sm, padding: spacing.xs },
+  tall: { flex: 1, minHeight: 104 },
+  stacked: { flex: 1, flexDirection: 'column', gap: spacing.xs },
+  low: { width: '100%' },
   source: {
     flex: 1,
     minHeight: sizes.touchTarget,
@@ -105,7 +105,7 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.field,
   },
-  stackedSource: { flexDirection: 'row' },
+  compactSource: { flexDirection: 'row' },
   sourceLabel: { flexShrink: 1 },
   invalid: { borderColor: colors.errorText, backgroundColor: colors.errorTint },
   coverBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },

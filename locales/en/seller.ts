@@ -27,6 +27,8 @@ export const seller = {
     progressTitle: 'Bringing your store back',
     message: 'Your items, sales and debts are coming to this phone.',
     progress: '{{restored}} of {{total}}',
+    suspended: 'It cannot come back to this phone for now. Write to {{email}} to ask why.',
+    sign_in_required: 'Confirm your number, and your store will come back to this phone.',
     pausedTitle: 'Waiting for the network',
     pausedMessage: 'Nothing is lost. We will carry on from where we stopped.',
   },

@@ -2,7 +2,7 @@ export const seller = {
   offer: {
     sell: {
       title: 'Vendez à toute votre ville',
-      first: 'Une photo, un prix, un nom : votre article est en ligne.',
+      first: 'Une photo, un prix, un nom : votre article est en ligne.',
       second: 'Les clients vous écrivent sur votre propre WhatsApp.',
       third: 'Pas de commission, pas de frais cachés.',
     },
@@ -29,6 +29,9 @@ export const seller = {
     progressTitle: 'Votre boutique revient',
     message: 'Vos articles, vos ventes et vos crédits arrivent sur ce téléphone.',
     progress: '{{restored}} sur {{total}}',
+    suspended:
+      'Elle ne peut pas revenir sur ce téléphone. Écrivez à {{email}} pour savoir pourquoi.',
+    sign_in_required: 'Confirmez votre numéro, et votre boutique revient sur ce téléphone.',
     pausedTitle: 'On attend le réseau',
     pausedMessage: 'Rien n’est perdu. On reprendra là où on s’est arrêté.',
   },
@@ -104,7 +107,7 @@ export const seller = {
     businessType: 'Type d’activité',
     city: 'Ville',
     chooseCity: 'Choisissez votre ville',
-    cityTitle: 'Où est votre boutique ?',
+    cityTitle: 'Où est votre boutique ?',
     currencyHint: 'Vos prix seront en {{currency}}. La monnaie ne pourra plus changer.',
     district: 'Quartier ou marché (facultatif)',
     whatsapp: 'Numéro WhatsApp',
@@ -115,7 +118,7 @@ export const seller = {
     terms: 'Conditions',
     privacy: 'Confidentialité',
     submit: 'Ouvrir ma boutique',
-    opened: 'Votre boutique est ouverte. Ajoutez votre premier article !',
+    opened: 'Votre boutique est ouverte. Ajoutez votre premier article !',
     saved: 'Boutique enregistrée',
     otherNumber: 'Utiliser un autre numéro',
     errors: {
@@ -131,16 +134,16 @@ export const seller = {
   },
   whatsappTest: {
     label: 'Tester mon lien WhatsApp',
-    message: 'Test depuis Etala : les clients écriront dans cette discussion.',
-    missing: 'WhatsApp n’est pas sur ce téléphone : impossible de tester le lien ici.',
+    message: 'Test depuis Etala : les clients écriront dans cette discussion.',
+    missing: 'WhatsApp n’est pas sur ce téléphone : impossible de tester le lien ici.',
   },
   form: {
     tooLong: 'Ce texte fait {{length}} caractères. Raccourcissez-le à {{maxLength}}.',
-    discardTitle: 'Quitter sans enregistrer ?',
+    discardTitle: 'Quitter sans enregistrer ?',
     discardMessage: 'Ce que vous avez changé sera perdu.',
     keepMessage: 'Vous pouvez finir plus tard, ou abandonner ce que vous avez saisi.',
     discard: 'Abandonner',
-    keepEditing: 'Continuer',
+    keepEditing: 'Continuer la saisie',
     invalid: 'Impossible d’enregistrer. Vérifiez chaque champ et réessayez.',
   },
   myStore: {
@@ -152,7 +155,7 @@ export const seller = {
     firstItemTitle: 'Ajoutez votre premier article',
     pendingItems: '{{count}} en attente',
     hiddenItems: '{{count}} à revoir',
-    viewAsBuyer: 'Voir ma boutique comme un client',
+    viewAsBuyer: 'Voir comme un client',
     notOnlineYet: 'Votre boutique sera en ligne dès que vous aurez du réseau.',
   },
   backup: {
@@ -172,7 +175,7 @@ export const seller = {
       waiting: 'Vous pouvez continuer. Tout est déjà enregistré sur ce téléphone.',
       offline: 'Tout est enregistré sur ce téléphone et partira tout seul avec le réseau.',
       failed: 'Tout est enregistré sur ce téléphone. L’envoi reprendra tout seul.',
-      rejected: 'Le changement reste sur ce téléphone : réessayez, ou abandonnez-le.',
+      rejected: 'Le changement reste sur ce téléphone : réessayez, ou abandonnez-le.',
       suspended:
         'Les clients ne la voient plus et rien n’est envoyé. La caisse marche toujours sur ce téléphone. Écrivez à {{email}} pour savoir pourquoi.',
       sign_in_required:
@@ -186,17 +189,17 @@ export const seller = {
       sales: 'Ventes et paiements',
       debts: 'Clients et crédits',
     },
-    lastBackup: 'Dernière sauvegarde : {{time}}',
+    lastBackup: 'Dernière sauvegarde : {{time}}',
     sendNow: 'Envoyer maintenant',
     checkNow: 'Vérifier maintenant',
     contactSupport: 'Écrire à Etala',
     rejectedSection: 'Refusé',
     waitingSection: 'En attente d’envoi',
     discard: 'Abandonner',
-    discardLabel: 'Abandonner : {{change}}',
-    retryLabel: 'Réessayer : {{change}}',
-    discardTitle: 'Abandonner ce changement ?',
-    discardMessage: '« {{change}} » sera perdu, avec les changements qui en dépendent.',
+    discardLabel: 'Abandonner : {{change}}',
+    retryLabel: 'Réessayer : {{change}}',
+    discardTitle: 'Abandonner ce changement ?',
+    discardMessage: '« {{change}} » sera perdu, avec les changements qui en dépendent.',
     changes: {
       create_store: 'Nouvelle boutique',
       update_store: 'Boutique modifiée',

@@ -84,6 +84,19 @@ test('the seller is still signed in after an offline restart', async () => {
   expect(await screen.findByText(store.name)).toBeOnTheScreen();
 });
 
+test('an interrupted restore continues on Retry', async () => {
+  const { seller, store, city } = await seedStore();
+  const phone = await createAppPhone({ city, sellerId: seller.id });
+  phone.setNetwork('offline');
+  await phone.launch('/my-store');
+  await screen.findByText('Waiting for the network');
+
+  phone.network.setMode('online');
+  await press('Retry');
+
+  expect(await screen.findByText(store.name)).toBeOnTheScreen();
+});
+
 test('an 8-digit Ivorian number is told that numbers now have 10', async () => {
   await launchSignIn();
 
