@@ -13,6 +13,7 @@ export interface PageContext {
   language: Language;
   text: WebText;
   stylesheet: string;
+  nowMs: number;
   /** Builds a link to a page. It keeps a language that the visitor chose with `?lang=`. */
   buildLink(path: string, query?: QueryParameters): string;
   /** Builds a link to the current page in `language`. */
@@ -49,6 +50,7 @@ export function createPageContext(
     language,
     text: TEXTS[language],
     stylesheet,
+    nowMs: Date.now(),
     buildLink: (path, query) =>
       basePath + path + buildQueryString({ ...query, lang: chosenLanguage }),
     buildLanguageLink: (lang) => buildQueryString({ ...req.query(), lang }),

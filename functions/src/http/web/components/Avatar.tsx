@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { getThumbnailUrl } from '@/domain/links';
 import type { StoreSummary } from '@/domain/listing';

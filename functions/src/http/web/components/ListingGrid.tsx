@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { getThumbnailUrl } from '@/domain/links';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
@@ -15,7 +16,7 @@ const MAX_FULL_SIZE_PRICE_LENGTH = 14;
 function ListingCard({ page, listing }: { page: PageContext; listing: Listing }) {
   const { catalogue, web } = page.text;
   const price = formatAmount(listing.price_minor, listing.currency);
-  const previousMinor = getPriceBeforeRecentDrop(listing, Date.now());
+  const previousMinor = getPriceBeforeRecentDrop(listing, page.nowMs);
   const percent = previousMinor ? calculateDropPercent(previousMinor, listing.price_minor) : 0;
   return (
     <li class="card">

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { MAX_COUNTED_ITEMS } from '@/domain/limits';
 import { buildStoreUrl } from '@/domain/links';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { buildItemUrl, getThumbnailUrl } from '@/domain/links';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
@@ -56,7 +57,7 @@ function Gallery({ page, listing, photoNumber }: ItemPageProps) {
 
 function Summary({ page, listing }: ItemPageProps) {
   const { catalogue, categories, web } = page.text;
-  const previousMinor = getPriceBeforeRecentDrop(listing, Date.now());
+  const previousMinor = getPriceBeforeRecentDrop(listing, page.nowMs);
   const previousPrice = previousMinor ? formatAmount(previousMinor, listing.currency) : null;
   const date = new Date(listing.price_updated_at).toLocaleDateString(
     page.language === 'en' ? 'en-GB' : 'fr',

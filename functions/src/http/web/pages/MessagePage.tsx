@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { Layout } from '../components/Layout';
 import { Message } from '../components/Message';

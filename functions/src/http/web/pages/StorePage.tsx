@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
 import { buildStoreUrl } from '@/domain/links';

@@ -1,3 +1,4 @@
+/** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
 import { HttpsError } from 'firebase-functions/https';
 import { Hono } from 'hono';
