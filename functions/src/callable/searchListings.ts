@@ -1,6 +1,4 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
-import { z } from 'zod';
 
 import { searchRequestSchema, type SearchResponse } from '@/domain/searchRequest';
 
@@ -8,6 +6,7 @@ import { findSimilarListings } from '../search/findSimilarListings';
 import { NO_STORE_RESULTS, findStores } from '../search/findStores';
 import { searchCity } from '../search/searchCity';
 import { createSearchIndex } from '../search/searchIndex';
+import { parseRequest } from './parseRequest';
 
 const EMPTY_RESPONSE: SearchResponse = {
   listings: [],
@@ -18,13 +17,7 @@ const EMPTY_RESPONSE: SearchResponse = {
 
 /** Answers a `SearchRequest`. It returns public data only, so it needs no sign-in. */
 export async function searchListings(firestore: Firestore, data: unknown): Promise<SearchResponse> {
-  const { data: request, error } = searchRequestSchema.safeParse(data);
-  if (error) {
-    throw new HttpsError('invalid-argument', z.prettifyError(error), {
-      errorCode: 'invalid_request',
-    });
-  }
-
+  const request = parseRequest(searchRequestSchema, data);
   const index = createSearchIndex(firestore);
   switch (request.scope) {
     case 'stores':

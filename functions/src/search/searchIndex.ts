@@ -33,7 +33,7 @@ type SortOrder<Position> = [field: keyof Position & string, direction: 'asc' | '
 
 // A range filter needs its field in the order, so "newest" has the price as its tie-breaker,
 // and one index serves it with and without a price range.
-export const LISTING_ORDERS: Record<SearchSort, SortOrder<ListingPosition>> = {
+const LISTING_ORDERS: Record<SearchSort, SortOrder<ListingPosition>> = {
   newest: [
     ['listed_at', 'desc'],
     ['price_minor', 'asc'],
