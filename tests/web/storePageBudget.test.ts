@@ -9,7 +9,7 @@ import {
 } from './support/measureStorePage';
 import { startWebSite } from './support/webSite';
 
-/** Random words compress worse than any real text. */
+/** Random words, so that the names do not compress against each other. */
 function createRandomText(length) {
   return randomBytes(length).toString('hex').replace(/f/g, ' ').slice(0, length);
 }

@@ -4,23 +4,19 @@ import { raw } from 'hono/html';
 
 import assets from '../assets.json';
 
-/** Defines each icon once per page, for `Icon` to refer to. */
-export function IconDefinitions() {
+/** Every card shows the WhatsApp logo, so a page defines it once for `Icon` to refer to. */
+export function WhatsAppSymbol() {
   return (
     <svg class="hidden" aria-hidden="true">
-      {Object.entries(assets.icons).map(([name, markup]) => (
-        <symbol id={name} viewBox="0 0 512 512">
-          {raw(markup)}
-        </symbol>
-      ))}
+      <symbol id="whatsapp">{raw(assets.icons['logo-whatsapp'])}</symbol>
     </svg>
   );
 }
 
 export function Icon({ name }: { name: keyof typeof assets.icons }) {
   return (
-    <svg class="icon" aria-hidden="true">
-      <use href={`#${name}`} />
+    <svg class="icon" viewBox="0 0 512 512" aria-hidden="true">
+      {name === 'logo-whatsapp' ? <use href="#whatsapp" /> : raw(assets.icons[name])}
     </svg>
   );
 }

@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import assets from '../assets.json';
 import { getBasePath, type PageContext } from '../pageContext';
 import { TEXTS } from '../text';
-import { IconDefinitions } from './Icon';
+import { WhatsAppSymbol } from './Icon';
 
 const APP_SCHEME = 'etala';
 
@@ -127,7 +127,7 @@ export function Layout({ page, title, metadata, appPath, invitesSellers, childre
           <style>{raw(page.stylesheet)}</style>
         </head>
         <body>
-          <IconDefinitions />
+          <WhatsAppSymbol />
           <header class="bar">
             <div class="awning" />
             <div class="container masthead">
