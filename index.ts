@@ -21,6 +21,7 @@ const sellerClient = createFirebaseClient('seller', firebaseOptions, deviceAuthP
 
 const dependencies: AppDependencies = {
   config,
+  publicClient: createFirebaseClient('public', firebaseOptions, deviceAuthPersistence),
   buyerClient: createFirebaseClient('buyer', firebaseOptions, deviceAuthPersistence),
   sellerClient,
   storage: AsyncStorage,

@@ -44,7 +44,9 @@ export interface PhotoLibrary {
 /** Everything that has a second implementation. Each entry point builds one and passes it in. */
 export interface AppDependencies {
   config: AppConfig;
-  /** Signed in anonymously on the first save or report. Also serves all public reads. */
+  /** Never signed in, because a signed-in client's requests wait for Auth to reload its user. */
+  publicClient: FirebaseClient;
+  /** Signed in anonymously on the first save or report. */
   buyerClient: FirebaseClient;
   sellerClient: FirebaseClient;
   storage: KeyValueStorage;

@@ -10,7 +10,7 @@ import { callFunction } from './firebase/callFunction';
 import type { ServiceContext } from './serviceContext';
 
 async function callSearch(context: ServiceContext, request: SearchRequest) {
-  const response = await callFunction(context, context.buyerClient, 'searchListings', request);
+  const response = await callFunction(context, context.publicClient, 'searchListings', request);
   return searchResponseSchema.parse(response);
 }
 

@@ -48,6 +48,7 @@ export function mountApp({ authPersistence, ...platformDependencies }: PlatformD
   const dependencies: AppDependencies = {
     ...platformDependencies,
     config,
+    publicClient: createEmulatorClient('public', connection, authPersistence),
     buyerClient: createEmulatorClient('buyer', connection, authPersistence),
     sellerClient,
     storage: AsyncStorage,

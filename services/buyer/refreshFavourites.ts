@@ -28,13 +28,13 @@ function updateTarget(favourite: SavedFavourite, document: unknown): SavedFavour
 }
 
 async function refreshBatch(
-  { buyerClient, connectivity }: ServiceContext,
+  { publicClient, connectivity }: ServiceContext,
   confirmed: ConfirmedRecords,
   kind: FavouriteKind,
   targetIds: string[],
 ) {
   const batchQuery = query(
-    collection(buyerClient.firestore, TARGET_COLLECTIONS[kind]),
+    collection(publicClient.firestore, TARGET_COLLECTIONS[kind]),
     where(documentId(), 'in', targetIds),
   );
   const { docs } = await connectivity.runRequest(() => getDocs(batchQuery));

@@ -9,11 +9,11 @@ const MAX_CITY_COUNT = 100;
 
 /** Fetches the cities of a country that have a store, those with the most items first. */
 export async function fetchCities(
-  { buyerClient, connectivity }: ServiceContext,
+  { publicClient, connectivity }: ServiceContext,
   countryCode: string,
 ): Promise<CityDocument[]> {
   const cityQuery = query(
-    collection(buyerClient.firestore, COLLECTIONS.cities),
+    collection(publicClient.firestore, COLLECTIONS.cities),
     where('country_code', '==', countryCode),
     orderBy('item_count', 'desc'),
     limit(MAX_CITY_COUNT),

@@ -33,12 +33,12 @@ export type ListingFilter = ({ cityId: string } | { storeId: string }) & {
 
 /** Fetches the newest listings after `cursor`. The result's cursor is null on the last page. */
 export async function fetchListingPage(
-  { buyerClient, connectivity }: ServiceContext,
+  { publicClient, connectivity }: ServiceContext,
   filter: ListingFilter,
   cursor: ListingCursor | null,
 ): Promise<ListingPage> {
   const pageQuery = query(
-    collection(buyerClient.firestore, COLLECTIONS.listings),
+    collection(publicClient.firestore, COLLECTIONS.listings),
     'cityId' in filter
       ? where('city_id', '==', filter.cityId)
       : where('store.id', '==', filter.storeId),
@@ -56,11 +56,11 @@ export async function fetchListingPage(
 
 /** Resolves to null when the item is not listed, or when `itemId` from a link is malformed. */
 export async function fetchListing(
-  { buyerClient, connectivity }: ServiceContext,
+  { publicClient, connectivity }: ServiceContext,
   itemId: string,
 ): Promise<Listing | null> {
   if (!/^[\w-]{1,64}$/.test(itemId)) return null;
-  const reference = doc(buyerClient.firestore, COLLECTIONS.listings, itemId);
+  const reference = doc(publicClient.firestore, COLLECTIONS.listings, itemId);
   const snapshot = await connectivity.runRequest(() => getDoc(reference));
   return snapshot.exists() ? listingSchema.parse(snapshot.data()) : null;
 }

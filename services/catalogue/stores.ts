@@ -7,11 +7,11 @@ import type { ServiceContext } from '../serviceContext';
 
 /** Resolves to null when no store in good standing has `slug`. */
 export async function fetchStoreBySlug(
-  { buyerClient, connectivity }: ServiceContext,
+  { publicClient, connectivity }: ServiceContext,
   slug: string,
 ): Promise<PublicStore | null> {
   const storeQuery = query(
-    collection(buyerClient.firestore, COLLECTIONS.publicStores),
+    collection(publicClient.firestore, COLLECTIONS.publicStores),
     where('slug', '==', slug.toLowerCase()),
     limit(1),
   );

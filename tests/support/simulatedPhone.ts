@@ -84,6 +84,7 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
     const sellerClient = createEmulatorClient(`${phoneId}-seller`, connection, authPersistence);
     const dependencies: AppDependencies = {
       config,
+      publicClient: createEmulatorClient(`${phoneId}-public`, connection, authPersistence),
       buyerClient: createEmulatorClient(`${phoneId}-buyer`, connection, authPersistence),
       sellerClient,
       storage: suspendCallsAfterKill(storage, processController.signal),
@@ -100,8 +101,8 @@ export async function createPhone(options: PhoneOptions = {}): Promise<Simulated
     if (processController.signal.aborted) return;
     processController.abort();
     network.dropConnections();
-    const { buyerClient, sellerClient } = phone.dependencies;
-    await Promise.all([deleteApp(buyerClient.app), deleteApp(sellerClient.app)]);
+    const { publicClient, buyerClient, sellerClient } = phone.dependencies;
+    await Promise.all([publicClient, buyerClient, sellerClient].map(({ app }) => deleteApp(app)));
   }
 
   const phone: SimulatedPhone = {
