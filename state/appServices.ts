@@ -28,7 +28,7 @@ export interface AppServices extends ServiceContext {
   stop(): void;
 }
 
-/** Reads only local storage, so the first screen never waits for the network. */
+/** Reads only local storage, and rejects when that fails. The first screen awaits no request. */
 export async function startAppServices(dependencies: AppDependencies): Promise<AppServices> {
   const context: ServiceContext = { ...dependencies, connectivity: createConnectivity() };
   const queryClient = createQueryClient();
@@ -37,7 +37,6 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
 
   const getLanguage = () => preferences.getState().language ?? getDeviceLanguage();
   const buyerSession = await startBuyerSession(context, getLanguage);
-  void buyerSession.syncNow();
 
   await i18n.changeLanguage(getLanguage());
   preferences.subscribe((state, previousState) => {
@@ -48,7 +47,21 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
 
   const sellerSession = createSellerSession(context);
   connectSellerQueries(sellerSession, queryClient);
-  await sellerSession.start();
+
+  function stop() {
+    buyerSession.stop();
+    sellerSession.stop();
+    queryClient.clear();
+  }
+
+  try {
+    await sellerSession.start();
+  } catch (error) {
+    // A retry starts new sessions, which must be the only ones to send the outboxes.
+    stop();
+    throw error;
+  }
+  void buyerSession.syncNow();
 
   return {
     ...context,
@@ -63,10 +76,6 @@ export async function startAppServices(dependencies: AppDependencies): Promise<A
       refetchFailedQueries(queryClient);
       void sellerSession.syncNow();
     },
-    stop() {
-      buyerSession.stop();
-      sellerSession.stop();
-      queryClient.clear();
-    },
+    stop,
   };
 }

@@ -25,6 +25,11 @@ export const common = {
     title: 'Something went wrong',
     message: 'The problem is on our side. Please try again.',
   },
+  startupFailure: {
+    title: 'Etala could not start',
+    message:
+      'Free up some space on your phone, then try again. Do not uninstall Etala: sales that are not backed up would be lost.',
+  },
   loadMoreFailed: 'More items could not be loaded.',
   notFound: {
     title: 'This page does not exist',

@@ -25,6 +25,11 @@ export const common = {
     title: 'Il y a eu un problème',
     message: 'Le problème vient de chez nous. Réessayez.',
   },
+  startupFailure: {
+    title: 'Etala n’a pas pu démarrer',
+    message:
+      'Libérez de la place sur votre téléphone, puis réessayez. Ne désinstallez pas Etala\u00A0: les ventes non sauvegardées seraient perdues.',
+  },
   loadMoreFailed: 'Impossible de charger la suite.',
   notFound: {
     title: 'Cette page n’existe pas',

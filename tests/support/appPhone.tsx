@@ -81,7 +81,10 @@ export async function createAppPhone(options: AppPhoneOptions = {}): Promise<App
     setNetwork(mode: NetworkMode) {
       phone.network.setMode(mode);
       device.isConnected = mode !== 'offline';
-      emitEvent('network', { isConnected: device.isConnected });
+      emitEvent('network', {
+        isConnected: device.isConnected,
+        isInternetReachable: mode === 'online',
+      });
     },
     returnToForeground() {
       emitEvent('appState', 'background');
