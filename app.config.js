@@ -60,7 +60,7 @@ module.exports = {
     ].map((name) => `android.permission.${name}`),
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     ['expo-localization', { supportedLocales: ['en', 'fr'] }],
     [
       'expo-splash-screen',
@@ -96,6 +96,7 @@ module.exports = {
       'expo-notifications',
       { icon: resolvePath('assets/images/notification-icon.png'), color: ACCENT_FILL },
     ],
+    resolvePath('plugins/withoutForcedDarkMode.js'),
     resolvePath('plugins/withStorageLimit.js'),
     resolvePath('plugins/withWhatsAppQueries.js'),
   ],

@@ -68,6 +68,12 @@ describe('Android', () => {
     ).toContain(attribute);
   });
 
+  test('the theme opts out of forced dark mode', () => {
+    expect(readOutput('android/app/src/main/res/values/styles.xml')).toMatch(
+      /name="android:forceDarkAllowed"[^>]*>false</,
+    );
+  });
+
   test('the AsyncStorage limit is 256 MB', () => {
     expect(readOutput('android/gradle.properties')).toMatch(/^AsyncStorage_db_size_in_MB=256$/m);
   });
