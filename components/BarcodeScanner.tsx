@@ -2,13 +2,13 @@ import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera'
 import * as Linking from 'expo-linking';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '@/constants/theme';
 import { normalizeBarcode } from '@/domain/barcode';
 import { playLightHaptic } from '@/services/device/haptics';
 
-import { Button, Footer, Header, Screen, StateMessage, Text } from './ui';
+import { Button, Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
 
 const BARCODE_TYPES: BarcodeType[] = [
   'ean13',
@@ -40,7 +40,7 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
   }
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ScreenModal onClose={onClose}>
       <Screen header={<Header title={t('common.scanner.title')} onBack={onClose} />}>
         {permission?.granted && (
           <>
@@ -74,7 +74,7 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
           </StateMessage>
         )}
       </Screen>
-    </Modal>
+    </ScreenModal>
   );
 }
 

@@ -1,10 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '@/constants/theme';
 
 import { Button } from './Button';
+import { ScreenModal } from './ScreenModal';
 import { Text } from './Text';
 
 interface ConfirmDialogProps extends PropsWithChildren {
@@ -32,7 +33,7 @@ export function ConfirmDialog({
 }: ConfirmDialogProps) {
   const { t } = useTranslation();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onCancel}>
+    <ScreenModal isTransparent onClose={onCancel}>
       <ScrollView style={styles.scrim} contentContainerStyle={styles.centred}>
         <View role="alertdialog" style={styles.dialog}>
           <Text variant="price" role="heading">
@@ -51,7 +52,7 @@ export function ConfirmDialog({
           <Button label={cancelLabel ?? t('common.cancel')} variant="outline" onPress={onCancel} />
         </View>
       </ScrollView>
-    </Modal>
+    </ScreenModal>
   );
 }
 

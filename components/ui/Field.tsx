@@ -1,5 +1,5 @@
-import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useEffect, type PropsWithChildren } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '@/constants/theme';
 
@@ -7,6 +7,11 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 
 export function ErrorMessage({ message }: { message: string }) {
+  // Neither TalkBack nor VoiceOver announces the alert role when it appears.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   return (
     <View accessible role="alert" style={styles.error}>
       <Icon name="alert-circle" size={18} color="errorText" />

@@ -3,16 +3,19 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { createContext, useEffect, useRef, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useBackButton } from './useBackButton';
 
 /** The state of the enclosing sheet, which a text input must tell about the keyboard. */
 export const SheetStateContext = createContext<'opening' | 'open' | null>(null);
@@ -30,27 +33,35 @@ function Backdrop(props: BottomSheetBackdropProps) {
   );
 }
 
-/** A bottom sheet that is open for as long as it is mounted. */
-export function Sheet({ title, onClose, isPadded = true, children }: SheetProps) {
+// The library's own background and handle are announced to screen readers, in English only.
+function Background({ style, pointerEvents }: BottomSheetBackgroundProps) {
+  return <View pointerEvents={pointerEvents} style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+function PresentedSheet({ title, onClose, isPadded = true, children }: SheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const [hasOpened, setHasOpened] = useState(false);
 
-  useEffect(() => modalRef.current?.present(), []);
-
   useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [onClose]);
+    // The sheet makes room only for a keyboard that opens after it, and would be behind this one.
+    Keyboard.dismiss();
+    modalRef.current?.present();
+  }, []);
 
-  // onDismiss also fires after the closing animation of an unmounted sheet, when `onClose`
-  // could close the sheet that replaced it.
+  useBackButton(onClose);
+
+  // The library keeps the content of an unmounted sheet on screen during the closing animation.
+  const isUnmounted = () => modalRef.current === null;
+
+  // After unmounting, `onClose` could close the sheet that replaced this one.
   function handleDismiss() {
-    if (modalRef.current) onClose();
+    if (!isUnmounted()) onClose();
   }
 
   return (
@@ -63,11 +74,15 @@ export function Sheet({ title, onClose, isPadded = true, children }: SheetProps)
       topInset={insets.top + spacing.xl}
       keyboardBlurBehavior="restore"
       backdropComponent={Backdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
+      backgroundComponent={Background}
+      handleComponent={Handle}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View aria-modal style={{ paddingBottom: insets.bottom + spacing.lg }}>
+        <View
+          aria-modal
+          onStartShouldSetResponderCapture={isUnmounted}
+          style={{ paddingBottom: insets.bottom + spacing.lg }}
+        >
           <View style={styles.titleRow}>
             <Text variant="price" role="heading" numberOfLines={2} style={styles.title}>
               {title}
@@ -88,9 +103,24 @@ export function Sheet({ title, onClose, isPadded = true, children }: SheetProps)
   );
 }
 
+/**
+ * A bottom sheet that is open for as long as it is mounted. It is hidden while a link or a push
+ * has opened another screen, which it would cover.
+ */
+export function Sheet(props: SheetProps) {
+  return useIsFocused() ? <PresentedSheet {...props} /> : null;
+}
+
 const styles = StyleSheet.create({
   background: { borderRadius: radius.panel, backgroundColor: colors.screenBackground },
-  handle: { width: 40, backgroundColor: colors.inputBorder },
+  handle: {
+    width: 40,
+    height: 4,
+    alignSelf: 'center',
+    marginVertical: 10,
+    borderRadius: radius.full,
+    backgroundColor: colors.inputBorder,
+  },
   titleRow: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,6 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, radius, spacing } from '@/constants/theme';
@@ -31,11 +32,14 @@ export function ToastProvider({ children }: PropsWithChildren) {
     <ToastContext value={(message) => setToast({ message })}>
       {children}
       {toast && (
-        <View style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}>
+        <KeyboardStickyView
+          offset={{ opened: insets.bottom }}
+          style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+        >
           <Text variant="smallMedium" color="textOnFill" align="center">
             {toast.message}
           </Text>
-        </View>
+        </KeyboardStickyView>
       )}
     </ToastContext>
   );

@@ -1,9 +1,10 @@
+import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui';
+import { IconButton, ScreenModal } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 
 import { PhotoPager } from './PhotoPager';
@@ -35,7 +36,8 @@ export function PhotoGallery({ photoUrls }: { photoUrls: readonly string[] }) {
         onPress={setOpenIndex}
       />
       {openIndex !== null && (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={closeViewer}>
+        <ScreenModal onClose={closeViewer}>
+          <StatusBar style="light" />
           <View style={[styles.viewer, { paddingTop: insets.top }]}>
             <PhotoPager
               photoUrls={photoUrls}
@@ -52,7 +54,7 @@ export function PhotoGallery({ photoUrls }: { photoUrls: readonly string[] }) {
               style={[styles.close, { top: insets.top + spacing.sm }]}
             />
           </View>
-        </Modal>
+        </ScreenModal>
       )}
     </>
   );

@@ -40,6 +40,15 @@ test('a city chosen offline on first launch is still chosen after a restart', as
   expect(await screen.findByText('Search in Bouaké')).toBeOnTheScreen();
 });
 
+test("on first launch, the system's back button leads from the cities to the countries", async () => {
+  const phone = await launchOfflineAtCityList();
+  await screen.findByText('Abidjan');
+
+  phone.pressBackButton();
+
+  expect(await screen.findByLabelText('Find your country')).toBeOnTheScreen();
+});
+
 test('offline, no city is described as empty', async () => {
   await launchOfflineAtCityList();
 
