@@ -3,8 +3,6 @@ import { COLLECTIONS as SHARED_COLLECTIONS } from '@/domain/collections';
 /** The shared collections, and those that only the server writes and the app does not query. */
 export const COLLECTIONS = {
   ...SHARED_COLLECTIONS,
-  sellers: 'sellers',
-  sellerClocks: 'seller_clocks',
   searchEntries: 'search_entries',
   signInCodes: 'sign_in_codes',
   suspendedNumbers: 'suspended_numbers',
