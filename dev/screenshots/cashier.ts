@@ -111,6 +111,9 @@ export default [
       await press(t('cashier.receipt.cancel.sale.action'));
       await pressInOrder(context, [t('cashier.receipt.cancel.sale.confirm'), t('common.back')]);
       await capture('overpaid');
+      await openPath('/debts');
+      await pressInOrder(context, ['Mariam', t('cashier.debts.recordPayment')]);
+      await capture('payment-recorded');
       await openPath('/customers');
       await capture('customers');
       await openPath('/debts/new');
@@ -133,7 +136,7 @@ export default [
     name: 'no-items',
     path: '/open-store',
     seller: 'new',
-    async run({ t, press, fill, capture, openPath, waitForIdle }) {
+    async run({ page, t, press, fill, capture, openPath, waitForIdle }) {
       await fill(t('seller.storeForm.name'), 'Atelier Adjoua');
       await press(t('seller.storeForm.submit'));
       await waitForIdle();
@@ -141,9 +144,14 @@ export default [
       await capture('reports');
       await press(t('cashier.sale.title'));
       await capture('free-amount');
-      await fill(t('cashier.sale.amount'), '40000');
+      // Key by key, because a field that renders late drops keystrokes.
+      await page.getByLabel(t('cashier.sale.amount')).last().pressSequentially('40000');
       await fill(t('cashier.sale.label'), 'Robe de mariage');
       await press(t('cashier.sale.addToSale'));
+      await page
+        .getByRole('button', { name: /, 40\s000\sF$/ })
+        .last()
+        .waitFor();
       await capture('cart');
     },
   },

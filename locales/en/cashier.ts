@@ -154,6 +154,7 @@ export const cashier = {
     takePayment: 'Take a payment',
     recordPayment: 'Record payment',
     paymentRecorded: '{{amount}} received from {{name}}',
+    seeReceipt: 'See the receipt',
     seeStatement: 'See the statement',
     remind: 'Remind on WhatsApp',
     reminder:

@@ -155,6 +155,7 @@ export const cashier = {
     takePayment: 'Encaisser un versement',
     recordPayment: 'Enregistrer le versement',
     paymentRecorded: '{{amount}} reçus de {{name}}',
+    seeReceipt: 'Voir le reçu',
     seeStatement: 'Voir le relevé',
     remind: 'Relancer sur WhatsApp',
     reminder:

@@ -13,6 +13,7 @@ import { SectionTitle } from '../shared/SectionTitle';
 import { CustomerSummary } from './CustomerSummary';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
 import { EditCustomerSheet } from './EditCustomerSheet';
+import { PaymentBanner } from './PaymentBanner';
 import { ReminderButton } from './ReminderButton';
 import { StatementRow } from './StatementRow';
 
@@ -20,6 +21,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
   const { t } = useTranslation();
   const { data: statement, isError, refetch } = useCustomerStatement(customerId);
   const [openSheet, setOpenSheet] = useState<'payment' | 'edit' | null>(null);
+  const [paymentId, setPaymentId] = useState<string | null>(null);
   const title = t('cashier.customer.title');
 
   if (statement === null) {
@@ -64,6 +66,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
       header={<Header title={title} actions={editButton} />}
       footer={balanceMinor > 0 && footer}
     >
+      {paymentId && <PaymentBanner paymentId={paymentId} currency={store.currency} />}
       <CashierList
         data={entries}
         keyExtractor={(entry) => entry.id}
@@ -86,7 +89,9 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
           />
         }
       />
-      {openSheet === 'payment' && <DebtPaymentSheet {...sheetProps} />}
+      {openSheet === 'payment' && (
+        <DebtPaymentSheet {...sheetProps} onRecorded={({ id }) => setPaymentId(id)} />
+      )}
       {openSheet === 'edit' && <EditCustomerSheet {...sheetProps} />}
     </Screen>
   );

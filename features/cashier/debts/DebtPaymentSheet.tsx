@@ -3,10 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AmountField } from '@/components/AmountField';
-import { Button, Sheet, Text, useToast } from '@/components/ui';
+import { Button, Sheet, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { Customer } from '@/domain/customer';
 import { formatAmount, formatAmountInput, parseAmount } from '@/domain/money';
+import type { Payment } from '@/domain/sale';
 import type { Store } from '@/domain/store';
 import { useServices } from '@/hooks/useServices';
 
@@ -15,20 +16,19 @@ import { useCustomerBalance } from '../shared/useCustomerBalance';
 import { useErrorText } from '../shared/useErrorText';
 import { useSave } from '../shared/useSave';
 
-interface DebtPaymentSheetProps extends PropsWithChildren {
+interface DebtPaymentSheetProps {
   store: Store;
   customer: Customer;
+  onRecorded: (payment: Payment) => void;
   onClose: () => void;
 }
 
-/** Records a payment, by default of the whole balance. Children go under its button. */
-export function DebtPaymentSheet({ store, customer, onClose, children }: DebtPaymentSheetProps) {
+function DebtPaymentForm({ store, customer, onRecorded, onClose }: DebtPaymentSheetProps) {
   const { t } = useTranslation();
   const { currency } = store;
   const { sellerSession, generateUuid } = useServices();
   const { describeBalance } = useCashierLabels();
   const getErrorText = useErrorText(currency);
-  const showToast = useToast();
   const { save, isSaving, saveError, clearSaveError } = useSave(currency);
   const balanceMinor = useCustomerBalance(customer.id);
   const [paymentId] = useState(generateUuid);
@@ -47,18 +47,17 @@ export function DebtPaymentSheet({ store, customer, onClose, children }: DebtPay
     setHasSubmitted(true);
     if ('errorCode' in amount) return;
     const payment = { id: paymentId, customerId: customer.id, amountMinor: amount.value };
-    const amountLabel = formatAmount(amount.value, currency);
     save(
       () => sellerSession.recordPayment(payment),
-      () => {
-        showToast(t('cashier.debts.paymentRecorded', { amount: amountLabel, name: customer.name }));
+      (recordedPayment) => {
+        onRecorded(recordedPayment);
         onClose();
       },
     );
   }
 
   return (
-    <Sheet title={customer.name} onClose={onClose}>
+    <>
       <Text variant="small" color="textSecondary" style={styles.balance}>
         {[describeBalance(balanceMinor, currency), describeRemainder()].filter(Boolean).join(' · ')}
       </Text>
@@ -78,6 +77,15 @@ export function DebtPaymentSheet({ store, customer, onClose, children }: DebtPay
         isLoading={isSaving}
         onPress={submitPayment}
       />
+    </>
+  );
+}
+
+/** Records a payment, by default of the whole balance. Children go under its button. */
+export function DebtPaymentSheet({ children, ...props }: PropsWithChildren<DebtPaymentSheetProps>) {
+  return (
+    <Sheet title={props.customer.name} onClose={props.onClose}>
+      <DebtPaymentForm {...props} />
       {children}
     </Sheet>
   );

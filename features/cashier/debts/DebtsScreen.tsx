@@ -24,6 +24,7 @@ import { ExportButton } from '../shared/ExportButton';
 import { openCustomer } from '../shared/openCustomer';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
 import { DebtRow } from './DebtRow';
+import { PaymentBanner } from './PaymentBanner';
 import { ReminderButton } from './ReminderButton';
 
 export function DebtsScreen({ store }: { store: Store }) {
@@ -31,6 +32,7 @@ export function DebtsScreen({ store }: { store: Store }) {
   const { debts, outstandingBalanceMinor } = useDebts();
   const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
   const [payer, setPayer] = useState<Customer | null>(null);
+  const [paymentId, setPaymentId] = useState<string | null>(null);
 
   function selectDebt({ customer, balanceMinor }: Debt) {
     if (balanceMinor > 0) setPayer(customer);
@@ -82,6 +84,7 @@ export function DebtsScreen({ store }: { store: Store }) {
       header={<Header title={t('cashier.debts.title')} actions={headerActions} />}
       footer={footer}
     >
+      {paymentId && <PaymentBanner paymentId={paymentId} currency={store.currency} />}
       {debts.length === 0 ? (
         <StateMessage
           icon="wallet-outline"
@@ -99,7 +102,12 @@ export function DebtsScreen({ store }: { store: Store }) {
         />
       )}
       {payer && (
-        <DebtPaymentSheet store={store} customer={payer} onClose={() => setPayer(null)}>
+        <DebtPaymentSheet
+          store={store}
+          customer={payer}
+          onRecorded={({ id }) => setPaymentId(id)}
+          onClose={() => setPayer(null)}
+        >
           <ReminderButton store={store} customer={payer} />
           <Button
             label={t('cashier.debts.seeStatement')}

@@ -16,10 +16,10 @@ interface EditCustomerSheetProps {
   onClose: () => void;
 }
 
-export function EditCustomerSheet({ store, customer, onClose }: EditCustomerSheetProps) {
+function CustomerForm({ store, customer, onClose }: EditCustomerSheetProps) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
-  const { save, isSaving, saveError } = useSave(store.currency);
+  const { save, isSaving, saveError, clearSaveError } = useSave(store.currency);
   const [draft, setDraft] = useState(toCustomerDraft(customer));
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const parsed = parseCustomerDraft(draft, store.country_code);
@@ -32,14 +32,26 @@ export function EditCustomerSheet({ store, customer, onClose }: EditCustomerShee
   }
 
   return (
-    <Sheet title={t('cashier.customer.edit')} onClose={onClose}>
+    <>
       <CustomerFields
         draft={draft}
-        onChange={setDraft}
+        onChange={(nextDraft) => {
+          setDraft(nextDraft);
+          clearSaveError();
+        }}
         errors={hasSubmitted && 'errors' in parsed ? parsed.errors : null}
       />
       {saveError && <ErrorMessage message={saveError} />}
       <Button label={t('common.save')} isLoading={isSaving} onPress={submitCustomer} />
+    </>
+  );
+}
+
+export function EditCustomerSheet(props: EditCustomerSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('cashier.customer.edit')} onClose={props.onClose}>
+      <CustomerForm {...props} />
     </Sheet>
   );
 }

@@ -9,7 +9,12 @@ import { useServices } from '@/hooks/useServices';
 import { useQuantityInput } from '../shared/useQuantityInput';
 import { useSave } from '../shared/useSave';
 
-export function RestockSheet({ item, onClose }: { item: Item; onClose: () => void }) {
+interface RestockSheetProps {
+  item: Item;
+  onClose: () => void;
+}
+
+function RestockForm({ item, onClose }: RestockSheetProps) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const showToast = useToast();
@@ -36,7 +41,7 @@ export function RestockSheet({ item, onClose }: { item: Item; onClose: () => voi
   }
 
   return (
-    <Sheet title={item.name} onClose={onClose}>
+    <>
       <TextField
         label={t('cashier.stock.quantityAdded')}
         variant="title"
@@ -45,12 +50,21 @@ export function RestockSheet({ item, onClose }: { item: Item; onClose: () => voi
           quantity.setText(text);
           clearSaveError();
         }}
+        onSubmitEditing={submitQuantity}
         inputMode="numeric"
         autoFocus
         hint={stockText}
         error={(hasSubmitted && quantity.errorText) || saveError}
       />
       <Button label={t('cashier.stock.addToStock')} isLoading={isSaving} onPress={submitQuantity} />
+    </>
+  );
+}
+
+export function RestockSheet(props: RestockSheetProps) {
+  return (
+    <Sheet title={props.item.name} onClose={props.onClose}>
+      <RestockForm {...props} />
     </Sheet>
   );
 }

@@ -20,11 +20,9 @@ interface LineSheetProps extends SaleProps {
   onClose: () => void;
 }
 
-/** Sets a line's price and quantity for this sale, and the label of a free amount. */
-export function LineSheet({ store, cart, line, onClose }: LineSheetProps) {
+function LineForm({ store, cart, line, onClose }: LineSheetProps) {
   const { t } = useTranslation();
   const { currency } = store;
-  const { getLineName } = useCashierLabels();
   const getErrorText = useErrorText(currency);
   const { setLine } = useCartActions({ store, cart });
   const item = useSellerItem(line.id);
@@ -52,13 +50,14 @@ export function LineSheet({ store, cart, line, onClose }: LineSheetProps) {
   }
 
   return (
-    <Sheet title={isNew ? t('cashier.otherAmount') : getLineName(line)} onClose={onClose}>
+    <>
       <AmountField
         label={t(isNew ? 'cashier.sale.amount' : 'cashier.sale.unitPrice')}
         currency={currency}
         value={priceText}
         onChangeText={setPriceText}
         autoFocus={isNew}
+        onSubmitEditing={submitLine}
         hint={
           item && t('cashier.sale.priceHint', { amount: formatAmount(item.price_minor, currency) })
         }
@@ -69,6 +68,7 @@ export function LineSheet({ store, cart, line, onClose }: LineSheetProps) {
           label={t('cashier.sale.label')}
           value={label}
           onChangeText={setLabel}
+          onSubmitEditing={submitLine}
           maxLength={MAX_NAME_LENGTH}
         />
       )}
@@ -91,6 +91,19 @@ export function LineSheet({ store, cart, line, onClose }: LineSheetProps) {
           onPress={() => applyLine({ ...line, qty: 0 })}
         />
       )}
+    </>
+  );
+}
+
+/** Sets a line's price and quantity for this sale, and the label of a free amount. */
+export function LineSheet(props: LineSheetProps) {
+  const { t } = useTranslation();
+  const { getLineName } = useCashierLabels();
+  const { line, onClose } = props;
+  const title = line.unit_minor === 0 ? t('cashier.otherAmount') : getLineName(line);
+  return (
+    <Sheet title={title} onClose={onClose}>
+      <LineForm {...props} />
     </Sheet>
   );
 }

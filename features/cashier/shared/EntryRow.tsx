@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount, Badge, ListRow, Text } from '@/components/ui';
 import { spacing, type Tone } from '@/constants/theme';
 import { formatAmount } from '@/domain/money';
+
+import { openReceipt } from './openReceipt';
 
 interface EntryRowProps {
   record: { id: string; business_day: string };
@@ -19,7 +20,6 @@ interface EntryRowProps {
 /** A sale, opening balance or payment in a list. It opens the receipt. */
 export function EntryRow(props: EntryRowProps) {
   const { record, title, subtitle, amountMinor, currency, isCancelled, note } = props;
-  const params = { id: record.id, day: record.business_day };
   const amountColor = amountMinor < 0 ? 'successText' : 'textPrimary';
   const spokenParts = [title, subtitle, formatAmount(amountMinor, currency), note.label];
 
@@ -29,7 +29,7 @@ export function EntryRow(props: EntryRowProps) {
       subtitle={subtitle}
       hasChevron={false}
       accessibilityLabel={spokenParts.join(', ')}
-      onPress={() => router.push({ pathname: '/receipts/[id]', params })}
+      onPress={() => openReceipt(record)}
       trailing={
         <View style={styles.figures}>
           <Amount

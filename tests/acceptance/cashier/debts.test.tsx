@@ -98,6 +98,16 @@ test("a reminder opens the customer's chat with the amount owed", async () => {
   expect(text).toMatch(/^Hello Mariam, this is Chez Awa\..* 10 000 F is still to be paid/);
 });
 
+test('a payment that settles a debt offers its receipt for WhatsApp', async () => {
+  const { phone } = await openDebts([buildCreditSale(MARIAM, 15_000, 5000)]);
+  await press(/^Mariam/);
+  await recordPayment('10000');
+
+  await pressInOrder(['See the receipt', 'Share on WhatsApp']);
+
+  expect((await readWhatsAppChat(phone)).text).toContain('Payment received: 10 000 F');
+});
+
 test('the statement shows the balance after each sale and payment', async () => {
   await openDebts([buildCreditSale(MARIAM, 15_000, 5000)]);
   await pressInOrder([/^Mariam/, 'See the statement']);
