@@ -24,7 +24,7 @@ export interface Debt {
   /** Negative when the customer has overpaid. */
   balanceMinor: number;
   /** Oldest first. */
-  unpaidSales: { id: string; business_day: string; balanceDueMinor: number }[];
+  unpaidSales: (Pick<LedgerEntry, 'id' | 'kind' | 'business_day'> & { balanceDueMinor: number })[];
 }
 
 export interface SaleSummary {
@@ -75,10 +75,16 @@ export function calculateDebt(customer: Customer, entries: readonly LedgerEntry[
     balanceMinor,
     unpaidSales: unpaidCharges.map(({ entry, balanceDueMinor }) => ({
       id: entry.id,
+      kind: entry.kind,
       business_day: entry.business_day,
       balanceDueMinor,
     })),
   };
+}
+
+/** Not always the first entry's day, because an opening balance can be dated before its creation. */
+export function getOldestUnpaidDay({ unpaidSales }: Debt): string | undefined {
+  return unpaidSales.map((sale) => sale.business_day).sort()[0];
 }
 
 /**

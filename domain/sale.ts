@@ -17,7 +17,10 @@ export type SaleLine = z.infer<typeof saleLineSchema>;
 const cashierRecordSchema = z.object({
   id: z.string(),
   created_at: z.number(),
-  /** The date of `created_at` in the store's time zone at that time, as YYYY-MM-DD. */
+  /**
+   * The date of `created_at` in the store's time zone at that time, as YYYY-MM-DD. An opening
+   * balance can have an earlier one: the day the debt began.
+   */
   business_day: z.string(),
   cancelled_at: z.number().nullable(),
 });

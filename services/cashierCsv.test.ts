@@ -92,3 +92,15 @@ test('an overpaid customer has a positive number in the Overpaid column', async 
 
   expect(row).toMatchObject({ 'Balance due': '0', Overpaid: '10000' });
 });
+
+test('an opening balance dates the debt without counting as an unpaid sale', async () => {
+  const unpaidSales = [
+    { kind: 'sale', business_day: '2027-03-02' },
+    { kind: 'opening_balance', business_day: '2026-12-15' },
+  ];
+  const debt = { customer: CUSTOMER, balanceMinor: 1000, unpaidSales };
+
+  const [row] = parse(buildDebtsCsv([debt], await createContext()), { header: true }).data;
+
+  expect(row).toMatchObject({ 'Unpaid sales': '1', 'Owed since': '2026-12-15' });
+});

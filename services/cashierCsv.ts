@@ -4,7 +4,7 @@ import { unparse } from 'papaparse';
 import { getLocalTime } from '@/domain/businessDay';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { Language } from '@/domain/language';
-import type { CashierEntry, Debt } from '@/domain/ledger';
+import { getOldestUnpaidDay, type CashierEntry, type Debt } from '@/domain/ledger';
 import { formatAmountInput } from '@/domain/money';
 import { formatPhoneNumber } from '@/domain/phone';
 import type { Store } from '@/domain/store';
@@ -89,7 +89,7 @@ function buildSaleRow(entry: CashierEntry, context: CsvContext): Record<SaleColu
 
   return {
     date: record.business_day,
-    time: getLocalTime(record.created_at, store.time_zone),
+    time: kind === 'opening_balance' ? '' : getLocalTime(record.created_at, store.time_zone),
     kind: t(`cashier.kinds.${kind}`),
     status: t(`cashier.statuses.${status}`),
     customer: record.customer?.name ?? '',
@@ -115,13 +115,13 @@ export function buildSalesCsv(entries: readonly CashierEntry[], context: CsvCont
 export function buildDebtsCsv(debts: readonly Debt[], context: CsvContext): string {
   const rows = [...debts]
     .sort((first, second) => second.balanceMinor - first.balanceMinor)
-    .map(({ customer, balanceMinor, unpaidSales }) => ({
-      customer: customer.name,
-      phone: formatPhoneCell(customer.phone),
-      balanceDue: formatAmountCell(Math.max(0, balanceMinor), context),
-      overpaid: formatAmountCell(Math.max(0, -balanceMinor), context),
-      unpaidSaleCount: unpaidSales.length,
-      oldestDay: unpaidSales[0]?.business_day ?? '',
+    .map((debt) => ({
+      customer: debt.customer.name,
+      phone: formatPhoneCell(debt.customer.phone),
+      balanceDue: formatAmountCell(Math.max(0, debt.balanceMinor), context),
+      overpaid: formatAmountCell(Math.max(0, -debt.balanceMinor), context),
+      unpaidSaleCount: debt.unpaidSales.filter(({ kind }) => kind === 'sale').length,
+      oldestDay: getOldestUnpaidDay(debt) ?? '',
       currency: context.store.currency,
     }));
   return buildCsv(DEBT_COLUMNS, rows, context);

@@ -118,6 +118,11 @@ export default [
       await capture('customers');
       await openPath('/debts/new');
       await capture('old-debt');
+      await fill(t('cashier.customer.name'), 'Tantie Rose');
+      await fill(t('cashier.debts.oldAmount'), '18 500');
+      await fill(t('cashier.debts.oldDay'), '15.12');
+      await press(t('common.back'));
+      await capture('old-debt-leave');
     },
   },
   {

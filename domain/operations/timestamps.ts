@@ -26,10 +26,13 @@ export function clampOperation(
   const latestTimestamp = getNextTimestamp(records, operation, serverNowMs);
   const timestamp = Math.min(operation.timestamp, latestTimestamp);
 
-  function clampRecord<Dated extends { created_at: number }>(record: Dated): Dated {
+  function clampRecord<Dated extends { created_at: number; business_day: string }>(
+    record: Dated,
+  ): Dated {
     const store = getStore(records);
     if (!store || record.created_at <= serverNowMs) return record;
-    const business_day = getBusinessDay(serverNowMs, store.time_zone);
+    const serverDay = getBusinessDay(serverNowMs, store.time_zone);
+    const business_day = record.business_day < serverDay ? record.business_day : serverDay;
     return { ...record, created_at: serverNowMs, business_day };
   }
 

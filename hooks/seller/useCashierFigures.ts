@@ -2,6 +2,7 @@ import { useSyncExternalStore } from 'react';
 
 import { countDaysBetween, getBusinessDay, getMsUntilNextBusinessDay } from '@/domain/businessDay';
 import type { Customer } from '@/domain/customer';
+import { getOldestUnpaidDay } from '@/domain/ledger';
 import {
   calculateDayTotal,
   calculateOutstandingBalance,
@@ -72,11 +73,12 @@ export function useDebts() {
   const today = useToday();
   const debts = Object.values(debtsById)
     .map((debt) => {
-      const oldestDay = debt.unpaidSales[0]?.business_day ?? today;
+      const oldestDay = getOldestUnpaidDay(debt) ?? today;
       return { ...debt, ageDays: Math.max(0, countDaysBetween(oldestDay, today)) };
     })
     .sort((first, second) => second.balanceMinor - first.balanceMinor);
-  return { debts, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
+  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
+  return { debts, debtorCount, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
 }
 
 export function useRecentCustomers(): Customer[] {

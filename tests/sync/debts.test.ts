@@ -138,6 +138,21 @@ test('an opening balance adds a debt and no takings or history', async () => {
   expect(await phoneA.session.loadHistoryPage(null)).toEqual({ days: [], cursor: null });
 });
 
+test('an opening balance with an earlier day leaves a settled sale paid', async () => {
+  const { phoneA } = await setUpStore();
+  const sale = await sellOnCredit(phoneA, 5000);
+  await getValue(payDebt(phoneA, sale, 5000));
+  const businessDay = addDays(sale.business_day, -40);
+
+  const input = { id: randomUUID(), customer: YAO, amountMinor: 8000, businessDay };
+  await getValue(phoneA.session.addOpeningBalance(input));
+  await phoneA.session.syncNow();
+
+  expect(phoneA.getState().debts[sale.customer.id].unpaidSales).toEqual([
+    { id: input.id, kind: 'opening_balance', business_day: businessDay, balanceDueMinor: 8000 },
+  ]);
+});
+
 test('a statement lists confirmed and pending entries with the running balance', async () => {
   const { phoneA } = await setUpStore();
   const sale = await sellOnCredit(phoneA, 15_000, YAO, 5000);

@@ -13,22 +13,27 @@ interface DebtRowProps {
   onPress: () => void;
 }
 
-/** "1 sale · today" or "3 sales · oldest 24 days". */
-function describeUnpaidSales(t: TFunction, saleCount: number, ageDays: number): string {
-  const sales = t('cashier.saleCount', { count: saleCount });
-  if (ageDays <= 0) return `${sales} · ${t('cashier.debts.sinceToday')}`;
+/** "1 sale · today", "3 sales · oldest 24 days" or "1 old debt, 1 sale · oldest 40 days". */
+function describeDebt(t: TFunction, { unpaidSales, ageDays }: DebtRowProps['debt']): string {
+  const saleCount = unpaidSales.filter(({ kind }) => kind === 'sale').length;
+  const openingBalanceCount = unpaidSales.length - saleCount;
+  const counts = [
+    openingBalanceCount > 0 && t('cashier.debts.oldCount', { count: openingBalanceCount }),
+    saleCount > 0 && t('cashier.saleCount', { count: saleCount }),
+  ]
+    .filter(Boolean)
+    .join(', ');
+  if (ageDays <= 0) return `${counts} · ${t('cashier.debts.sinceToday')}`;
   const age = t('cashier.debts.age', { count: ageDays });
-  return `${sales} · ${saleCount > 1 ? t('cashier.debts.oldest', { age }) : age}`;
+  return `${counts} · ${unpaidSales.length > 1 ? t('cashier.debts.oldest', { age }) : age}`;
 }
 
 export function DebtRow({ debt, currency, onPress }: DebtRowProps) {
   const { t } = useTranslation();
-  const { customer, balanceMinor, unpaidSales, ageDays } = debt;
+  const { customer, balanceMinor } = debt;
   const isOverpaid = balanceMinor < 0;
   const amountMinor = Math.abs(balanceMinor);
-  const subtitle = isOverpaid
-    ? t('cashier.customer.overpaid')
-    : describeUnpaidSales(t, unpaidSales.length, ageDays);
+  const subtitle = isOverpaid ? t('cashier.customer.overpaid') : describeDebt(t, debt);
 
   return (
     <ListRow

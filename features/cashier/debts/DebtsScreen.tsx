@@ -29,8 +29,7 @@ import { ReminderButton } from './ReminderButton';
 
 export function DebtsScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
-  const { debts, outstandingBalanceMinor } = useDebts();
-  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
+  const { debts, debtorCount, outstandingBalanceMinor } = useDebts();
   const [payer, setPayer] = useState<Customer | null>(null);
   const [paymentId, setPaymentId] = useState<string | null>(null);
 

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AmountField } from '@/components/AmountField';
+import { LeaveGuard } from '@/components/forms/LeaveGuard';
 import {
   Button,
   ErrorMessage,
@@ -11,11 +12,17 @@ import {
   navigateBack,
   Note,
   Screen,
+  TextField,
   useToast,
 } from '@/components/ui';
+import { formatBusinessDay } from '@/domain/dayFormat';
+import { hasChangedFields } from '@/domain/formFields';
 import { formatAmount, parseAmount } from '@/domain/money';
+import { parsePastDay } from '@/domain/pastDay';
 import type { Store } from '@/domain/store';
+import { useToday } from '@/hooks/seller/useCashierFigures';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
+import { useLanguage } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 
 import {
@@ -36,6 +43,8 @@ interface OpeningBalanceFormProps {
 
 function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBalanceFormProps) {
   const { t } = useTranslation();
+  const language = useLanguage();
+  const today = useToday();
   const { currency } = store;
   const { sellerSession, generateUuid } = useServices();
   const getErrorText = useErrorText(currency);
@@ -44,18 +53,29 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
   const [id] = useState(generateUuid);
   const [customerDraft, setCustomerDraft] = useState(initialCustomer);
   const [amountText, setAmountText] = useState('');
+  const [dayText, setDayText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const isSavedRef = useRef(false);
   const amount = parseAmount(amountText, currency);
+  const day = parsePastDay(dayText, today);
   const customer = parseCustomerDraft(customerDraft, store.country_code);
+  const hasChanges =
+    amountText !== '' || dayText !== '' || hasChangedFields(initialCustomer, customerDraft);
 
   function submitBalance(onSaved: () => void) {
     setHasSubmitted(true);
-    if ('errorCode' in amount || 'errors' in customer) return;
-    const balance = { id, customer: customer.value, amountMinor: amount.value };
+    if ('errorCode' in amount || 'errorCode' in day || 'errors' in customer) return;
+    const balance = {
+      id,
+      customer: customer.value,
+      amountMinor: amount.value,
+      businessDay: day.value,
+    };
     const details = { amount: formatAmount(amount.value, currency), name: customer.value.name };
     save(
       () => sellerSession.addOpeningBalance(balance),
       () => {
+        isSavedRef.current = true;
         showToast(t('cashier.debts.oldSaved', details));
         onSaved();
       },
@@ -90,11 +110,24 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
         onChangeText={setAmountText}
         error={hasSubmitted && 'errorCode' in amount ? getErrorText(amount.errorCode) : null}
       />
+      <TextField
+        label={t('cashier.debts.oldDay')}
+        value={dayText}
+        onChangeText={setDayText}
+        inputMode="decimal"
+        hint={
+          dayText !== '' && 'value' in day
+            ? `= ${formatBusinessDay(day.value, language, 'full')}`
+            : t('cashier.debts.oldDayHint')
+        }
+        error={hasSubmitted && 'errorCode' in day ? getErrorText(day.errorCode) : null}
+      />
       <Button
         label={t('cashier.debts.saveAndAddAnother')}
         variant="link"
         onPress={() => submitBalance(onAddAnother)}
       />
+      <LeaveGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
     </FormScreen>
   );
 }

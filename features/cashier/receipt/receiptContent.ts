@@ -73,12 +73,14 @@ function listFigures(entry: CashierEntry, context: ReceiptContext): ReceiptFigur
 
 export function buildReceiptContent(entry: CashierEntry, context: ReceiptContext): ReceiptContent {
   const { store, storeUrl, language, t } = context;
-  const { record, status } = getEntryOverview(entry);
+  const { record, kind, status } = getEntryOverview(entry);
   const day = formatBusinessDay(record.business_day, language, 'full');
+  const time = getLocalTime(record.created_at, store.time_zone);
   return {
     storeName: store.name,
     currency: store.currency,
-    dateTime: `${day}, ${getLocalTime(record.created_at, store.time_zone)}`,
+    // An opening balance's `created_at` is when it was entered, which can be on a later day.
+    dateTime: kind === 'opening_balance' ? day : `${day}, ${time}`,
     customerName: record.customer?.name ?? null,
     isCancelled: status === 'cancelled',
     lines: (entry.type === 'sale' ? entry.sale.lines : []).map((line) => ({

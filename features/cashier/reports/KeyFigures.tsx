@@ -14,9 +14,8 @@ import { FigureCard } from './FigureCard';
 export function KeyFigures({ currency }: { currency: string }) {
   const { t } = useTranslation();
   const items = useSellerItems();
-  const { debts, outstandingBalanceMinor } = useDebts();
+  const { debtorCount, outstandingBalanceMinor } = useDebts();
   const hasRecentSales = useDailyTotals().some(({ saleCount }) => saleCount > 0);
-  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
   const isStockTracked = items.some(({ stock }) => stock !== null);
 
   return (

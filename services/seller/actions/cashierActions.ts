@@ -16,6 +16,14 @@ export interface SaleInput {
   customer: CustomerInput | null;
 }
 
+export interface OpeningBalanceInput {
+  id: string;
+  customer: CustomerInput;
+  amountMinor: number;
+  /** The day the debt began, by default today. It does not reallocate earlier payments. */
+  businessDay?: string;
+}
+
 type SaleErrorCode =
   'customer_required' | 'amount_exceeds_total' | 'total_too_large' | 'too_many_lines';
 
@@ -33,6 +41,7 @@ async function submitSale(
   id: string,
   customerInput: CustomerInput | null,
   amounts: Pick<Sale, 'kind' | 'lines' | 'total_minor' | 'paid_minor'>,
+  businessDay?: string,
 ): Promise<ActionResult<Sale>> {
   const existingSale = session.getView().records.sales.get(id);
   if (existingSale) return { value: existingSale };
@@ -41,7 +50,14 @@ async function submitSale(
   const fields = createRecordFields(session, id);
   if (!fields) return { errorCode: 'no_store' };
 
-  const sale = { ...fields, ...amounts, customer, stock_removed: {}, stock_removed_at: 0 };
+  const sale = {
+    ...fields,
+    ...amounts,
+    business_day: businessDay ?? fields.business_day,
+    customer,
+    stock_removed: {},
+    stock_removed_at: 0,
+  };
   const result = await submitAction(session, { type: 'record_sale', sale }, id);
   return 'errorCode' in result
     ? result
@@ -63,10 +79,10 @@ export async function recordSale(
 
 export function addOpeningBalance(
   session: AccountSession,
-  { id, customer, amountMinor }: { id: string; customer: CustomerInput; amountMinor: number },
+  { id, customer, amountMinor, businessDay }: OpeningBalanceInput,
 ): Promise<ActionResult<Sale>> {
   const amounts = { lines: [], total_minor: amountMinor, paid_minor: 0 };
-  return submitSale(session, id, customer, { ...amounts, kind: 'opening_balance' });
+  return submitSale(session, id, customer, { ...amounts, kind: 'opening_balance' }, businessDay);
 }
 
 export async function recordPayment(
