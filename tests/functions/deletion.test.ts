@@ -146,6 +146,25 @@ describe('deleteAccount', () => {
   });
 });
 
+test("maintenance purges a store although another store's purge fails", async () => {
+  const { server, context, request } = await createServerWithAccount();
+  const otherStore = await server.publishStore();
+  await deleteStore(context, request);
+  await deleteStore(context, buildCallableRequest(null, { sellerId: otherStore.owner_id }));
+  jest.spyOn(WriteBatch.prototype, 'commit').mockRejectedValueOnce(new Error('interrupted'));
+  await expect(runMaintenance(context, Date.now())).rejects.toThrow('interrupted');
+  expect(await server.readCollection('stores')).toHaveLength(1);
+});
+
+test("a new store with a purged store's id is not shown to its followers", async () => {
+  const { server, context, request, store } = await createServerWithAccount();
+  await deleteStore(context, request);
+  await purgeStore(context.firestore, store.id);
+  const newStore = await server.publishStore({ id: store.id });
+  expect(newStore.id).toBe(store.id);
+  expect(await server.readCollection('public_stores')).toEqual([]);
+});
+
 test('purgeStore leaves a store that is not marked as deleted', async () => {
   const { server, context, store } = await createServerWithAccount();
   const paths = await server.listAllPaths();

@@ -51,9 +51,14 @@ export async function purgeStore(firestore: Firestore, storeId: string): Promise
   await store.ref.delete();
 }
 
+/** A store whose purge fails does not hold back the others. */
 export async function purgeDeletedStores(firestore: Firestore): Promise<void> {
+  const errors: unknown[] = [];
   const deletedStores = firestore.collection(COLLECTIONS.stores).where('deleted_at', '>', 0);
   for await (const page of paginateQuery(deletedStores.select('deleted_at'))) {
-    for (const store of page) await purgeStore(firestore, store.id);
+    for (const store of page) {
+      await purgeStore(firestore, store.id).catch((error: unknown) => errors.push(error));
+    }
   }
+  if (errors.length > 0) throw new AggregateError(errors, errors.join('; '));
 }

@@ -9,6 +9,7 @@ import { getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { resolvePhotoUrls } from '../media/mediaStorage';
 import { buildListing } from './buildListing';
+import { MAX_SEARCH_KEY_COUNT } from './commitSize';
 import { parseListableItem, readPublishableStore, type PublishableStore } from './sourceDocuments';
 
 /** Writes nothing when `currentEntry` already equals `listing`. */
@@ -23,7 +24,8 @@ function writeListing(
     if (currentEntry.exists) transaction.delete(listingReference).delete(currentEntry.ref);
     return;
   }
-  const entry = { ...listing, search_keys: buildSearchKeys(listing) };
+  const searchKeys = buildSearchKeys(listing).slice(0, MAX_SEARCH_KEY_COUNT);
+  const entry = { ...listing, search_keys: searchKeys };
   if (isDeepStrictEqual(entry, currentEntry.data())) return;
   transaction.set(listingReference, listing).set(currentEntry.ref, entry);
 }

@@ -8,12 +8,22 @@ import type { ServerContext } from '../dependencies';
 import { resolvePhotoUrls } from '../media/mediaStorage';
 import { paginateQuery } from '../pagination';
 import { buildStoreSummary } from './buildListing';
+import { MAX_SEARCH_KEY_COUNT, splitIntoCommits } from './commitSize';
 import { recountCityItems, recountStoreItems } from './itemCounts';
 import { projectItems } from './projectItems';
 import { readPublishableStore } from './sourceDocuments';
 
-/** Keeps a transaction short, because it locks its items against the seller's sales. */
-const ITEMS_PER_TRANSACTION = 100;
+/** The items of one page are projected concurrently. */
+const ITEM_PAGE_SIZE = 100;
+
+/**
+ * The rules cannot tell that a purged store once had `storeId`, but its ownerless slug can. A new
+ * public store with that id would inherit the deleted store's followers.
+ */
+async function isIdOfDeletedStore(firestore: Firestore, storeId: string): Promise<boolean> {
+  const slugs = firestore.collection(COLLECTIONS.storeSlugs).where('store_id', '==', storeId);
+  return (await slugs.get()).docs.some((slug) => slug.get('owner_id') === null);
+}
 
 /** Makes `public_stores/{storeId}` match the current store and seller, and creates its city. */
 export function projectStore(context: ServerContext, storeId: string): Promise<void> {
@@ -25,6 +35,7 @@ export function projectStore(context: ServerContext, storeId: string): Promise<v
       if (current.exists) transaction.delete(current.ref);
       return;
     }
+    if (!current.exists && (await isIdOfDeletedStore(firestore, storeId))) return;
 
     const city = await transaction.get(getDocumentReference(firestore, 'cities', store.city.id));
     if (!city.exists) transaction.create(city.ref, { ...store.city, item_count: 0 });
@@ -38,7 +49,7 @@ export function projectStore(context: ServerContext, storeId: string): Promise<v
       description: store.description,
       item_count: current.get('item_count') ?? 0,
       categories: current.get('categories') ?? [],
-      search_keys: buildStoreSearchKeys(store),
+      search_keys: buildStoreSearchKeys(store).slice(0, MAX_SEARCH_KEY_COUNT),
     };
     if (!isDeepStrictEqual(publicStore, current.data())) transaction.set(current.ref, publicStore);
   });
@@ -54,9 +65,9 @@ export async function projectCatalogue(
   await projectStore(context, storeId);
 
   const items = firestore.collection(COLLECTIONS.items).where('store_id', '==', storeId).select();
-  for await (const page of paginateQuery(items, ITEMS_PER_TRANSACTION)) {
-    const itemIds = page.map((item) => item.id);
-    await projectItems(context, storeId, itemIds);
+  for await (const page of paginateQuery(items, ITEM_PAGE_SIZE)) {
+    const itemIdGroups = splitIntoCommits(page.map((item) => item.id));
+    await Promise.all(itemIdGroups.map((itemIds) => projectItems(context, storeId, itemIds)));
   }
 
   await recountStoreItems(firestore, storeId);
