@@ -19,6 +19,7 @@ export function createDevSettings(): Settings {
     appStoreUrl: null,
     signInSecret: 'development-sign-in-secret',
     signInCountryCodes: COUNTRIES.map(({ code }) => code),
+    trustedProxyRanges: [],
     maxCodesPerIpPerDay: MAX_CODES_PER_DAY,
     maxCodesPerDay: MAX_CODES_PER_DAY,
   };

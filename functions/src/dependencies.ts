@@ -19,6 +19,8 @@ export interface Settings {
   signInSecret: string;
   /** ISO 3166-1 alpha-2 codes of the countries to which sign-in codes are sent. */
   signInCountryCodes: string[];
+  /** The addresses, in CIDR notation, of the proxies in front of the web function. */
+  trustedProxyRanges: string[];
   maxCodesPerIpPerDay: number;
   maxCodesPerDay: number;
 }

@@ -27,6 +27,12 @@ test('parseEnvironment normalises the settings and applies the defaults', () => 
   });
 });
 
+test('parseEnvironment reads proxy ranges of both address families', () => {
+  const TRUSTED_PROXY_RANGES = '203.0.113.9/32, 2001:DB8::/32';
+  const { settings } = parseEnvironment({ ...ENVIRONMENT, TRUSTED_PROXY_RANGES });
+  expect(settings.trustedProxyRanges).toEqual(['203.0.113.9/32', '2001:DB8::/32']);
+});
+
 test.each([...REQUIRED_VARIABLE_NAMES, ...SECRET_NAMES])(
   'parseEnvironment names a missing %s',
   (name) => {
@@ -39,6 +45,7 @@ test.each([
   ['SIGN_IN_COUNTRIES', 'Nigeria'],
   ['SIGN_IN_SECRET', 'short'],
   ['MAX_CODES_PER_DAY', 'many'],
+  ['TRUSTED_PROXY_RANGES', 'etala.example'],
   ['SMS_GATEWAY_REQUEST', '{"url":"https://sms.example","encoding":"form","fields":{}}'],
 ])('parseEnvironment names an invalid %s', (name, value) => {
   expect(() => parseEnvironment({ ...ENVIRONMENT, [name]: value })).toThrow(name);

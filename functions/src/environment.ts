@@ -7,10 +7,8 @@ const text = z.string().trim().min(1);
 const httpsUrl = z.url({ protocol: /^https$/ });
 const positiveInteger = z.coerce.number().int().positive();
 
-function createListSchema(pattern: RegExp) {
-  return text
-    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
-    .pipe(z.array(z.string().regex(pattern)));
+function createListSchema(entrySchema: z.ZodType<string, string>) {
+  return text.transform((list) => list.toUpperCase().split(/\s*,\s*/)).pipe(z.array(entrySchema));
 }
 
 const json = text.transform((jsonText, context): unknown => {
@@ -29,8 +27,10 @@ const requiredVariables = {
   OPERATOR_ADDRESS: text,
   SUPPORT_EMAIL: z.email(),
   ANDROID_PACKAGE: text,
-  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
-  SIGN_IN_COUNTRIES: createListSchema(/^[A-Z]{2}$/),
+  ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
+    z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
+  ),
+  SIGN_IN_COUNTRIES: createListSchema(z.string().regex(/^[A-Z]{2}$/)),
 };
 
 const secrets = {
@@ -45,6 +45,7 @@ const environmentSchema = z.object({
   IOS_APP_ID: text.optional(),
   PLAY_STORE_URL: httpsUrl.optional(),
   APP_STORE_URL: httpsUrl.optional(),
+  TRUSTED_PROXY_RANGES: createListSchema(z.union([z.cidrv4(), z.cidrv6()])).default([]),
   MAX_CODES_PER_IP_PER_DAY: positiveInteger.default(100),
   MAX_CODES_PER_DAY: positiveInteger.default(2000),
 });
@@ -73,6 +74,7 @@ export function parseEnvironment(environment: Record<string, string | undefined>
     appStoreUrl: variables.APP_STORE_URL ?? null,
     signInSecret: variables.SIGN_IN_SECRET,
     signInCountryCodes: variables.SIGN_IN_COUNTRIES,
+    trustedProxyRanges: variables.TRUSTED_PROXY_RANGES,
     maxCodesPerIpPerDay: variables.MAX_CODES_PER_IP_PER_DAY,
     maxCodesPerDay: variables.MAX_CODES_PER_DAY,
   };

@@ -37,7 +37,10 @@ export async function requestCode(context: ServerContext, request: CallableReque
   const rejection = await sendSignInCode(
     context,
     parseRequest(requestCodeRequestSchema, request.data),
-    getClientAddress(request.rawRequest.get('X-Forwarded-For')),
+    getClientAddress(
+      request.rawRequest.get('X-Forwarded-For'),
+      context.settings.trustedProxyRanges,
+    ),
   );
   if (rejection) throw createSignInError(rejection);
 }

@@ -69,7 +69,10 @@ export function createDeletionRoutes(serverContext: ServerContext) {
     }
 
     const phone = parsedPhone.value;
-    const clientAddress = getClientAddress(context.req.header('X-Forwarded-For'));
+    const clientAddress = getClientAddress(
+      context.req.header('X-Forwarded-For'),
+      serverContext.settings.trustedProxyRanges,
+    );
     const rejection = await sendSignInCode(
       serverContext,
       { phone, language: page.language },
