@@ -43,6 +43,15 @@ test('an item that is listed again is available again', async () => {
   expect(getFavourite().is_available).toBe(true);
 });
 
+test('another store’s listing under a saved id does not replace the item', async () => {
+  const { session, listing, listingReference, getFavourite } = await createBuyerWithFavourite();
+  await listingReference.update({ 'store.id': 'other-store' });
+
+  await session.refreshFavourites('item');
+
+  expect(getFavourite()).toMatchObject({ is_available: false, target: { store: listing.store } });
+});
+
 test.each(['offline', 'response_lost'])(
   'a request that is %s leaves the item available',
   async (mode) => {

@@ -1,7 +1,8 @@
-import { collection, documentId, getDocs, query, where } from 'firebase/firestore/lite';
+import { collection, documentId, getDocs, limit, query, where } from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@/domain/collections';
 import {
+  getFavouriteStoreId,
   savedFavouriteSchema,
   type FavouriteKind,
   type SavedFavourite,
@@ -17,11 +18,14 @@ const TARGET_COLLECTIONS = { item: COLLECTIONS.listings, store: COLLECTIONS.publ
 
 /** `document` is the target's current public document, or undefined when there is none. */
 function updateTarget(favourite: SavedFavourite, document: unknown): SavedFavourite {
-  const updatedFavourite = savedFavouriteSchema.parse({
+  const current = savedFavouriteSchema.parse({
     ...favourite,
     target: document ?? favourite.target,
-    is_available: document !== undefined,
   });
+  // A deleted store's item ids are free, so another store can list an item under a saved id.
+  const isAvailable =
+    document !== undefined && getFavouriteStoreId(current) === getFavouriteStoreId(favourite);
+  const updatedFavourite = { ...(isAvailable ? current : favourite), is_available: isAvailable };
   // An unchanged favourite keeps its identity, so it is neither stored nor rendered again.
   const isUnchanged = JSON.stringify(updatedFavourite) === JSON.stringify(favourite);
   return isUnchanged ? favourite : updatedFavourite;
@@ -36,6 +40,7 @@ async function refreshBatch(
   const batchQuery = query(
     collection(publicClient.firestore, TARGET_COLLECTIONS[kind]),
     where(documentId(), 'in', targetIds),
+    limit(IDS_PER_QUERY),
   );
   const { docs } = await connectivity.runRequest(() => getDocs(batchQuery));
   const documentsById = new Map(docs.map((document) => [document.id, document.data()]));
