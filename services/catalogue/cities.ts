@@ -7,7 +7,7 @@ import type { ServiceContext } from '../serviceContext';
 
 const MAX_CITY_COUNT = 100;
 
-/** Fetches the cities of a country that have a store, those with the most items first. */
+/** Fetches the cities of a country that have a listing, those with the most items first. */
 export async function fetchCities(
   { publicClient, connectivity }: ServiceContext,
   countryCode: string,
@@ -15,6 +15,8 @@ export async function fetchCities(
   const cityQuery = query(
     collection(publicClient.firestore, COLLECTIONS.cities),
     where('country_code', '==', countryCode),
+    // A city name that a seller typed is shown only while it has a listing.
+    where('item_count', '>', 0),
     orderBy('item_count', 'desc'),
     limit(MAX_CITY_COUNT),
   );
