@@ -4,7 +4,7 @@ import { deviceSchema } from '@/domain/engagement';
 import type { Language } from '@/domain/language';
 
 import { COLLECTIONS, getDocumentReference } from '../collections';
-import type { PushMessage, ServerContext } from '../dependencies';
+import type { PushMessage, PushTicket, ServerContext } from '../dependencies';
 import { paginateQuery } from '../pagination';
 import { DAY_MS } from '../rateLimit';
 
@@ -13,6 +13,9 @@ export type PushContent = Omit<PushMessage, 'token'>;
 /** Expo has a message's receipt within 30 minutes, and keeps it for a day. */
 const RECEIPT_DELAY_MS = 30 * 60_000;
 const RECEIPT_LIFETIME_MS = DAY_MS;
+
+/** Most price drops have a few tickets, so one request to Expo covers a page of them. */
+const TICKET_BATCHES_PER_PAGE = 50;
 
 /** Finds the devices by token, so that a device that has registered a new one keeps it. */
 async function removePushTokens(firestore: Firestore, tokens: string[]): Promise<void> {
@@ -58,13 +61,11 @@ export async function checkPushReceipts(
   const dueBatches = firestore
     .collection(COLLECTIONS.pushTickets)
     .where('sent_at', '<=', nowMs - RECEIPT_DELAY_MS);
-  for await (const page of paginateQuery(dueBatches)) {
-    for (const batch of page) {
-      if (nowMs - batch.get('sent_at') < RECEIPT_LIFETIME_MS) {
-        const tokens = await pushSender.findUnregisteredTokens(batch.get('tickets'));
-        await removePushTokens(firestore, tokens);
-      }
-      await batch.ref.delete();
-    }
+  for await (const page of paginateQuery(dueBatches, TICKET_BATCHES_PER_PAGE)) {
+    const tickets: PushTicket[] = page
+      .filter((batch) => nowMs - batch.get('sent_at') < RECEIPT_LIFETIME_MS)
+      .flatMap((batch) => batch.get('tickets'));
+    await removePushTokens(firestore, await pushSender.findUnregisteredTokens(tickets));
+    await Promise.all(page.map((batch) => batch.ref.delete()));
   }
 }
