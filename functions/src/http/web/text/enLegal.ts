@@ -15,7 +15,7 @@ const privacy: LegalDocument = {
       points: [
         'You have no account, and we ask for no name or number. Your city, recent searches and saved results stay on your phone. A search is sent to our server to be answered.',
         'The first time you save or report something, your phone gets a random identifier. With it we keep your saved items and shops, your reports, your language and, if you allow notifications, the address to which they are sent.',
-        'Price-drop notices are kept for 90 days.',
+        'Price-drop notices are kept for 90 days. A report is kept until the item’s store is deleted, and its seller never learns who sent it.',
         'Your conversations take place in WhatsApp, under its own terms. We never see them. The seller sees your WhatsApp number when you write.',
       ],
     },
@@ -24,7 +24,7 @@ const privacy: LegalDocument = {
       points: [
         'We keep the phone number you sign in with, to recognise you. It is public only if you also use it as your WhatsApp number.',
         'Anyone can see your store’s name, type, city, district, description, logo and WhatsApp number, and the photos, names, descriptions and prices of your published items, in the app and on the web. Search engines can list them.',
-        'Your drafts, stock, barcodes and price history are private, except that buyers see the previous price after a drop.',
+        'Your drafts, stock, barcodes and price history are private, except that buyers see the previous price after a drop. Any photo, even a draft’s, can be opened by someone who has its link, which cannot be guessed.',
         'The cashier backs up your sales, payments and stock changes, with the customer names and numbers that you enter. No other user can read them. Tell your customers that you record them.',
         'The camera and the gallery are used only for the photos and barcodes that you choose. The location stored in a photo is removed.',
       ],
@@ -49,7 +49,8 @@ const privacy: LegalDocument = {
     {
       heading: 'Deletion and your rights',
       points: [
-        'You can delete an item, your store or your account in the app, and your account on this site. The store leaves Etala at once. Its items, photos and cashier backup are erased within 30 days, and a photo can stay in caches for 7 days more.',
+        'Deleting an item erases its photos. Its name, description, prices and sales stay in your private records until you delete the store.',
+        'You can delete your store or your account in the app, and your account on this site. The store leaves Etala at once. Its items, photos and cashier backup are erased within 30 days, and a photo can stay in caches for 7 days more.',
         'We keep your store’s link name, without its owner, so that your old poster never leads to someone else. If the account was suspended, we keep a scrambled form of its number.',
         'Removing a favourite deletes it from our server. After you uninstall the app, nothing links the random identifier to you.',
         'Write to us to get a copy of your data, correct it or object to its use. You can also complain to the data protection authority of your country.',

@@ -10,7 +10,7 @@ const privacy: LegalDocument = {
       points: [
         'Vous n’avez pas de compte, et nous ne demandons ni nom ni numéro. Votre ville, vos dernières recherches et les résultats enregistrés restent sur votre téléphone. Une recherche est envoyée à notre serveur pour y répondre.',
         'À votre premier favori ou signalement, votre téléphone reçoit un identifiant tiré au hasard. Nous gardons avec lui vos articles et boutiques favoris, vos signalements, votre langue et, si vous acceptez les notifications, l’adresse où les envoyer.',
-        'Les alertes de baisse de prix sont gardées 90 jours.',
+        'Les alertes de baisse de prix sont gardées 90 jours. Un signalement est gardé jusqu’à la suppression de la boutique, et le vendeur ne sait jamais qui l’a envoyé.',
         'Vos conversations se passent dans WhatsApp, selon ses propres conditions. Nous ne les voyons jamais. Le vendeur voit votre numéro WhatsApp quand vous lui écrivez.',
       ],
     },
@@ -19,7 +19,7 @@ const privacy: LegalDocument = {
       points: [
         'Nous gardons le numéro qui sert à vous connecter, pour vous reconnaître. Il n’est public que si c’est aussi votre numéro WhatsApp.',
         'Tout le monde peut voir le nom, le type, la ville, le quartier, la description, le logo et le numéro WhatsApp de votre boutique, ainsi que les photos, noms, descriptions et prix de vos articles publiés, dans l’appli et sur le web. Les moteurs de recherche peuvent les afficher.',
-        'Vos brouillons, votre stock, vos codes-barres et l’historique de vos prix sont privés. Les acheteurs voient seulement l’ancien prix après une baisse.',
+        'Vos brouillons, votre stock, vos codes-barres et l’historique de vos prix sont privés. Les acheteurs voient seulement l’ancien prix après une baisse. Toute photo, même celle d’un brouillon, peut être ouverte par une personne qui a son lien, impossible à deviner.',
         'La caisse sauvegarde vos ventes, paiements et mouvements de stock, avec les noms et numéros de clients que vous entrez. Aucun autre utilisateur ne peut les lire. Prévenez vos clients que vous les notez.',
         'L’appareil photo et la galerie servent seulement aux photos et codes-barres que vous choisissez. La position enregistrée dans une photo est retirée.',
       ],
@@ -44,7 +44,8 @@ const privacy: LegalDocument = {
     {
       heading: 'Suppression et droits',
       points: [
-        'Vous pouvez supprimer un article, votre boutique ou votre compte dans l’appli, et votre compte sur ce site. La boutique quitte Etala tout de suite. Ses articles, ses photos et la sauvegarde de sa caisse sont effacés sous 30 jours, et une photo peut rester en cache 7 jours de plus.',
+        'Supprimer un article efface ses photos. Son nom, sa description, ses prix et ses ventes restent dans vos données privées jusqu’à la suppression de la boutique.',
+        'Vous pouvez supprimer votre boutique ou votre compte dans l’appli, et votre compte sur ce site. La boutique quitte Etala tout de suite. Ses articles, ses photos et la sauvegarde de sa caisse sont effacés sous 30 jours, et une photo peut rester en cache 7 jours de plus.',
         'Nous gardons le nom de votre lien, sans son propriétaire, pour que votre ancienne affiche ne mène jamais chez quelqu’un d’autre. Si le compte était suspendu, nous gardons son numéro sous une forme illisible.',
         'Retirer un favori l’efface de notre serveur. Une fois l’appli désinstallée, plus rien ne vous relie à l’identifiant.',
         'Écrivez-nous pour obtenir une copie de vos données, les corriger ou vous opposer à leur utilisation. Vous pouvez aussi saisir l’autorité de protection des données de votre pays.',
