@@ -29,6 +29,8 @@ describe('parseAmount', () => {
     ['600,000.00', 'NGN', 60000000],
     ['1.234,56', 'EUR', 123456],
     ["1'250.50", 'CHF', 125050],
+    ["$1'500.000", 'COP', 1500000],
+    ['1´500.000', 'COP', 1500000],
     ['1,00,000', 'INR', 10000000],
     ['1 469,000', 'TND', 1469000],
   ])('reads the group separators of %j in %s', (text, currency, expected) => {
@@ -44,6 +46,9 @@ describe('parseAmount', () => {
     ['5000,00', 'XOF', 5000],
     ['8,900DT', 'TND', 8900],
     ['0.250', 'KWD', 250],
+    ['8DT900', 'TND', 8900],
+    ['1.500$00', 'CVE', 150000],
+    ['$15.990.-', 'CLP', 15990],
   ])('reads the fraction of %j in %s', (text, currency, expected) => {
     expect(parseAmount(text, currency)).toEqual({ value: expected });
   });
@@ -61,6 +66,14 @@ describe('parseAmount', () => {
     ['GH¢ 20.50', 'GHS', 2050],
     ['3 000 Dhs', 'MAD', 300000],
     ['K150', 'ZMW', 15000],
+    ['Prix : 5000 F/CFA TTC', 'XOF', 5000],
+    ['25 000 francs congolais', 'CDF', 2500000],
+    ['5,000 Naira only', 'NGN', 500000],
+    ['1500/', 'KES', 150000],
+    ['1200 ብር', 'ETB', 120000],
+    ['500 أوقية', 'MRU', 50000],
+    ['Gs. 150.000', 'PYG', 150000],
+    ['25 soles', 'PEN', 2500],
     ['350 د.م.', 'MAD', 35000],
   ])('ignores the currency marker of %j in %s', (text, currency, expected) => {
     expect(parseAmount(text, currency)).toEqual({ value: expected });
@@ -72,6 +85,9 @@ describe('parseAmount', () => {
     ['1,5 million FCFA', 'XOF', 1500000],
     ['15 mille', 'XOF', 15000],
     ['1.2m', 'NGN', 120000000],
+    ['1 million de francs', 'XOF', 1000000],
+    ['50 mil', 'COP', 50000],
+    ['R$ 1,2 milhão', 'BRL', 120000000],
   ])('applies the multiplier of %j in %s', (text, currency, expected) => {
     expect(parseAmount(text, currency)).toEqual({ value: expected });
   });
@@ -93,6 +109,9 @@ describe('parseAmount', () => {
     ['2 x 500', 'XOF', 'multiple_amounts'],
     ['1e5', 'XOF', 'multiple_amounts'],
     ['2k5', 'XOF', 'multiple_amounts'],
+    ['2k50', 'ZMW', 'multiple_amounts'],
+    ['8DT9', 'TND', 'multiple_amounts'],
+    ['500.- 600', 'XOF', 'multiple_amounts'],
     ['-5', 'XOF', 'negative'],
     ['₦−500', 'NGN', 'negative'],
     ['0', 'XOF', 'zero'],
@@ -104,12 +123,15 @@ describe('parseAmount', () => {
     ['1,50,0', 'NGN', 'unclear_separators'],
     ['1500.000', 'XOF', 'unclear_separators'],
     ['1,500k', 'XOF', 'unclear_separators'],
+    ['N2,500.00k', 'NGN', 'unclear_separators'],
     ['1,469,000', 'TND', 'unclear_separators'],
     ['$.50', 'USD', 'unclear_separators'],
     ['5 kg', 'XOF', 'unexpected_text'],
     ['50%', 'XOF', 'unexpected_text'],
     ['50¢', 'USD', 'unexpected_text'],
     ['15K', 'ZMW', 'unexpected_text'],
+    ['2.5mil', 'NGN', 'unexpected_text'],
+    ['500m', 'TND', 'unexpected_text'],
     ['1000000000001', 'XOF', 'too_large'],
     ['10 000 000 000.01', 'NGN', 'too_large'],
     ['9'.repeat(200), 'XOF', 'too_large'],

@@ -1,6 +1,7 @@
+import { findMultiplier } from './amountMultiplier';
 import { getCurrency } from './currency';
 import { isCurrencyMarker } from './currencyMarker';
-import { parseDecimalNumber } from './decimalNumber';
+import { parseDecimalNumber, parseIntegerDigits } from './decimalNumber';
 import { MAX_AMOUNT_MINOR } from './limits';
 import type { ParseResult } from './parseResult';
 import { normalizeTypedText } from './typedText';
@@ -25,18 +26,28 @@ const MAX_AMOUNT_TEXT_LENGTH = 100;
 /** Captures the text before the first digit, the digits with their separators, and the rest. */
 const AMOUNT_PATTERN = /^(\D*)(\d(?:[\d .,]*\d)?)(.*)$/;
 
-const MULTIPLIERS = [
-  { pattern: /^ ?(k|mille|thousand)(?![a-zà-ž])/i, powerOfTen: 3 },
-  { pattern: /^ ?(m|millions?)(?![a-zà-ž])/i, powerOfTen: 6 },
-  { pattern: /^ ?(bn|billion|milliards?)(?![a-zà-ž])/i, powerOfTen: 9 },
-];
+/** Captures an integer, a word or sign, and the digits that follow it: "8DT900", "1.500$00". */
+const INFIX_MARKER_PATTERN = /^(\d(?:[\d .,]*\d)?)([a-z$£€]+)(\d+)$/i;
 
 function normalizeAmountText(text: string): string {
   return normalizeTypedText(text)
     .replace(/[\u060c\u066b\uff0c]/g, ',') // Arabic comma and decimal separator, full-width comma
+    .replace(/(\d)['’´`](?=\d{3}([.,])\d{3})/, '$1$2') // The millions of "1'500.000"
     .replace(/(\d)['’\u066c](?=\d)/g, '$1 ') // Swiss and Arabic group separators
     .replace(/(\d[.,]) (?=\d{3}\b)/g, '$1') // The space that a keyboard adds after punctuation
+    .replace(/(\d)[.,]-+(?=\D*$)/, '$1') // The dash that stands for no cents in "5000.-"
     .replace(/^[.,](?=\d)/, '0.'); // ".50" becomes "0.50"
+}
+
+/** Rewrites "8DT900" as "8.900" when the digits after the marker are exactly the minor units. */
+function replaceInfixMarker(text: string, currency: string): string {
+  const [, integerText = '', marker = '', fractionDigits] = INFIX_MARKER_PATTERN.exec(text) ?? [];
+  const integerDigits = parseIntegerDigits(integerText);
+  const isDecimalSeparator =
+    fractionDigits?.length === getCurrency(currency).exponent &&
+    isCurrencyMarker(marker, currency) &&
+    !findMultiplier(marker, currency);
+  return integerDigits && isDecimalSeparator ? `${integerDigits}.${fractionDigits}` : text;
 }
 
 function convertToMinorUnits(
@@ -46,6 +57,10 @@ function convertToMinorUnits(
 ): AmountResult {
   // "1,500k" reads equally well as 1 500 and as 1 500 000.
   if (powerOfTen > 0 && /[.,]\d{3}$/.test(numberText)) return { errorCode: 'unclear_separators' };
+  // The "k" of "N2,500.00k" stands for kobo.
+  if (powerOfTen === 3 && /[.,]\d0$|[ .,]\d{3}[.,]/.test(numberText)) {
+    return { errorCode: 'unclear_separators' };
+  }
   const parsed = parseDecimalNumber(numberText, exponent);
   if ('errorCode' in parsed) return parsed;
 
@@ -69,13 +84,14 @@ export function parseAmount(text: string, currency: string): AmountResult {
   if (!/\d/.test(amountText)) return { errorCode: 'not_a_number' };
   if (amountText.length > MAX_AMOUNT_TEXT_LENGTH) return { errorCode: 'too_large' };
 
-  const [, prefix = '', numberText = '', suffix = ''] = AMOUNT_PATTERN.exec(amountText) ?? [];
+  const [, prefix = '', numberText = '', suffix = ''] =
+    AMOUNT_PATTERN.exec(replaceInfixMarker(amountText, currency)) ?? [];
   if (/\d/.test(suffix)) return { errorCode: 'multiple_amounts' };
   if (/[-\u2010-\u2015\u2212]/.test(prefix)) return { errorCode: 'negative' };
   // A separator that does not end an abbreviation ("Ksh.500") could start a fraction: "KSh .50".
   if (/(^|[^a-z/\u0600-\u06ff])[.,]+ ?$/i.test(prefix)) return { errorCode: 'unclear_separators' };
 
-  const multiplier = MULTIPLIERS.find(({ pattern }) => pattern.test(suffix));
+  const multiplier = findMultiplier(suffix, currency);
   // Where "K" or "M" is the currency's symbol, "15K" is either 15 or 15 000.
   if (multiplier && isCurrencyMarker(suffix, currency)) return { errorCode: 'unexpected_text' };
   const marker = multiplier ? suffix.replace(multiplier.pattern, '') : suffix;
