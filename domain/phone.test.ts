@@ -33,9 +33,20 @@ describe('normalizePhoneNumber', () => {
     '\u202a+234\u00a0803\u2011123\u20114567\u202c',
     '٠٨٠٣١٢٣٤٥٦٧',
     'tel:+2348031234567',
+    'WhatsApp: 0803 123 4567,',
+    '++2348031234567',
     'https://wa.me/2348031234567',
+    'https://wa.me/2348031234567?text=Hello',
+    'https://api.whatsapp.com/send?phone=2348031234567',
   ])('reads %j in Nigeria', (text) => {
     expect(normalizePhoneNumber(text, 'NG')).toEqual({ value: '+2348031234567' });
+  });
+
+  test.each([
+    ['+221 077 123 45 67', '+221771234567'],
+    ['+237 (0) 699 12 34 56', '+237699123456'],
+  ])('drops the zero after the calling code of %j', (text, expected) => {
+    expect(normalizePhoneNumber(text, 'CI')).toEqual({ value: expected });
   });
 
   test.each(['KE', ''])('reads an international number when countryCode is %j', (countryCode) => {
@@ -51,6 +62,7 @@ describe('normalizePhoneNumber', () => {
     ['97 12 34 56', 'BJ', 'now_ten_digits'],
     ['07 01', 'CI', 'too_short'],
     ['07 01 23 45 67 8', 'CI', 'too_long'],
+    ['+226 07 12 34 56 7', 'BF', 'too_long'],
     ['0803 123 456', 'NG', 'too_short'],
     ['99 01 23 45 67', 'CI', 'invalid_number'],
     ['O7 O1 23 45 67', 'CI', 'invalid_characters'],

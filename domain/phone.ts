@@ -24,13 +24,17 @@ const E164_PATTERN = /^\+[1-9]\d{7,14}$/;
 /** Côte d'Ivoire (in 2021) and Benin (in 2024) went from 8 to 10 digits. */
 const RETIRED_EIGHT_DIGIT_PATTERN = /^\+(225|229)\d{8}$/;
 
-/** Removes the punctuation that people and address books put in a number, and a link's prefix. */
+const LABEL_PATTERN = /^(t[eé]l([eé]phone)?|phone|mobile|cel{1,2}|contact|whatsapp)[ .:]*/i;
+const WHATSAPP_LINK_PATTERN =
+  /^(?:https?:\/\/)?(?:wa\.me\/|api\.whatsapp\.com\/send\/?\?phone=)\+?(\d+)\/?(?:[?&].*)?$/i;
+
+/** Removes the punctuation that people and address books put in a number, and a label or link. */
 function removeFormatting(text: string): string {
   return normalizeTypedText(text)
-    .replace(/^t[eé]l ?:/i, '')
-    .replace(/^(https?:\/\/)?wa\.me\/\+?/i, '+')
-    .replace(/\uff0b/g, '+')
-    .replace(/[ ().\-\u2010-\u2015\u2212]/g, '');
+    .replace(LABEL_PATTERN, '')
+    .replace(WHATSAPP_LINK_PATTERN, '+$1')
+    .replace(/[+\uff0b]+/g, '+')
+    .replace(/[ ()[\]"'.\-\u2010-\u2015\u2212]|[,;]$/g, '');
 }
 
 /** "00" is understood as "+" everywhere, also where the dialling prefix differs (009 in Nigeria). */
@@ -45,6 +49,15 @@ function getDefaultCountry(countryCode: string) {
 function parseValidNumber(digits: string, countryCode: string): string | null {
   const phoneNumber = parsePhoneNumberFromString(digits, getDefaultCountry(countryCode));
   return phoneNumber?.isValid() ? phoneNumber.number : null;
+}
+
+/** Reads "+221 0771234567", whose country has no trunk prefix for the library to remove. */
+function parseWithoutTrunkZero(digits: string): string | null {
+  const callingCode = parsePhoneNumberFromString(digits)?.countryCallingCode;
+  if (!callingCode || !digits.startsWith(`+${callingCode}0`)) return null;
+  // Where numbers can start with 0, the excess digit can be any other.
+  if (parseValidNumber(digits.slice(0, -1), '')) return null;
+  return parseValidNumber(digits.replace(`+${callingCode}0`, `+${callingCode}`), '');
 }
 
 function findErrorCode(digits: string, countryCode: string): PhoneErrorCode {
@@ -78,7 +91,9 @@ export function normalizePhoneNumber(
 
   const internationalDigits = replaceDialOutPrefix(digits);
   const value =
-    parseValidNumber(internationalDigits, countryCode) ?? parseValidNumber(digits, countryCode);
+    parseValidNumber(internationalDigits, countryCode) ??
+    parseValidNumber(digits, countryCode) ??
+    parseWithoutTrunkZero(internationalDigits);
   return value ? { value } : { errorCode: findErrorCode(internationalDigits, countryCode) };
 }
 
