@@ -77,6 +77,31 @@ test('a failure is retried after 5 s, 30 s, 2 min, then every 10 min', async () 
   }
 });
 
+test('a failure that follows a commit is retried after 5 s again', async () => {
+  const { send, listQueued } = await setUpOfflineOutbox('a', 'b');
+  await jest.advanceTimersByTimeAsync(5000 + 30_000);
+  send.mockResolvedValueOnce('result of a');
+  await jest.advanceTimersByTimeAsync(120_000);
+
+  send.mockResolvedValue('result of b');
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listQueued()).toEqual([]);
+});
+
+test('a first failure is retried after 5 s although a rejected operation is queued', async () => {
+  const { send, rejectOperation, enqueueAll, listQueued } = await setUpOutbox();
+  rejectOperation('a');
+  await enqueueAll('a');
+  await jest.advanceTimersByTimeAsync(5000 + 30_000 + 120_000);
+
+  send.mockRejectedValueOnce(new Error('offline'));
+  await enqueueAll('b');
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(listQueued()).toEqual(['a']);
+});
+
 test('a stopped outbox does not retry', async () => {
   const { outbox, send } = await setUpOfflineOutbox('a');
 

@@ -29,7 +29,7 @@ interface OutboxState<Operation, Result> {
   /** Stored entries that failed validation. They are kept and never sent. */
   unreadableCount: number;
   isSyncing: boolean;
-  /** Whether the last pass ended on an error other than a rejection. */
+  /** Whether the last pass ended on an error other than a rejection, with no commit since. */
   hasFailed: boolean;
 }
 
@@ -111,6 +111,7 @@ export function createOutbox<Operation, Result>(
     }
     await options.saveResult(result);
     await runLogTask(() => removeEntries(getEntries().filter(({ id }) => id === entry.id)));
+    if (state.getState().hasFailed) state.setState({ hasFailed: false });
     return true;
   }
 
@@ -173,6 +174,8 @@ export function createOutbox<Operation, Result>(
     } while (isPassRequested && !isStopped);
     runningSync = undefined;
     if (isStopped) return;
+    // Only consecutive failures lengthen the delay, so a long queue drains on a lossy link.
+    if (hasFailed && !state.getState().hasFailed) cancelRetry();
     if (hasFailed || getEntries().length > 0) scheduleRetry();
     else cancelRetry();
     state.setState({ isSyncing: false, hasFailed });
