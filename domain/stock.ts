@@ -30,9 +30,15 @@ export function moveStock(item: Item, delta: number, timestamp: number) {
   };
 }
 
+/** False when `item` is known to have no stock movement after `timestamp`. */
+export function canHaveMovedAfter(item: Item, timestamp: number): boolean {
+  // Every movement of a tracked item advances `updated_at`. An untracked item is not written.
+  return item.stock === null || item.updated_at > timestamp;
+}
+
 /**
  * Applies to a count the movements that happened after it but reached the server before it.
- * Also returns the sales that now remove a different number of units.
+ * Also returns the sales that now remove a different number of units, and the latest time applied.
  */
 export function replayMovements(
   count: { itemId: string; stock: number; timestamp: number },
@@ -69,7 +75,8 @@ export function replayMovements(
 
   movements.sort((first, second) => first.timestamp - second.timestamp);
   for (const movement of movements) movement.apply();
-  return { stock, changedSales: [...changedSales.values()] };
+  const updatedAt = (movements.at(-1) ?? count).timestamp;
+  return { stock, updatedAt, changedSales: [...changedSales.values()] };
 }
 
 /** Includes an item whose stock is 0. */

@@ -61,14 +61,15 @@ export function updateItem(
 
   const replay =
     stock === null
-      ? { stock, changedSales: [] }
+      ? { stock, updatedAt: timestamp, changedSales: [] }
       : replayMovements(
           { itemId: item.id, stock, timestamp },
           records.sales.values(),
           records.stock_adjustments.values(),
         );
+  const updated_at = Math.max(editedItem.updated_at, replay.updatedAt);
   return {
-    items: [updateStatus({ ...editedItem, stock: replay.stock }, is_draft)],
+    items: [updateStatus({ ...editedItem, stock: replay.stock, updated_at }, is_draft)],
     sales: replay.changedSales,
     stock_adjustments: [
       { id, item_id: item.id, kind: 'recount', quantity: stock, created_at: timestamp },

@@ -95,6 +95,24 @@ test('a count that syncs last still has the later restock of another phone appli
   expect(await syncStocks(setup, setup.phoneB, setup.phoneA)).toEqual([24, 24, 24]);
 });
 
+test('a count that syncs last still has the later cancellation of another phone applied', async () => {
+  const setup = await setUpOfflinePhones(7);
+  const sale = await sellItem(setup.phoneB, setup.itemId, 2);
+  await recountItem(setup.phoneA, setup.itemId, 4);
+  await getValue(setup.phoneB.session.cancelSale(sale));
+
+  expect(await syncStocks(setup, setup.phoneB, setup.phoneA)).toEqual([6, 6, 6]);
+});
+
+test('a sale of an untracked item applies to the newer of two earlier counts', async () => {
+  const setup = await setUpOfflinePhones(null);
+  await recountItem(setup.phoneA, setup.itemId, 10);
+  await recountItem(setup.phoneA, setup.itemId, 12);
+  await sellItem(setup.phoneB, setup.itemId, 2);
+
+  expect(await syncStocks(setup, setup.phoneB, setup.phoneA)).toEqual([10, 10, 10]);
+});
+
 test('a sale that a late count uncaps is reversed in full by its cancellation', async () => {
   const setup = await setUpOfflinePhones(1);
   await recountItem(setup.phoneA, setup.itemId, 10);

@@ -2,7 +2,7 @@ import { doc, runTransaction, serverTimestamp } from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@/domain/collections';
 import { applyOperation } from '@/domain/operations/applyOperation';
-import type { OperationOf, SellerOperation } from '@/domain/operations/operation';
+import { isRecount, type OperationOf, type SellerOperation } from '@/domain/operations/operation';
 import {
   getStore,
   listRecords,
@@ -24,6 +24,8 @@ import { readOperationRecords, readStoreClaims, type TransactionScope } from './
 const MAX_ATTEMPT_COUNT = 4;
 const TIMEOUT_MS = 15_000;
 const TIMEOUT_PER_SALE_LINE_MS = 500;
+/** A recount can download every sale that another phone has made since. */
+const RECOUNT_TIMEOUT_MS = 120_000;
 
 // A write that loses a race is also denied, since the rules see it against the winner's data.
 const CONFLICT_CODES = ['failed-precondition', 'aborted', 'permission-denied'];
@@ -32,6 +34,12 @@ const SERVER_ONLY_FIELDS: Partial<Record<RecordKind, string[]>> = {
   stores: ['deleted_at'],
   items: ['moderation_status', 'moderation_reason', 'listed_at'],
 };
+
+function getTimeoutMs(operation: SellerOperation): number {
+  const lineCount = 'sale' in operation ? operation.sale.lines.length : 0;
+  if (isRecount(operation)) return RECOUNT_TIMEOUT_MS;
+  return TIMEOUT_MS + lineCount * TIMEOUT_PER_SALE_LINE_MS;
+}
 
 function writeChanges(scope: TransactionScope, records: SellerRecords, changes: RecordChanges) {
   const { firestore, transaction, storeId } = scope;
@@ -102,8 +110,6 @@ export async function commitOperation(
   store: Store | null,
   nowMs: number,
 ): Promise<RecordChanges> {
-  const lineCount = 'sale' in operation ? operation.sale.lines.length : 0;
-  const timeoutMs = TIMEOUT_MS + lineCount * TIMEOUT_PER_SALE_LINE_MS;
   let isAbandoned = false;
 
   async function updateRecords(transaction: TransactionScope['transaction']) {
@@ -126,7 +132,7 @@ export async function commitOperation(
     try {
       // The SDK's own retries would also repeat network failures, which the outbox schedules.
       const request = () => runTransaction(firestore, updateRecords, { maxAttempts: 1 });
-      return await connectivity.runRequest(request, timeoutMs);
+      return await connectivity.runRequest(request, getTimeoutMs(operation));
     } catch (error) {
       isAbandoned = attemptCount === MAX_ATTEMPT_COUNT || !hasErrorCode(error, ...CONFLICT_CODES);
       if (isAbandoned) throw error;

@@ -2,7 +2,6 @@ import {
   doc,
   getDocs,
   query,
-  Timestamp,
   where,
   type Firestore,
   type Transaction,
@@ -17,17 +16,16 @@ import {
 } from '@/domain/operations/operation';
 import {
   createRecords,
+  getLiveItem,
   mergeChanges,
   type RecordKind,
   type SellerRecords,
 } from '@/domain/operations/records';
 import { getQuantitiesByItemId } from '@/domain/sale';
 import { buildSlugCandidates } from '@/domain/slug';
+import { canHaveMovedAfter } from '@/domain/stock';
 
 import { getCollection, getReference, parseRecord } from './documents';
-
-/** A movement's own time can be ahead of its commit by the error of its phone's clock. */
-const MOVEMENT_SEARCH_MARGIN_MS = 15 * 60_000;
 
 export interface TransactionScope {
   firestore: Firestore;
@@ -61,24 +59,24 @@ async function readMovementsAfter(
   { item_id }: OperationOf<'update_item'>,
   countedAt: number,
 ) {
-  async function findRecords<Kind extends RecordKind>(kind: Kind) {
-    const since = Timestamp.fromMillis(countedAt - MOVEMENT_SEARCH_MARGIN_MS);
+  async function findLaterRecords<Kind extends RecordKind>(kind: Kind, timeField: string) {
     const collection = getCollection(scope.firestore, kind, scope.storeId);
-    const { docs } = await getDocs(query(collection, where('synced_at', '>=', since)));
+    const { docs } = await getDocs(query(collection, where(timeField, '>', countedAt)));
     return docs.flatMap((snapshot) => parseRecord(kind, snapshot) ?? []);
   }
 
-  const [sales, stock_adjustments] = await Promise.all([
-    findRecords('sales'),
-    findRecords('stock_adjustments'),
+  const item = getLiveItem(records, item_id);
+  if (!item || !canHaveMovedAfter(item, countedAt)) return;
+  const [laterSales, cancelledSales, stock_adjustments] = await Promise.all([
+    findLaterRecords('sales', 'stock_removed_at'),
+    findLaterRecords('sales', 'cancelled_at'),
+    findLaterRecords('stock_adjustments', 'created_at'),
   ]);
   mergeChanges(records, { stock_adjustments });
-  const laterSales = sales.filter(
-    (sale) =>
-      (sale.cancelled_at ?? sale.stock_removed_at) > countedAt &&
-      getQuantitiesByItemId(sale).has(item_id),
-  );
-  await readRecords(scope, records, { sales: laterSales.map((sale) => sale.id) });
+  const saleIds = [...laterSales, ...cancelledSales]
+    .filter((sale) => getQuantitiesByItemId(sale).has(item_id))
+    .map((sale) => sale.id);
+  await readRecords(scope, records, { sales: [...new Set(saleIds)] });
 }
 
 /** Reads what `operation` needs, in one round trip unless it is a recount. */
