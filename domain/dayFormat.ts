@@ -1,3 +1,4 @@
+import { getBusinessDay, getLocalTime } from './businessDay';
 import type { Language } from './language';
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', fr: 'fr-FR' };
@@ -23,4 +24,10 @@ export function formatBusinessDay(
     new Intl.DateTimeFormat(LOCALES[language], { ...DAY_STYLES[style], timeZone: 'UTC' });
   formats.set(key, format);
   return format.format(Date.parse(businessDay));
+}
+
+/** Formats a time in `timeZone` as "10 January 2027, 09:41". */
+export function formatTimestamp(timestampMs: number, timeZone: string, language: Language): string {
+  const day = formatBusinessDay(getBusinessDay(timestampMs, timeZone), language, 'full');
+  return `${day}, ${getLocalTime(timestampMs, timeZone)}`;
 }

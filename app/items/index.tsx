@@ -4,11 +4,9 @@ import { SellerGate } from '@/components/seller/SellerGate';
 import { MyItemsScreen } from '@/features/my-items';
 
 export default function MyItemsRoute() {
-  const { filter, added } = useLocalSearchParams<{ filter?: string; added?: string }>();
+  const { added } = useLocalSearchParams<{ added?: string }>();
   // The key clears the search and the filter, which could hide a new item.
   return (
-    <SellerGate tab="myStore">
-      {() => <MyItemsScreen key={added} filterParameter={filter} addedItemId={added} />}
-    </SellerGate>
+    <SellerGate tab="myStore">{() => <MyItemsScreen key={added} addedItemId={added} />}</SellerGate>
   );
 }

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { ConfirmDialog, Header, Screen, Text, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -26,7 +25,6 @@ export function BackupScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const showToast = useToast();
-  const insets = useSafeAreaInsets();
   const refresh = useSyncRefresh();
   const changes = useSellerState((state) => state.pendingChanges);
   const [changeToDiscard, setChangeToDiscard] = useState<PendingChange | null>(null);
@@ -41,7 +39,7 @@ export function BackupScreen({ store }: { store: Store }) {
 
   return (
     <Screen header={<Header title={t('seller.backup.title')} />}>
-      <FlashList
+      <RecordList
         data={[
           ...buildSection('rejectedSection', rejectedChanges),
           ...buildSection('waitingSection', waitingChanges),
@@ -59,8 +57,6 @@ export function BackupScreen({ store }: { store: Store }) {
         }
         ListHeaderComponent={<BackupSummary timeZone={store.time_zone} />}
         ListEmptyComponent={BackupContents}
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={{ paddingBottom: insets.bottom + spacing.lg }}
         {...refresh}
       />
       {changeToDiscard && (

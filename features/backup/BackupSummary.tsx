@@ -7,11 +7,10 @@ import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { useSyncSummary, type SyncStatus } from '@/components/seller/useSyncSummary';
 import { Button, Icon, Panel, Text, useToast } from '@/components/ui';
 import { spacing, tones } from '@/constants/theme';
+import { formatTimestamp } from '@/domain/dayFormat';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useLanguage } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
-
-import { formatTimestamp } from './formatTimestamp';
 
 function BackupActions({ status }: { status: SyncStatus }) {
   const { t } = useTranslation();

@@ -5,11 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { Amount, Button, ErrorMessage, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
+import { formatTimestamp } from '@/domain/dayFormat';
 import type { Store } from '@/domain/store';
 import { useLanguage } from '@/hooks/usePreferences';
 import type { PendingChange } from '@/services/seller/sellerState';
-
-import { formatTimestamp } from './formatTimestamp';
 
 /** "New item · Robe fleurie". */
 export function describeChange(t: TFunction, change: PendingChange): string {

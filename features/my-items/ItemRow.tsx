@@ -54,7 +54,12 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
         pressedStyle={styles.pressed}
         style={StyleSheet.absoluteFill}
       />
-      <Photo uri={photoUri} size={PHOTO_SIZE} style={styles.inert} />
+      <Photo
+        uri={photoUri}
+        size={PHOTO_SIZE}
+        placeholderIcon="pricetag-outline"
+        style={styles.inert}
+      />
       <View style={styles.details}>
         <View aria-hidden style={styles.inert}>
           <Text numberOfLines={2}>{name}</Text>

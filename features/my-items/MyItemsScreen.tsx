@@ -1,9 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet } from 'react-native';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { SyncBanner } from '@/components/seller/SyncStatus';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import {
@@ -23,21 +23,19 @@ import { useSellerItems } from '@/hooks/seller/useSellerItems';
 import { AddedItemBanner } from './AddedItemBanner';
 import { FilterChips } from './FilterChips';
 import { ItemAction, type ItemActionRequest } from './ItemAction';
-import { matchesFilter, parseItemFilter } from './itemFilters';
+import { matchesFilter, type ItemFilter } from './itemFilters';
 import { ItemRow } from './ItemRow';
 
 interface MyItemsScreenProps {
-  /** The route's `filter` parameter. */
-  filterParameter?: string;
   /** The item that the seller has just created. */
   addedItemId?: string;
 }
 
-export function MyItemsScreen({ filterParameter, addedItemId }: MyItemsScreenProps) {
+export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
   const { t } = useTranslation();
   const items = useSellerItems();
   const refresh = useSyncRefresh();
-  const [filter, setFilter] = useState(parseItemFilter(filterParameter));
+  const [filter, setFilter] = useState<ItemFilter>('all');
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const [action, setAction] = useState<ItemActionRequest | null>(null);
@@ -117,15 +115,12 @@ export function MyItemsScreen({ filterParameter, addedItemId }: MyItemsScreenPro
       <SyncBanner />
       {addedItemId && <AddedItemBanner itemId={addedItemId} />}
       <FilterChips items={items} selectedFilter={filter} onSelect={setFilter} />
-      <FlashList
+      <RecordList
         key={filter}
         data={visibleItems}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <ItemRow item={item} onAction={requestAction} />}
         ListEmptyComponent={noMatchState}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        keyboardDismissMode="on-drag"
         {...refresh}
       />
       {action && <ItemAction request={action} onChange={setAction} />}

@@ -37,7 +37,6 @@ export const cashier = {
     too_many_lines: 'A sale can have {{maxLineCount}} lines at most. Start another for the rest.',
     total_too_large: 'The total cannot be more than {{maxAmount}}.',
     stock_limit: 'An item’s stock cannot be more than {{maxStock}}.',
-    item_missing: 'This item has been deleted.',
   },
   reports: {
     takingsToday: 'Today’s takings',

@@ -37,7 +37,6 @@ export const cashier = {
     too_many_lines: 'Une vente a {{maxLineCount}} lignes au plus. Faites-en une autre.',
     total_too_large: 'Le total ne peut pas dépasser {{maxAmount}}.',
     stock_limit: 'Le stock d’un article ne peut pas dépasser {{maxStock}}.',
-    item_missing: 'Cet article a été supprimé.',
   },
   reports: {
     takingsToday: 'Recette du jour',

@@ -47,12 +47,14 @@ test('each of the five statuses is written on its row', async () => {
 });
 
 test('the low_stock filter lists only items at or under their threshold', async () => {
-  await launchSeller('/items?filter=low_stock', {
+  await launchSeller('/items', {
     items: [
       { name: 'Robe', stock: 3 },
       { name: 'Jupe', stock: 4 },
     ],
   });
+
+  await press('Low stock 1');
 
   await findItemName('Robe');
   expect(queryItemName('Jupe')).toBeNull();

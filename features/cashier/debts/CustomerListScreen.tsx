@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
+import { RecordList } from '@/components/seller/RecordList';
 import {
   Avatar,
   Header,
@@ -17,7 +18,6 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Store } from '@/domain/store';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
 
-import { CashierList } from '../shared/CashierList';
 import { createCustomerFilter } from '../shared/customerFilter';
 import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
@@ -45,7 +45,7 @@ function MatchingCustomers({ queryText, currency }: { queryText: string; currenc
   if (isError) return <ReadFailure onRetry={() => void refetch()} />;
   if (!customers) return <ListSkeleton photoSize={44} />;
   return (
-    <CashierList
+    <RecordList
       data={filterCustomers(queryText)}
       keyExtractor={(customer) => customer.id}
       renderItem={({ item }) => <CustomerRow customer={item} currency={currency} />}

@@ -2,12 +2,12 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { Button, Footer, Header, IconButton, ListSkeleton, Screen } from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
 import type { Store } from '@/domain/store';
 import { useCustomerStatement } from '@/hooks/seller/useCashierHistory';
 
-import { CashierList } from '../shared/CashierList';
 import { ReadFailure } from '../shared/ReadFailure';
 import { SectionTitle } from '../shared/SectionTitle';
 import { CustomerSummary } from './CustomerSummary';
@@ -67,7 +67,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
       footer={balanceMinor > 0 && footer}
     >
       {paymentId && <PaymentBanner paymentId={paymentId} currency={store.currency} />}
-      <CashierList
+      <RecordList
         data={entries}
         keyExtractor={(entry) => entry.id}
         renderItem={({ item }) => <StatementRow entry={item} currency={store.currency} />}

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordList } from '@/components/seller/RecordList';
 import {
   Amount,
   Button,
@@ -19,7 +20,6 @@ import type { Debt } from '@/domain/ledger';
 import type { Store } from '@/domain/store';
 import { useDebts } from '@/hooks/seller/useCashierFigures';
 
-import { CashierList } from '../shared/CashierList';
 import { ExportButton } from '../shared/ExportButton';
 import { openCustomer } from '../shared/openCustomer';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
@@ -91,7 +91,7 @@ export function DebtsScreen({ store }: { store: Store }) {
           message={t('cashier.debts.emptyMessage')}
         />
       ) : (
-        <CashierList
+        <RecordList
           data={debts}
           keyExtractor={(debt) => debt.customer.id}
           renderItem={({ item: debt }) => (

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { Button, Header, ListSkeleton, Screen, StateMessage } from '@/components/ui';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
@@ -9,7 +10,6 @@ import type { Store } from '@/domain/store';
 import { useToday } from '@/hooks/seller/useCashierFigures';
 import { useSalesHistory } from '@/hooks/seller/useCashierHistory';
 
-import { CashierList } from '../shared/CashierList';
 import { ExportButton } from '../shared/ExportButton';
 import { ReadFailure } from '../shared/ReadFailure';
 import { DayHeader } from './DayHeader';
@@ -47,7 +47,7 @@ function History({ store }: { store: Store }) {
 
   const rows = days.flatMap((day): Row[] => [{ type: 'day', dayTotal: day }, ...day.entries]);
   return (
-    <CashierList
+    <RecordList
       testID="sales-history"
       data={rows}
       keyExtractor={getRowKey}

@@ -1,8 +1,7 @@
 import type { TFunction } from 'i18next';
 
-import { getLocalTime } from '@/domain/businessDay';
 import { getEntryOverview } from '@/domain/cashierEntry';
-import { formatBusinessDay } from '@/domain/dayFormat';
+import { formatBusinessDay, formatTimestamp } from '@/domain/dayFormat';
 import type { Language } from '@/domain/language';
 import type { CashierEntry } from '@/domain/ledger';
 import { formatAmount, formatCount } from '@/domain/money';
@@ -74,13 +73,14 @@ function listFigures(entry: CashierEntry, context: ReceiptContext): ReceiptFigur
 export function buildReceiptContent(entry: CashierEntry, context: ReceiptContext): ReceiptContent {
   const { store, storeUrl, language, t } = context;
   const { record, kind, status } = getEntryOverview(entry);
-  const day = formatBusinessDay(record.business_day, language, 'full');
-  const time = getLocalTime(record.created_at, store.time_zone);
   return {
     storeName: store.name,
     currency: store.currency,
     // An opening balance's `created_at` is when it was entered, which can be on a later day.
-    dateTime: kind === 'opening_balance' ? day : `${day}, ${time}`,
+    dateTime:
+      kind === 'opening_balance'
+        ? formatBusinessDay(record.business_day, language, 'full')
+        : formatTimestamp(record.created_at, store.time_zone, language),
     customerName: record.customer?.name ?? null,
     isCancelled: status === 'cancelled',
     lines: (entry.type === 'sale' ? entry.sale.lines : []).map((line) => ({

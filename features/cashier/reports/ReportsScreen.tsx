@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { SyncBadge, SyncBanner } from '@/components/seller/SyncStatus';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { Button, Header, Screen } from '@/components/ui';
@@ -13,7 +14,6 @@ import { isLowStock } from '@/domain/stock';
 import type { Store } from '@/domain/store';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
-import { CashierList } from '../shared/CashierList';
 import { SectionTitle } from '../shared/SectionTitle';
 import { BestSellers } from './BestSellers';
 import { KeyFigures } from './KeyFigures';
@@ -61,7 +61,7 @@ export function ReportsScreen({ store }: { store: Store }) {
       footer={<ReportActions />}
     >
       <SyncBanner />
-      <CashierList
+      <RecordList
         data={listedItems}
         keyExtractor={(item) => item.id}
         renderItem={({ item }) => <LowStockRow item={item} onRestock={setRestockedItem} />}

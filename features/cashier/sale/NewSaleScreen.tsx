@@ -3,6 +3,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { RecordList } from '@/components/seller/RecordList';
 import { Header, ListSkeleton, Screen, SearchField, StateMessage } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
@@ -12,7 +13,6 @@ import type { Store } from '@/domain/store';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 import { useServices } from '@/hooks/useServices';
 
-import { CashierList } from '../shared/CashierList';
 import { ITEM_PHOTO_SIZE } from '../shared/ItemPhoto';
 import type { SaleProps } from './cartStore';
 import { ClearCartButton } from './ClearCartButton';
@@ -62,7 +62,7 @@ function ItemPicker({ store, cart }: SaleProps) {
         />
         <ScanButton store={store} cart={cart} />
       </View>
-      <CashierList
+      <RecordList
         ref={listRef}
         data={items}
         keyExtractor={(item) => item.id}

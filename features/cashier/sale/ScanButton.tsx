@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { BarcodeScanner } from '@/components/BarcodeScanner';
 import { Button, IconButton, Sheet, Text, useToast } from '@/components/ui';
 import { colors, radius, sizes } from '@/constants/theme';
+import { findItemByBarcode } from '@/domain/itemForm';
 import { useServices } from '@/hooks/useServices';
 
 import type { SaleProps } from './cartStore';
@@ -24,7 +25,7 @@ export function ScanButton(saleProps: SaleProps) {
   /** Returns false when no item has `barcode`. */
   function addItemByBarcode(barcode: string): boolean {
     const items = Object.values(sellerSession.state.getState().items);
-    const item = items.find((candidate) => candidate.barcode === barcode);
+    const item = findItemByBarcode(items, barcode);
     if (!item) return false;
     if (changeQuantity(createEmptyLine(item), 1)) {
       showToast(t('cashier.sale.added', { name: item.name }));

@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
 import type { Customer, CustomerInput } from '@/domain/customer';
+import { parseRequiredLine } from '@/domain/formFields';
+import { MAX_NAME_LENGTH } from '@/domain/limits';
 import { formatPhoneNumber, normalizePhoneNumber, type PhoneErrorCode } from '@/domain/phone';
 import { normalizeTypedText } from '@/domain/typedText';
 
@@ -32,13 +34,17 @@ export function parseCustomerDraft(
   draft: CustomerDraft,
   countryCode: string,
 ): { value: CustomerInput } | { errors: CustomerErrors } {
-  const name = draft.name.trim().replace(/\s+/g, ' ');
+  const name = parseRequiredLine(draft.name, 1, MAX_NAME_LENGTH);
   const phone = normalizePhoneNumber(draft.phoneText, countryCode);
-  const isNameMissing = normalizeTypedText(name) === '';
+  const isNameMissing = 'errorCode' in name;
   const phoneErrorCode =
     'errorCode' in phone && phone.errorCode !== 'empty' ? phone.errorCode : null;
   if (isNameMissing || phoneErrorCode) return { errors: { isNameMissing, phoneErrorCode } };
   return {
-    value: { id: draft.id ?? undefined, name, phone: 'value' in phone ? phone.value : null },
+    value: {
+      id: draft.id ?? undefined,
+      name: name.value,
+      phone: 'value' in phone ? phone.value : null,
+    },
   };
 }

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { describeSaveError } from '@/components/forms/formErrors';
 import { MAX_AMOUNT_MINOR, MAX_QUANTITY, MAX_SALE_LINE_COUNT, MAX_STOCK } from '@/domain/limits';
 import { formatAmount, formatCount, type AmountErrorCode } from '@/domain/money';
 import { cashier } from '@/locales/en/cashier';
@@ -17,9 +18,8 @@ function isAmountErrorCode(errorCode: string): errorCode is AmountErrorCode {
 export function useErrorText(currency: string): (errorCode: string) => string {
   const { t } = useTranslation();
   return (errorCode) => {
-    if (errorCode === 'storage_failed') return t('common.saveFailed');
     if (isAmountErrorCode(errorCode)) return t(`inputErrors.amount.${errorCode}`);
-    if (!isCashierErrorCode(errorCode)) return t('common.failure.message');
+    if (!isCashierErrorCode(errorCode)) return describeSaveError(t, errorCode);
     return t(`cashier.errors.${errorCode}`, {
       maxAmount: formatAmount(MAX_AMOUNT_MINOR, currency),
       maxQuantity: formatCount(MAX_QUANTITY),

@@ -37,8 +37,8 @@ jest.mock('@/features/cashier/sale/FreeAmountRows', () =>
     'FreeAmountRows',
   ),
 );
-jest.mock('@/features/cashier/shared/CashierList', () =>
-  mockRenderRecording(jest.requireActual('@/features/cashier/shared/CashierList'), 'CashierList'),
+jest.mock('@/components/seller/RecordList', () =>
+  mockRenderRecording(jest.requireActual('@/components/seller/RecordList'), 'RecordList'),
 );
 
 test('tapping a quantity re-renders only its row and the total', async () => {

@@ -4,8 +4,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 
-/** A recycling list with the settings that every cashier list needs. */
-export function CashierList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
+/** A recycling list with the settings that every list of the seller's records needs. */
+export function RecordList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
   const insets = useSafeAreaInsets();
   return (
     <FlashList
