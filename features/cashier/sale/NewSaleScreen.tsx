@@ -14,7 +14,7 @@ import { useSellerItems } from '@/hooks/seller/useSellerItems';
 import { useServices } from '@/hooks/useServices';
 
 import { ITEM_PHOTO_SIZE } from '../shared/ItemPhoto';
-import type { SaleProps } from './cartStore';
+import type { CartStore, SaleProps } from './cartStore';
 import { ClearCartButton } from './ClearCartButton';
 import { FreeAmountRows } from './FreeAmountRows';
 import { LineSheet } from './LineSheet';
@@ -28,12 +28,18 @@ function createFreeAmountLine(id: string, label: string): CartLine {
   return { id, item_id: null, label, qty: 1, unit_minor: 0 };
 }
 
+function listLineIds(cart: CartStore): string[] {
+  return cart.getState().lines.map(({ id }) => id);
+}
+
 function ItemPicker({ store, cart }: SaleProps) {
   const { t } = useTranslation();
   const { generateUuid } = useServices();
   const hasItems = useSellerItems().length > 0;
   const [queryText, setQueryText] = useState('');
-  const items = useSaleItems(queryText);
+  // A snapshot of the cart, so that a row does not move when it is tapped.
+  const [pinnedItemIds, setPinnedItemIds] = useState(() => listLineIds(cart));
+  const items = useSaleItems(queryText, pinnedItemIds);
   // A store without items sells only free amounts, so it starts on that form.
   const [editedLine, setEditedLine] = useState(() =>
     hasItems || cart.getState().lines.length > 0 ? null : createFreeAmountLine(generateUuid(), ''),
@@ -43,6 +49,7 @@ function ItemPicker({ store, cart }: SaleProps) {
 
   function changeQuery(text: string) {
     setQueryText(text);
+    setPinnedItemIds(listLineIds(cart));
     listRef.current?.scrollToTop();
   }
 
@@ -60,7 +67,7 @@ function ItemPicker({ store, cart }: SaleProps) {
           maxLength={MAX_NAME_LENGTH}
           style={styles.searchField}
         />
-        <ScanButton store={store} cart={cart} />
+        <ScanButton store={store} cart={cart} onAdded={() => changeQuery('')} />
       </View>
       <RecordList
         ref={listRef}

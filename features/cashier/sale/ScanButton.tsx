@@ -13,7 +13,7 @@ import type { SaleProps } from './cartStore';
 import { createEmptyLine, useCartActions } from './useCart';
 
 /** Adds a scanned item to the cart. For an unknown code it offers to create the item. */
-export function ScanButton(saleProps: SaleProps) {
+export function ScanButton({ onAdded, ...saleProps }: SaleProps & { onAdded: () => void }) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const { changeQuantity } = useCartActions(saleProps);
@@ -29,6 +29,7 @@ export function ScanButton(saleProps: SaleProps) {
     if (!item) return false;
     if (changeQuantity(createEmptyLine(item), 1)) {
       showToast(t('cashier.sale.added', { name: item.name }));
+      onAdded();
     }
     return true;
   }

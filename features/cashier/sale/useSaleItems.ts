@@ -7,8 +7,11 @@ import { createTypeaheadFilter } from '@/domain/search';
 import { useBestSellers } from '@/hooks/seller/useCashierFigures';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
-/** Returns the items whose barcode or name matches `queryText`, most sold first. */
-export function useSaleItems(queryText: string): Item[] {
+/**
+ * Returns the items whose barcode or name matches `queryText`, most sold first. Without a query,
+ * those of `pinnedItemIds` precede them.
+ */
+export function useSaleItems(queryText: string, pinnedItemIds: readonly string[]): Item[] {
   const items = useSellerItems();
   const bestSellers = useBestSellers();
   const deferredText = useDeferredValue(queryText);
@@ -19,6 +22,7 @@ export function useSaleItems(queryText: string): Item[] {
     return createTypeaheadFilter(sortRankedItemsFirst(items, rankedItemIds));
   }, [items, bestSellers]);
 
+  if (deferredText.trim() === '') return sortRankedItemsFirst(filterItems(''), pinnedItemIds);
   const typedBarcode = normalizeBarcode(deferredText);
   const barcodeMatches = items.filter(({ barcode }) => barcode === typedBarcode);
   return barcodeMatches.length > 0 ? barcodeMatches : filterItems(deferredText);
