@@ -40,7 +40,7 @@ function DeletionNotice() {
 export function SellerOffer({ tab }: { tab: SellerTab }) {
   const { t } = useTranslation();
   const isSignedOut = useSellerState((state) => state.status === 'signed_out');
-  const openStore = () => router.push('/open-store');
+  const openStore = () => router.push({ pathname: '/open-store', params: { from: tab } });
 
   return (
     <>

@@ -3,15 +3,21 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { RestoreProgress } from '@/components/seller/RestoreProgress';
-import { Header, navigateBack, Screen } from '@/components/ui';
+import { Header, navigateBack, Screen, useToast } from '@/components/ui';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 
 import { SignIn } from './SignIn';
 import { StoreSetup } from './StoreSetup';
 
+interface OpenStoreScreenProps {
+  /** Whether a new store leads to the item form, instead of back to the previous screen. */
+  opensItemForm: boolean;
+}
+
 /** Sign-in, then the restore of an existing store or the setup of a new one. */
-export function OpenStoreScreen() {
+export function OpenStoreScreen({ opensItemForm }: OpenStoreScreenProps) {
   const { t } = useTranslation();
+  const showToast = useToast();
   const status = useSellerState((state) => state.status);
   const account = useSellerState((state) => state.account);
   const isSignInRequired = useSellerState((state) => state.accessIssue === 'sign_in_required');
@@ -20,13 +26,21 @@ export function OpenStoreScreen() {
 
   useEffect(() => {
     if (!isFinished) return;
-    if (isNewStore) router.replace('/items/new');
+    if (isNewStore && opensItemForm) router.replace('/items/new');
     else navigateBack();
-  }, [isFinished, isNewStore]);
+  }, [isFinished, isNewStore, opensItemForm]);
 
   if (!account || isSignInRequired) return <SignIn accountPhone={account?.phone ?? null} />;
   if (status === 'no_store') {
-    return <StoreSetup signInNumber={account.phone} onSubmit={() => setIsNewStore(true)} />;
+    return (
+      <StoreSetup
+        signInNumber={account.phone}
+        onSubmit={() => setIsNewStore(true)}
+        onSaved={() =>
+          showToast(t(`seller.storeForm.${opensItemForm ? 'openedAddItem' : 'opened'}`))
+        }
+      />
+    );
   }
   return (
     <Screen header={<Header title={t('seller.signIn.header')} />}>

@@ -2,7 +2,7 @@ import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Header, Text, useToast } from '@/components/ui';
+import { Button, Header, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { StoreInput } from '@/domain/store';
 import { createStoreForm } from '@/domain/storeForm';
@@ -40,12 +40,12 @@ interface StoreSetupProps {
   signInNumber: string;
   /** Called just before the store is created, which unmounts this component. */
   onSubmit: () => void;
+  onSaved: () => void;
 }
 
-export function StoreSetup({ signInNumber, onSubmit }: StoreSetupProps) {
+export function StoreSetup({ signInNumber, onSubmit, onSaved }: StoreSetupProps) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
-  const showToast = useToast();
   const city = usePreferences((state) => state.city);
 
   function createStore(input: StoreInput) {
@@ -62,7 +62,7 @@ export function StoreSetup({ signInNumber, onSubmit }: StoreSetupProps) {
       submitLabel={t('seller.storeForm.submit')}
       notice={<TermsNotice />}
       onSave={createStore}
-      onSaved={() => showToast(t('seller.storeForm.opened'))}
+      onSaved={onSaved}
     >
       <Button
         label={t('seller.storeForm.otherNumber')}

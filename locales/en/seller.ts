@@ -113,7 +113,8 @@ export const seller = {
     terms: 'Terms',
     privacy: 'Privacy policy',
     submit: 'Open my store',
-    opened: 'Your store is open. Add your first item!',
+    opened: 'Your store is open.',
+    openedAddItem: 'Your store is open. Add your first item!',
     saved: 'Store saved',
     otherNumber: 'Use another phone number',
     errors: {

@@ -118,7 +118,8 @@ export const seller = {
     terms: 'Conditions',
     privacy: 'Confidentialité',
     submit: 'Ouvrir ma boutique',
-    opened: 'Votre boutique est ouverte. Ajoutez votre premier article !',
+    opened: 'Votre boutique est ouverte.',
+    openedAddItem: 'Votre boutique est ouverte. Ajoutez votre premier article !',
     saved: 'Boutique enregistrée',
     otherNumber: 'Utiliser un autre numéro',
     errors: {

@@ -64,6 +64,18 @@ test('a new seller signs in with a national number, opens a store and publishes'
   });
 });
 
+test('a store opened from the Cashier tab returns to the cashier', async () => {
+  const sellerId = (await seedSeller()).id;
+  const phone = await createAppPhone({ city: createUniqueCity(), sellerId });
+  await phone.launch('/cashier');
+  await press('Open a store');
+
+  await fill('Store name', 'Atelier Koné');
+  await press('Open my store');
+
+  expect(await screen.findByRole('button', { name: 'New sale' })).toBeOnTheScreen();
+});
+
 test('a returning seller gets the store back instead of the setup form', async () => {
   const { seller, store } = await seedStore();
   await seedItem(store);
