@@ -26,8 +26,10 @@ export const cashier = {
   },
   errors: {
     amount_exceeds_balance: 'Le montant dépasse ce qui est dû',
-    amount_exceeds_total: 'C’est plus que le total. Choisissez Payé pour voir la monnaie.',
-    amount_below_total: 'C’est moins que le total. Choisissez Avance pour noter le reste.',
+    amount_exceeds_total:
+      'C’est plus que le total. Choisissez «\u00a0Payé\u00a0» pour voir la monnaie.',
+    amount_below_total:
+      'C’est moins que le total. Choisissez «\u00a0Avance\u00a0» pour noter le reste.',
     customer_required: 'Entrez le nom du client.',
     invalid_day: 'Écrivez le jour, le mois, puis l’année, par exemple 15.12.2026.',
     future_day: 'Cette date n’est pas encore arrivée. Vérifiez le mois et l’année.',
@@ -62,8 +64,8 @@ export const cashier = {
       'Notez chaque vente ici, même sans réseau. Pas besoin d’article\u00a0: vous pouvez taper un montant et prendre une avance.',
   },
   stock: {
-    title: 'Stock bas',
-    seeAll: 'Voir les {{formattedCount}}',
+    title: 'Stock faible',
+    seeAll: 'Voir les {{formattedCount}} articles',
     restock: 'Ajouter',
     restockItem: 'Ajouter du stock\u00a0: {{name}}',
     quantityAdded: 'Quantité à ajouter',
@@ -79,15 +81,16 @@ export const cashier = {
     decrease: 'Un de moins\u00a0: {{name}}',
     editLine: 'Modifier {{name}}',
     paid: 'Payé',
-    creditOrEdit: 'Crédit ou remise',
-    clear: 'Vider la vente',
-    clearTitle: 'Vider cette vente\u00a0?',
-    clearMessage: 'Ses lignes seront retirées. Rien n’a encore été enregistré.',
-    keep: 'La garder',
+    creditOrEdit: 'Crédit, avance ou remise',
+    clear: 'Effacer la vente',
+    clearTitle: 'Effacer cette vente\u00a0?',
+    clearMessage: 'Les articles choisis seront retirés. Rien n’a encore été enregistré.',
+    keep: 'Non, garder',
     noItemsTitle: 'Vendez sans catalogue',
-    noItemsMessage: 'Touchez Autre montant pour un travail, un service ou un article non publié.',
+    noItemsMessage:
+      'Touchez «\u00a0Autre montant\u00a0» pour un travail, un service ou un article non publié.',
     noMatchTitle: 'Aucun article trouvé',
-    noMatchMessage: 'Vérifiez l’orthographe, ou vendez-le avec Autre montant.',
+    noMatchMessage: 'Vérifiez l’orthographe, ou vendez-le avec «\u00a0Autre montant\u00a0».',
     amount: 'Montant',
     label: 'C’est pour quoi\u00a0? (facultatif)',
     addToSale: 'Ajouter à la vente',
@@ -107,8 +110,8 @@ export const cashier = {
   payment: {
     title: 'Paiement',
     paidNow: 'Avance versée',
-    amountReceived: 'Montant reçu (facultatif)',
-    amountReceivedHint: 'Tapez ce que le client donne pour voir la monnaie.',
+    amountReceived: 'Le client donne (facultatif)',
+    amountReceivedHint: 'Pour voir la monnaie à rendre.',
     save: 'Enregistrer la vente',
     emptyTitle: 'Rien à payer',
     emptyMessage: 'Choisissez d’abord un article, ou tapez un montant.',
@@ -129,7 +132,7 @@ export const cashier = {
     overpaidBy: '{{amount}} payés en trop',
     overpaidNote:
       'Cette somme sera déduite de son prochain achat à crédit. Si un versement a été noté deux fois, ouvrez-le plus bas et annulez-le.',
-    statement: 'Relevé',
+    statement: 'Achats et versements',
     paidAtSale: '{{amount}} payés ce jour-là',
     edit: 'Modifier le client',
     missingTitle: 'Client introuvable',
@@ -157,7 +160,7 @@ export const cashier = {
     recordPayment: 'Enregistrer le versement',
     paymentRecorded: '{{amount}} reçus de {{name}}',
     seeReceipt: 'Voir le reçu',
-    seeStatement: 'Voir le relevé',
+    seeStatement: 'Voir le compte du client',
     remind: 'Relancer sur WhatsApp',
     reminder:
       'Bonjour {{name}}, c’est {{storeName}}. Petit rappel\u00a0: il reste {{amount}} à régler. Dites-nous quand ça vous arrange. Merci beaucoup\u00a0!',
@@ -169,7 +172,7 @@ export const cashier = {
     oldCount_other: '{{count}} anciennes dettes',
     oldNote: 'Pour une dette de votre cahier. Elle ne change ni votre recette ni votre stock.',
     saveOld: 'Enregistrer la dette',
-    saveAndAddAnother: 'Enregistrer et continuer',
+    saveAndAddAnother: 'Enregistrer et en ajouter une autre',
     oldSaved: 'Dette de {{amount}} enregistrée pour {{name}}',
   },
   receipt: {
@@ -186,7 +189,7 @@ export const cashier = {
     missingTitle: 'Reçu introuvable',
     missingMessage: 'Ce reçu n’est pas dans vos données sur ce téléphone.',
     keep: 'Non, garder',
-    laterPaymentsNote: 'Ce que le client a versé par la suite reste à son crédit.',
+    laterPaymentsNote: 'Ce que le client a versé par la suite reste sur son compte, comme avance.',
     cancel: {
       sale: {
         action: 'Annuler cette vente',
@@ -198,7 +201,7 @@ export const cashier = {
       opening_balance: {
         action: 'Annuler cette dette',
         title: 'Annuler cette dette\u00a0?',
-        message: 'Elle reste sur le relevé, marquée annulée, et le client ne la doit plus.',
+        message: 'Elle reste dans le compte du client, marquée annulée, et il ne la doit plus.',
         confirm: 'Oui, annuler la dette',
       },
       payment: {

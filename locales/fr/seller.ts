@@ -7,7 +7,7 @@ export const seller = {
       third: 'Pas de commission, pas de frais cachés.',
     },
     cashier: {
-      title: 'Rangez le cahier',
+      title: 'Plus besoin de cahier',
       first: 'Notez une vente en deux gestes et envoyez le reçu sur WhatsApp.',
       second: 'Voyez la recette du jour, qui vous doit et ce qui reste en stock.',
       third: 'Ça marche sans réseau, et tout est sauvegardé dès qu’il revient.',
@@ -27,7 +27,7 @@ export const seller = {
   restore: {
     title: 'On cherche votre boutique',
     progressTitle: 'Votre boutique revient',
-    message: 'Vos articles, vos ventes et vos crédits arrivent sur ce téléphone.',
+    message: 'Vos articles, vos ventes et les dettes de vos clients arrivent sur ce téléphone.',
     progress: '{{restored}} sur {{total}}',
     suspended:
       'Elle ne peut pas revenir sur ce téléphone. Écrivez à {{email}} pour savoir pourquoi.',
@@ -89,7 +89,7 @@ export const seller = {
       sms_unavailable: 'Le SMS n’est pas parti. Réessayez dans quelques minutes.',
       wrong_code: 'Ce n’est pas le bon code. Regardez le SMS et réessayez.',
       code_expired: 'Ce code n’est plus valable. Demandez-en un nouveau.',
-      too_many_attempts: 'Trop de codes faux. Demandez-en un nouveau.',
+      too_many_attempts: 'Trop de mauvais codes. Demandez-en un nouveau.',
       account_suspended: 'Le compte de ce numéro est suspendu. Écrivez à {{email}}.',
       offline: 'Pas de réseau. Vérifiez votre connexion ou votre forfait, puis réessayez.',
       unknown: 'Il y a eu un problème chez nous. Réessayez.',
@@ -108,7 +108,7 @@ export const seller = {
     city: 'Ville',
     chooseCity: 'Choisissez votre ville',
     cityTitle: 'Où est votre boutique ?',
-    currencyHint: 'Vos prix seront en {{currency}}. La monnaie ne pourra plus changer.',
+    currencyHint: 'Vos prix seront en {{currency}}. On ne pourra plus changer de devise.',
     district: 'Quartier ou marché (facultatif)',
     whatsapp: 'Numéro WhatsApp',
     whatsappHint: 'Les clients vous écrivent sur ce numéro.',
@@ -127,7 +127,7 @@ export const seller = {
       city: {
         required: 'Choisissez la ville où vous vendez.',
         currency_mismatch:
-          'Vos prix sont en {{currency}}. Choisissez une ville qui a cette monnaie.',
+          'Vos prix sont en {{currency}}. Choisissez une ville qui a la même devise.',
       },
       untestedNumber:
         'Si votre WhatsApp a bien ce numéro, testez le lien ci-dessous, puis validez.',
@@ -187,8 +187,8 @@ export const seller = {
     contents: {
       store: 'Les infos de votre boutique',
       items: 'Articles, photos et stock',
-      sales: 'Ventes et paiements',
-      debts: 'Clients et crédits',
+      sales: 'Ventes et versements',
+      debts: 'Clients et dettes',
     },
     lastBackup: 'Dernière sauvegarde : {{time}}',
     sendNow: 'Envoyer maintenant',
@@ -211,10 +211,10 @@ export const seller = {
       request_review: 'Demande de vérification',
       upload_photo: 'Photo',
       record_sale: 'Vente',
-      add_opening_balance: 'Ancien crédit',
+      add_opening_balance: 'Ancienne dette',
       cancel_sale: 'Vente annulée',
-      record_payment: 'Paiement',
-      cancel_payment: 'Paiement annulé',
+      record_payment: 'Versement',
+      cancel_payment: 'Versement annulé',
       update_customer: 'Client modifié',
     },
     reasons: {
