@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { OptionSheet, SelectField } from '@/components/ui';
 import { getDefaultCategory, inferCategory } from '@/domain/category';
@@ -22,17 +21,12 @@ export function CategoryField({ control, businessType }: CategoryFieldProps) {
   const [isOpen, setIsOpen] = useState(false);
   const category = chosenCategory ?? inferCategory(name) ?? getDefaultCategory(businessType);
 
-  function open() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
       <SelectField
         label={t(chosenCategory ? 'items.form.category' : 'items.form.guessedCategory')}
         value={t(`categories.${category}`)}
-        onPress={open}
+        onPress={() => setIsOpen(true)}
       />
       {isOpen && (
         <OptionSheet

@@ -2,7 +2,7 @@ import { CameraView, useCameraPermissions } from 'expo-camera';
 import * as Linking from 'expo-linking';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import {
   Button,
@@ -10,6 +10,7 @@ import {
   Header,
   IconButton,
   Screen,
+  ScreenModal,
   StateMessage,
   Touchable,
 } from '@/components/ui';
@@ -33,7 +34,10 @@ function Viewfinder({ onCapture, onOpenGallery, onError }: ViewfinderProps) {
 
   function capture() {
     setCanCapture(false);
-    cameraRef.current?.takePictureAsync().then(({ uri }) => onCapture(uri), onError);
+    // Android's processing decodes the full bitmap. `compressPhoto` applies the orientation.
+    cameraRef.current
+      ?.takePictureAsync({ skipProcessing: true })
+      .then(({ uri }) => onCapture(uri), onError);
   }
 
   return (
@@ -77,7 +81,7 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
   const isDenied = permission?.granted === false;
 
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={onClose}>
+    <ScreenModal onClose={onClose}>
       <Screen header={<Header title={t('items.camera.title')} onBack={onClose} />}>
         {permission?.granted && !hasFailed && (
           <Viewfinder
@@ -99,17 +103,22 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
             />
             {isDenied && (
               <Button
-                label={t(permission.canAskAgain ? 'common.scanner.allow' : 'common.openSettings')}
+                label={t('common.scanner.allow')}
                 variant="outline"
-                onPress={() =>
-                  void (permission.canAskAgain ? requestPermission() : Linking.openSettings())
-                }
+                onPress={() => void requestPermission()}
+              />
+            )}
+            {isDenied && !permission.canAskAgain && (
+              <Button
+                label={t('common.openSettings')}
+                variant="link"
+                onPress={() => void Linking.openSettings()}
               />
             )}
           </StateMessage>
         )}
       </Screen>
-    </Modal>
+    </ScreenModal>
   );
 }
 

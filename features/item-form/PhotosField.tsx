@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { PhotoImportError } from '@/components/seller/PhotoImportError';
 import { ErrorMessage, ListRow, Sheet, Text } from '@/components/ui';
@@ -56,10 +56,7 @@ export function PhotosField({ control, photoImport }: PhotosFieldProps) {
             reference={photo}
             label={getLabel(photo)}
             isMarkedAsCover={index === 0 && photos.length > 1}
-            onPress={() => {
-              Keyboard.dismiss();
-              setSelectedPhoto(photo);
-            }}
+            onPress={() => setSelectedPhoto(photo)}
           />
         ))}
         {Array.from({ length: photoImport.pendingCount }, (_value, index) => (

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RecordList } from '@/components/seller/RecordList';
 import { SyncBanner } from '@/components/seller/SyncStatus';
@@ -44,11 +44,6 @@ export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
   const visibleItems = searchItems(searchText ?? '').filter((item) => matchesFilter(item, filter));
   const isSearching = searchText !== null;
   const hasItems = items.length > 0;
-
-  function requestAction(request: ItemActionRequest) {
-    Keyboard.dismiss();
-    setAction(request);
-  }
 
   function showAllItems() {
     setFilter('all');
@@ -119,7 +114,7 @@ export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
         key={filter}
         data={visibleItems}
         keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ItemRow item={item} onAction={requestAction} />}
+        renderItem={({ item }) => <ItemRow item={item} onAction={setAction} />}
         ListEmptyComponent={noMatchState}
         {...refresh}
       />

@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 
 import { OptionSheet, SelectField } from '@/components/ui';
 import { BUSINESS_TYPES } from '@/domain/taxonomy';
@@ -14,14 +13,13 @@ export function BusinessTypeField({ control }: { control: StoreFormControl }) {
   const [isOpen, setIsOpen] = useState(false);
   const label = t('seller.storeForm.businessType');
 
-  function open() {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      <SelectField label={label} value={t(`businessTypes.${value}`)} onPress={open} />
+      <SelectField
+        label={label}
+        value={t(`businessTypes.${value}`)}
+        onPress={() => setIsOpen(true)}
+      />
       {isOpen && (
         <OptionSheet
           title={label}

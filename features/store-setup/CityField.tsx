@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { CityPicker } from '@/components/city-picker/CityPicker';
-import { SelectField } from '@/components/ui';
+import { ScreenModal, SelectField } from '@/components/ui';
 import type { City } from '@/domain/city';
 import { getCurrency } from '@/domain/currency';
 
@@ -43,14 +42,14 @@ export function CityField({ control, showsCurrency, onChanged }: CityFieldProps)
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+        <ScreenModal onClose={close}>
           <CityPicker
             title={t('seller.storeForm.cityTitle')}
             initialCountryCode={city?.country_code}
             onBack={close}
             onSelect={selectCity}
           />
-        </Modal>
+        </ScreenModal>
       )}
     </>
   );

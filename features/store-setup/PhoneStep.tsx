@@ -1,9 +1,15 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal } from 'react-native';
 
 import { CountryList } from '@/components/city-picker/CountryList';
-import { Button, ErrorMessage, FormScreen, SelectField, TextField } from '@/components/ui';
+import {
+  Button,
+  ErrorMessage,
+  FormScreen,
+  ScreenModal,
+  SelectField,
+  TextField,
+} from '@/components/ui';
 import { findCountry } from '@/domain/country';
 import {
   formatPhoneNumber,
@@ -36,7 +42,7 @@ function CountryField({ value, onChange }: { value: string; onChange: (code: str
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <Modal statusBarTranslucent navigationBarTranslucent onRequestClose={close}>
+        <ScreenModal onClose={close}>
           <CountryList
             title={t('seller.signIn.countryTitle')}
             describeCountry={({ code }) => getCallingCode(code) ?? undefined}
@@ -46,7 +52,7 @@ function CountryField({ value, onChange }: { value: string; onChange: (code: str
               close();
             }}
           />
-        </Modal>
+        </ScreenModal>
       )}
     </>
   );

@@ -46,6 +46,18 @@ test('a refused camera offers the gallery', async () => {
   expect(await screen.findByText('1 of 5 photos')).toBeOnTheScreen();
 });
 
+test('the camera opens once it has been allowed in the settings', async () => {
+  const { phone } = await launchSeller('/items/new');
+  phone.device.permissions.camera = 'denied';
+  await press('Camera');
+  await press('Open phone settings');
+
+  phone.device.permissions.camera = 'granted';
+  await press('Allow the camera');
+
+  expect(await screen.findByRole('button', { name: 'Take the photo' })).toBeOnTheScreen();
+});
+
 test("a refused gallery leads to the phone's settings", async () => {
   const { phone } = await launchSeller('/items/new');
   phone.device.permissions.gallery = 'denied';
