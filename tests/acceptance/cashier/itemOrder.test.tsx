@@ -12,9 +12,15 @@ async function openNewSale() {
   await press('New sale');
 }
 
+/** FlashList positions recycled rows absolutely, so their order in the tree is not the list's. */
+function getListIndex(element): number {
+  return element.props.index ?? getListIndex(element.parent);
+}
+
 function expectItemOrder(expectedNames: string[]) {
   return waitFor(() => {
     const rows = screen.getAllByRole('button', { name: /^Add / });
+    rows.sort((first, second) => getListIndex(first) - getListIndex(second));
     const names = rows.map((row) => /^Add (\w+)/.exec(row.props.accessibilityLabel)[1]);
     expect(names).toEqual(expectedNames);
   });
