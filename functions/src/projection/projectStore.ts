@@ -1,5 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
+import type { Firestore } from 'firebase-admin/firestore';
+
 import type { PublicStore } from '@/domain/listing';
 import { buildStoreSearchKeys } from '@/domain/searchKeys';
 

@@ -7,7 +7,7 @@ import { findCountry } from '@/domain/country';
 import { itemSchema } from '@/domain/item';
 import { storeSchema } from '@/domain/store';
 
-import { COLLECTIONS, getDocumentReference } from '../collections';
+import { getDocumentReference } from '../collections';
 import { isActiveSeller } from '../sellers';
 
 /** The item fields on which a listing depends. `stock` is absent, so a sale costs no read. */
