@@ -1,4 +1,5 @@
 import { itemSchema } from '@/domain/item';
+import { compareOldestFirst } from '@/domain/sale';
 
 import { INITIAL_STOCK } from './userSteps';
 
@@ -37,6 +38,24 @@ function expectItemMatchesModel(model, item) {
   expect(item.stock).toBe(INITIAL_STOCK + restockedCount - soldCount);
 }
 
+/** The stock must be the newest count plus every movement that the server dated after it. */
+function expectStockFollowsCount(item, sales, allAdjustments) {
+  const adjustments = allAdjustments
+    .filter((adjustment) => adjustment.item_id === item.id)
+    .sort(compareOldestFirst);
+  const count = adjustments.findLast(({ kind }) => kind === 'recount');
+  let expectedStock = count.quantity;
+  for (const { created_at, quantity } of adjustments) {
+    if (created_at > count.created_at) expectedStock += quantity;
+  }
+  for (const sale of sales.filter(({ lines }) => lines[0].item_id === item.id)) {
+    // A sale after the count without a `stock_removed` entry gives NaN, and so fails.
+    if (sale.stock_removed_at > count.created_at) expectedStock -= sale.stock_removed[item.id];
+    if (sale.cancelled_at > count.created_at) expectedStock += sale.stock_removed[item.id] ?? 0;
+  }
+  expect(item.stock).toBe(expectedStock);
+}
+
 function indexById(records, getValue = (record) => record) {
   return Object.fromEntries(records.map((record) => [record.id, getValue(record)]));
 }
@@ -53,7 +72,13 @@ export async function expectConvergence(model, { firestore, store, readRecords }
   expect(liveItems.map((item) => item.id).sort()).toEqual(expectedItemIds.sort());
   for (const item of liveItems) expectItemMatchesModel(model, item);
 
-  const records = [...(await readRecords('sales')), ...(await readRecords('payments'))];
+  const sales = await readRecords('sales');
+  const adjustments = await readRecords('stock_adjustments');
+  for (const item of liveItems.filter(({ id }) => model.items.get(id).isRecounted)) {
+    expectStockFollowsCount(item, sales, adjustments);
+  }
+
+  const records = [...sales, ...(await readRecords('payments'))];
   const modelRecords = [...model.sales, ...model.payments];
   expect(indexById(records, (record) => record.cancelled_at !== null)).toEqual(
     Object.fromEntries(modelRecords.map(([id, record]) => [id, record.isCancelled])),

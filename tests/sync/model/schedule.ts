@@ -32,7 +32,7 @@ const stepArbitrary = fc.oneof(
   defineStep('create_item', 2, { hasPhoto: fc.boolean() }),
   defineStep('edit_price', 4, { targetIndex, amountMinor }),
   defineStep('restock', 2, { targetIndex, quantity }),
-  defineStep('recount', 1, { targetIndex, quantity }),
+  defineStep('recount', 3, { targetIndex, quantity }),
   defineStep('delete_item', 1, { targetIndex }),
   defineStep('sync', 4, {}),
   // Requests take the modes in turn.
