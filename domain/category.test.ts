@@ -30,6 +30,16 @@ test.each([
   ['Phone screen repair', 'services'],
   ['ATTIEKE POISSON', 'food'],
   ['Cahier 200 pages', 'other'],
+  ['Sac à dos pour ordinateur portable', 'computers'],
+  ['Ventilateur pour téléphone', 'phones'],
+  ['Table pour ordinateur', 'furniture'],
+  ['Pochette Tecno Spark 10', 'phones'],
+  ['Pochette de soirée', 'fashion'],
+  ['Huile 20W50', 'spare_parts'],
+  ["Sac d'oignons", 'food'],
+  ['Egg roll', 'food'],
+  ['Kuku', 'food'],
+  ['ثلاجة', 'appliances'],
   ['Adidas Samba', 'shoes'],
 ])('inferCategory files %s under %s', (name, expectedCategory) => {
   expect(inferCategory(name)).toBe(expectedCategory);

@@ -1,4 +1,6 @@
 import { findMentions, type Mention } from './categoryMentions';
+import { findThesaurusEntries } from './searchThesaurus';
+import { extractSignificantWords } from './searchWords';
 import type { BusinessType, Category } from './taxonomy';
 
 /** The categories whose hints say what an accessory is for. A "coque orange" is not food. */
@@ -9,6 +11,17 @@ const ACCESSORY_CATEGORIES: Category[] = [
   'furniture',
   'spare_parts',
   'building_materials',
+];
+
+/** A bag, a lamp or a fan that is made for one of these belongs with it. */
+const DEVICE_CATEGORIES: Category[] = ['phones', 'computers', 'spare_parts'];
+
+/** A "clé pour voiture" is still a tool, and a "table pour PC" is still furniture. */
+const STANDALONE_CATEGORIES: Category[] = [
+  'building_materials',
+  'furniture',
+  'services',
+  'real_estate',
 ];
 
 const CONTAINER_PATTERN = /^(assiette|bag|basket|bassine|bucket|panier|sac|seau)s?$/;
@@ -74,16 +87,32 @@ function selectCategory(mentions: Mention[], head?: Mention): Category | undefin
   return best && best[1] - (runnerUp?.[1] ?? 0) >= MIN_WEIGHT_MARGIN ? best[0] : undefined;
 }
 
-/** Returns the category that `name` suggests, or null when its words are unknown or conflict. */
-export function inferCategory(name: string): Category | null {
-  const mentions = findMentions(name);
+function inferFromMentions(mentions: Mention[]): Category | null {
   const head = findHead(mentions);
+  const device = mentions.find(
+    ({ isPurpose, category }) => isPurpose && DEVICE_CATEGORIES.includes(category),
+  );
+  if (device && head && !STANDALONE_CATEGORIES.includes(head.category)) return device.category;
   if (head?.kind !== 'accessories') return selectCategory(mentions, head) ?? null;
 
   const owners = mentions.filter(({ kind, category }) =>
     kind === 'hints' ? ACCESSORY_CATEGORIES.includes(category) : kind !== 'accessories',
   );
   return selectCategory(owners, findHead(owners)) ?? head.category;
+}
+
+/** Finds the products among the synonyms of the first word of `name`: "kuku" is chicken. */
+function findSynonymMentions(name: string): Mention[] {
+  return findThesaurusEntries(extractSignificantWords(name).slice(0, 1))
+    .flatMap(({ synonyms }) => synonyms)
+    .flatMap(({ words }) => findMentions(words.map(({ text }) => text).join(' ')))
+    .filter(({ kind }) => kind !== 'hints');
+}
+
+/** Returns the category that `name` suggests, or null when its words are unknown or conflict. */
+export function inferCategory(name: string): Category | null {
+  const mentions = findMentions(name);
+  return inferFromMentions(mentions.length > 0 ? mentions : findSynonymMentions(name));
 }
 
 /** Returns the normalised words that say what `name` is: "coque" for "Coque iPhone 13". */

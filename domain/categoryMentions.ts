@@ -22,11 +22,14 @@ export interface Mention extends LexiconEntry {
   isAdjacent: boolean;
   /** True after "with" or "avec", which introduce an extra rather than the item. */
   isExtra: boolean;
+  /** True after "for" or "pour", which introduce what the item is used with. */
+  isPurpose: boolean;
 }
 
 const MAX_PHRASE_WORD_COUNT = 3;
 const ENTRY_KINDS = ['english', 'french', 'accessories', 'hints'] as const;
 const EXTRA_MARKERS = ['with', 'avec'];
+const PURPOSE_MARKERS = ['for', 'pour'];
 
 let entriesByKey: Map<string, LexiconEntry> | undefined;
 
@@ -55,8 +58,12 @@ export function findMentions(name: string): Mention[] {
   // Built on first use, to keep it out of the app's start-up.
   const entries = (entriesByKey ??= buildIndex());
   // A separator becomes a filler word, so that it ends a compound. "12 pcs" is not twelve PCs.
+  // An elided "de" is spelled out, because normalisation would drop it.
   const tokens = splitNameTokens(
-    name.replace(/[,/|+&(]|\s[-–]\s/g, ' and ').replace(/pcs\b|\b\d ?pc\b/gi, 'x'),
+    name
+      .replace(/[,/|+&(]|\s[-–]\s/g, ' and ')
+      .replace(/\bd['’]/gi, 'de ')
+      .replace(/pcs\b|\b\d ?pc\b/gi, 'x'),
   );
   const words = tokens
     .map((token, position) => ({ token, position }))
@@ -78,6 +85,7 @@ export function findMentions(name: string): Mention[] {
         phrase: phraseTokens.join(' '),
         isAdjacent: position === previousEnd + 1,
         isExtra: extraPosition > 0 && position > extraPosition,
+        isPurpose: PURPOSE_MARKERS.includes(tokens[position - 1] ?? ''),
       });
       previousEnd = phraseWords.at(-1)?.position ?? position;
       return;

@@ -17,7 +17,7 @@ export const APPLIANCES: Lexicon = {
     surge protector, clip fan, lighting system, extension cable, multiplug, steam cleaner,
     laundry machine, ice cream maker, yogurt maker, bread maker, butter maker, pasta maker,
     donut maker, juice maker, electric cooker, rice cooker, pressure cooker, electric pot,
-    barbecue grill`,
+    barbecue grill, cooking gas, gas refill, solar battery`,
   french: `
     réfrigérateur, frigo, frigidaire, congélateur, congélo, vitrine réfrigérée, frigo bar,
     machine à glaçons, machine à laver, lave-linge, sèche-linge, lave-vaisselle, cuisinière,
@@ -32,12 +32,13 @@ export const APPLIANCES: Lexicon = {
     stabilisateur, régulateur de tension, panneau solaire, bouteille de gaz, lampe torche, jiko,
     machine à glace, filtre à eau, osmoseur, four à pizza, machine à jus, pèse-personne, balance,
     barbecue, fourneau, cocotte, sécheuse, éplucheur, yaourtière, sorbetière, machine à pain,
-    machine à pop-corn, multicuiseur, tv, télévision`,
+    machine à pop-corn, multicuiseur, tv, télévision, recharge de gaz, gaz butane, bouteille b6,
+    bouteille b12, meko, batterie solaire, onduleur solaire, kit solaire, gotv, dstv, startimes`,
   hints: `
     hisense, haier, beko, midea, lg, tcl, whirlpool, electrolux, moulinex, tefal, kenwood,
     philips, binatone, nasco, roch, ramtons, mika, nexus, thermocool, scanfrost, century, qasa,
     sokany, silver crest, westpool, sharp, panasonic, sony, gree, daikin, candy, indesit, ariston,
     astech, smart technology, btu, inverter, no frost, feux, encastrable, combiné, burner, iron,
     woofer, électroménager, appliance, nespresso, senseo, delonghi, fagor, brandt, cuisson,
-    cooking, household, kitchen`,
+    cooking, household, kitchen, gaz, gas, plasma, kva, firman`,
 };

@@ -3,7 +3,7 @@ import type { Lexicon } from './lexicon';
 export const BEAUTY: Lexicon = {
   english: `
     perfume, fragrance, cologne, body spray, body mist, deodorant, antiperspirant,
-    anti-perspirant, roll-on, lotion, cream, moisturizer, moisturiser, serum, cleanser, face wash,
+    anti-perspirant, lotion, cream, moisturizer, moisturiser, serum, cleanser, face wash,
     facial wash, body wash, face toner, facial toner, scrub, face mask, facial mask, sheet mask,
     hair mask, sunscreen, sunblock, soap, shower gel, shea butter, body butter, cocoa butter,
     body oil, hair oil, beard oil, essential oil, massage oil, castor oil, argan oil,
@@ -20,7 +20,8 @@ export const BEAUTY: Lexicon = {
     highlighter, headband, knee brace, tea tree, makeup mirror, massage gun, massage chair,
     peeling oil, perfume oil, first aid kit, cotton buds, cotton wool, nail stickers, nail cutter,
     nail care, skin care, hair care, shower cap, hair bonnet, body polish, hot water bottle,
-    creatine, whey protein`,
+    creatine, whey protein, bone straight, lace frontal, lace closure, cough syrup, ibuprofen,
+    malaria test, pregnancy test, hair growth`,
   french: `
     parfum, eau de toilette, eau de parfum, brume, musc, déo, crème, lait corporel, lait de corps,
     lait de toilette, lait hydratant, lait éclaircissant, lait clarifiant, pommade, baume,
@@ -40,7 +41,9 @@ export const BEAUTY: Lexicon = {
     orthèse, attelle, genouillère, casque séchoir, pistolet de massage, appareil de massage,
     masseur, arbre à thé, premiers soins, bonnet de bain, bonnet de nuit, bonnet perruque,
     coton-tige, argile, gant de toilette, filet de bain, huile de coco, huile de nigelle,
-    huile d'amande, huile de carotte, lait démaquillant, gélules, comprimés`,
+    huile d'amande, huile de carotte, lait démaquillant, gélules, comprimés, sirop contre la toux,
+    doliprane, efferalgan, panadol, ibuprofène, amoxicilline, coartem, médicament, khôl,
+    caro white, lait caro white, lait nivea, mèche darling`,
   hints: `
     hair, cheveux, capillaire, skin, peau, face, facial, visage, body, corps, nail, ongles, lip,
     lèvres, eye, yeux, eyebrow, sourcils, beard, barbe, teeth, dents, dentaire, dental, beauty,
@@ -53,5 +56,6 @@ export const BEAUTY: Lexicon = {
     skincare, cleansing, firming, peel, spot, pimples, dread, nappy, chébé, ricin, nigelle,
     bioderma, clarins, eucerin, avène, roche-posay, dior, kemei, wahl, babyliss, barber, haleine,
     médical, musk, gluta, glutathione, tone, teint, taches, clay, toe, foot, vergetures, anti-âge,
-    niacinamide, hyaluronic, kojic, cuticle, rhinestone, victoria secret`,
+    niacinamide, hyaluronic, kojic, cuticle, rhinestone, victoria secret, closure, frontal,
+    mèches, roll-on`,
 };

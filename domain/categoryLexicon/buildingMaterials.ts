@@ -20,7 +20,7 @@ export const BUILDING_MATERIALS: Lexicon = {
     concrete mixer, duct tape, masking tape, insulation tape, cable ties, safety helmet,
     heating element, instant water heater, work gloves, safety gloves, tool belt, measuring wheel,
     grease gun, trunking, reflective vest, vise, bench vice, bench vise, tool set, tool kit,
-    hand tools, power tools, window frame, sliding window`,
+    hand tools, power tools, window frame, sliding window, cement bag`,
   french: `
     ciment, béton, mortier, sable, gravier, briques, parpaings, agglos, hourdis, pavés,
     fer à béton, fil de fer, tôle, tuiles, gouttière, chevron, planche, contreplaqué, plâtre,
@@ -42,7 +42,8 @@ export const BUILDING_MATERIALS: Lexicon = {
     défonceuse, transpalette, palan, plateforme de travail, lampe frontale, graisse, goulotte,
     seau de maçon, harnais, boîte à outils, caisse à outils, coffret outils, porte en bois,
     porte blindée, porte métallique, porte isoplane, porte d'entrée, carotteuse, télémètre, cale,
-    lime, riveteuse, décapeur, agrafeuse murale, fil à plomb`,
+    lime, riveteuse, décapeur, agrafeuse murale, fil à plomb, fer de 6, fer de 8, fer de 10,
+    fer de 12, tube carré, cornière, madrier, machette, daba, polytank, fil de cuivre`,
   hints: `
     mèche, disque, lame, blade, bits, couronne, clé, pistolet, pump, pompe, silicone,
     polyuréthane, pvc, ppr, galvanisé, galvanized, chantier, maçon, masonry, plumbing, plomberie,

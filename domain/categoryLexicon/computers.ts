@@ -24,7 +24,7 @@ export const COMPUTERS: Lexicon = {
     prodesk, pavilion, latitude, inspiron, optiplex, vostro, alienware, vivobook, zenbook,
     surface pro, laserjet, deskjet, officejet, pixma, ecotank, geforce, ssd, hdd, mac book,
     surface book, pâte thermique, câble usb, rallonge usb, étiqueteuse, surface go, vaio,
-    chargeur ordinateur, chargeur pc, support ventilé`,
+    chargeur ordinateur, chargeur pc, support ventilé, box wifi, pocket wifi`,
   accessories: `
     cable, adapter, adaptor, converter, splitter, hub, stand, power supply, adaptateur,
     convertisseur, cordon, support, boîtier`,

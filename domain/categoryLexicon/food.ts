@@ -13,7 +13,7 @@ export const FOOD: Lexicon = {
     groundnuts, peanuts, cashew, almonds, bananas, mango, pineapple, pawpaw, watermelon, avocado,
     coconut, juice, drink, soda, mineral water, bottled water, table water, pure water, tea,
     coffee, cocoa, beer, wine, whisky, whiskey, gin, vodka, rum, brandy, liqueur, bitters, soup,
-    stew, salad, burger, sandwich, pizza, shawarma`,
+    stew, salad, burger, sandwich, pizza, shawarma, apples, hot dog, small chops, rice bag`,
   french: `
     riz, haricots, niébé, maïs, mil, fonio, blé, avoine, céréales, farine, semoule, couscous,
     pâtes, spaghetti, macaroni, vermicelle, nouilles, pain, baguette, croissant, brioche, gâteau,
@@ -34,7 +34,11 @@ export const FOOD: Lexicon = {
     fufu, eba, amala, semovita, egusi, ogbono, jollof, suya, kilishi, akara, moi moi, puff puff,
     chin chin, zobo, kunu, ponmo, waakye, banku, kenkey, kelewele, shito, sobolo, ugali, unga,
     sukuma, chapati, mandazi, samosa, pilau, githeri, nyama choma, omena, matoke, injera, tajine,
-    harissa, clou de girofle, graines de chia`,
+    harissa, clou de girofle, graines de chia, lait bonnet rouge, claclo, kplala, gouagouassou,
+    akpi, soumbala, kinkeliba, thiébou, ceebu, soupou kandia, lakh, ngalakh, bouye, ndambé, okok,
+    achu, sanga, kondre, mbongo, liboke, makayabu, fumbwa, mpiodi, boli, abacha, efo riro,
+    ewa agoyin, nkwobi, asun, okpa, smokie, mutura, mahamri, mukimo, uji, bhajia, bouillie,
+    omelette, tacos, panini, nems, gésiers, lapin, fraises, cabri`,
   hints: `
     huile, oil, lait, eau, fruit, orange, citron, lemon, menthe, vanille, curcuma, girofle,
     moringa, snack, chips, menu, plat, repas, meal, braisé, grillé, fumé, fried, grilled, smoked,

@@ -8,7 +8,7 @@ export const FURNITURE: Lexicon = {
     dresser, sideboard, shelf, shelves, bookshelf, bookcase, shoe rack, clothes rack, coat rack,
     room divider, mirror, curtains, blinds, carpet, rug, pillow, throw pillow, cushion, duvet,
     blanket, bedsheet, bed sheet, mosquito net, wall art, wall clock, photo frame, lamp shade,
-    table lamp, floor lamp, chandelier, baby cot`,
+    table lamp, floor lamp, chandelier, baby cot, rack for shoes, vitafoam, mouka`,
   french: `
     meuble, mobilier, canapé, fauteuil, divan, banquette, pouf, chaise, tabouret, banc, salon,
     salle à manger, chambre à coucher, bureau, guéridon, coiffeuse, lit, berceau, sommier,

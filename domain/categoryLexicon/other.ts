@@ -14,5 +14,6 @@ export const OTHER: Lexicon = {
     charbon, allumettes, briquet, lessive, javel, liquide vaisselle, désodorisant, encens,
     papier toilette, papier hygiénique, mouchoirs, balai, serpillière, seau, bassine, poubelle,
     marmite, casserole, poêle, assiettes, thermos, gourde, glacière, engrais, semences,
-    croquettes, playstation, xbox, nintendo, extincteur, panier, réveil, piège à souris`,
+    croquettes, playstation, xbox, nintendo, extincteur, panier, réveil, piège à souris, bible,
+    coran, chapelet, omo, ps4, ps5, piles, bougies parfumées`,
 };

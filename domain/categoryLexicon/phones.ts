@@ -21,7 +21,8 @@ export const PHONES: Lexicon = {
     motorola, oneplus, google pixel, wiko, poco, blackberry, umidigi, ulefone, blackview, doogee,
     oukitel, gionee, alcatel, zte, xperia, freebuds, freepods, matepad, câble de charge,
     câble type-c, boîtier de charge, chargeur rapide, chargeur secteur, support téléphone,
-    anti-choc`,
+    anti-choc, vitre de protection, unités, recharge mtn, recharge orange, recharge moov, kabambe,
+    câble usb type`,
   accessories: `
     case, cover, back cover, pouch, charger, charging cable, charging station, battery, screen,
     lcd, holder, earpads, microphone, speaker, coque, housse, étui, chargeur, écran, afficheur,
@@ -30,5 +31,5 @@ export const PHONES: Lexicon = {
     samsung, huawei, xiaomi, honor, apple, oraimo, anker, baseus, jbl, zealot, android, ios, sim,
     dual sim, mah, rom, tws, amoled, magsafe, lightning, bluetooth, selfie, mobile, tablet, tab,
     pro max, spark, phantom, buds, fast charging, charge rapide, hmd, 4g, 5g, lte, lite, charging,
-    ericsson, xs, note, stockage`,
+    ericsson, xs, note, stockage, mtn, airtel, safaricom`,
 };

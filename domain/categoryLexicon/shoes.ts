@@ -10,7 +10,7 @@ export const SHOES: Lexicon = {
     pantoufles, chaussons, babouches, mules, sabots, bottes, bottines, escarpins, talons,
     ballerines, mocassins, espadrilles, derbies, richelieu, crampons, semelles, lacets, cirage,
     lêkê, viatu, crocs, air force, air max, air jordan, yeezy, stan smith, timberland, sebago,
-    birkenstock, havaianas`,
+    birkenstock, havaianas, pams, akala, ngaye, sans confiance`,
   hints: `
     nike, adidas, puma, reebok, jordan, converse, vans, new balance, asics, fila, skechers,
     clarks, bata, louboutin, dr martens, pointure, tennis, oxford, chelsea, flats, sole, berluti,

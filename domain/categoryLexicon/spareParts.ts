@@ -14,7 +14,7 @@ export const SPARE_PARTS: Lexicon = {
     wheel spanner, jump starter, jumper cables, booster cables, helmet, petrol, diesel,
     pressure washer, car wash machine, foot pump, fuel tank, jerry can, subwoofer, car fan,
     car fridge, tint film, headlight bulb, lug wrench, rim wrench, oil filter wrench, tie down,
-    tow rope, spoiler, auto radio, puncture repair, tyre repair, dent puller`,
+    tow rope, spoiler, auto radio, puncture repair, tyre repair, dent puller, tires, kerosene`,
   french: `
     pièces détachées, pièce de rechange, pneu, jante, enjoliveur, chambre à air, frein,
     plaquettes, disque de frein, étrier, embrayage, boîte de vitesses, moteur, huile moteur,
@@ -26,11 +26,14 @@ export const SPARE_PARTS: Lexicon = {
     essuie-glace, rétroviseur, phare, feu arrière, clignotant, klaxon, volant, tableau de bord,
     autoradio, barre de toit, tapis de voiture, cric, gonfleur, câbles de démarrage, carburant,
     gasoil, gazole, bas de caisse, marchepied, nettoyeur haute pression, ampoule xénon,
-    valise diagnostic, aileron, becquet, pont élévateur`,
+    valise diagnostic, aileron, becquet, pont élévateur, super sans plomb, pétrole lampant,
+    triangle de suspension, huile quartz, ventilateur radiateur, ampoule voiture, huile 5w,
+    huile 10w, huile 15w, huile 20w, pompe à huile, kit de distribution`,
   hints: `
     car, auto, voiture, vehicle, véhicule, moto, motorcycle, motorbike, scooter, truck, camion,
     wheel, roue, toyota, corolla, camry, hilux, honda, nissan, hyundai, kia, mazda, mitsubishi,
     suzuki, subaru, lexus, ford, peugeot, renault, dacia, citroën, fiat, mercedes, bmw, audi,
     volkswagen, yamaha, bajaj, tvs, michelin, bridgestone, dunlop, castrol, ngk, obd, fuel, xenon,
-    gti, tdi, hdi, berlingo, clio, lug, tint, tubeless`,
+    gti, tdi, hdi, berlingo, clio, lug, tint, tubeless, ah, 5w30, 5w40, 10w40, 15w40, 20w50,
+    suspension`,
 };
