@@ -12,12 +12,12 @@ export const favourites = {
     tab: 'Articles',
     emptyTitle: 'Pas encore de favoris',
     emptyMessage:
-      'Touchez le cœur d’un article pour le garder ici. On vous prévient si son prix baisse.',
+      'Appuyez sur le cœur d’un article pour le garder ici. On vous prévient si son prix baisse.',
   },
   store: {
     tab: 'Boutiques',
     emptyTitle: 'Aucune boutique suivie',
-    emptyMessage: 'Touchez « Suivre » sur la page d’une boutique pour la retrouver ici.',
+    emptyMessage: 'Appuyez sur « Suivre » dans la page d’une boutique pour la retrouver ici.',
   },
   notices: {
     title: 'Notifications',
@@ -49,7 +49,7 @@ export const favourites = {
     title: 'Quel est le problème ?',
     reasons: {
       scam: { label: 'Arnaque', hint: 'Faux article, ou on demande de payer d’avance' },
-      wrong_price: { label: 'Prix incorrect', hint: 'Le vendeur demande un autre prix' },
+      wrong_price: { label: 'Faux prix', hint: 'Le vendeur demande un autre prix' },
       offensive: { label: 'Contenu choquant', hint: 'Photo ou texte déplacé ou insultant' },
       other: { label: 'Autre', hint: 'Article interdit, ou autre problème' },
     },
@@ -67,7 +67,7 @@ export const favourites = {
   block: {
     title: 'Bloquer {{name}} ?',
     message:
-      'Vous ne verrez plus cette boutique ni ses articles, et ils quittent vos favoris. La boutique n’est pas prévenue. Vous pourrez la débloquer dans les réglages.',
+      'Vous ne verrez plus cette boutique ni ses articles, même dans vos favoris. La boutique n’est pas prévenue. Vous pourrez la débloquer dans les réglages.',
     confirm: 'Bloquer',
     unblock: 'Débloquer',
     unblockNamed: 'Débloquer {{name}}',

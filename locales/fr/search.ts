@@ -1,9 +1,9 @@
 export const search = {
   searchFor: 'Chercher « {{text}} »',
-  tooLong: 'Une recherche a {{limit}} caractères au plus. Gardez seulement les mots importants.',
+  tooLong: 'C’est trop long : {{limit}} caractères maximum. Gardez seulement les mots importants.',
   recent: 'Recherches récentes',
   removeRecent: 'Retirer « {{text}} » des recherches récentes',
-  browse: 'Parcourir par catégorie',
+  browse: 'Chercher par catégorie',
   sortBy: 'Trier par',
   sorts: {
     newest: 'Plus récents',
@@ -17,7 +17,7 @@ export const search = {
     title: 'Prix',
     minimum: 'Prix minimum',
     maximum: 'Prix maximum',
-    reversed: 'Le maximum est sous le minimum. Augmentez-le ou laissez-le vide.',
+    reversed: 'Ce prix est plus petit que le minimum. Augmentez-le ou laissez la case vide.',
     apply: 'Voir les résultats',
     any: 'Tous les prix',
     between: '{{min}} – {{max}}',
@@ -25,7 +25,7 @@ export const search = {
     upTo: 'Jusqu’à {{max}}',
   },
   showingResultsFor: 'Résultats pour « {{text}} »',
-  nothingFor: 'Rien ne correspond à « {{text}} ».',
+  nothingFor: 'Rien trouvé pour « {{text}} ».',
   items: 'Articles',
   stores: {
     title: 'Boutiques',
@@ -33,16 +33,16 @@ export const search = {
     loadFailed: 'Impossible de charger les autres boutiques.',
   },
   summary: {
-    lowest: 'Le plus bas',
-    typical: 'Habituel',
-    highest: 'Le plus haut',
+    lowest: 'Moins cher',
+    typical: 'Prix courant',
+    highest: 'Plus cher',
     storeCount_one: '{{count}} boutique',
     storeCount_other: '{{count}} boutiques',
     coverage: {
-      all: 'Sur ces {{itemCount}} articles, dans {{stores}}',
-      newest: 'Sur les {{itemCount}} articles les plus récents, dans {{stores}}',
-      price_ascending: 'Sur les {{itemCount}} articles les moins chers, dans {{stores}}',
-      price_descending: 'Sur les {{itemCount}} articles les plus chers, dans {{stores}}',
+      all: 'Parmi ces {{itemCount}} articles, dans {{stores}}',
+      newest: 'Parmi les {{itemCount}} articles les plus récents, dans {{stores}}',
+      price_ascending: 'Parmi les {{itemCount}} articles les moins chers, dans {{stores}}',
+      price_descending: 'Parmi les {{itemCount}} articles les plus chers, dans {{stores}}',
     },
   },
   empty: {
@@ -55,9 +55,9 @@ export const search = {
   },
   similar: {
     title: 'Dans d’autres boutiques',
-    order: 'Articles similaires, les moins chers d’abord',
+    order: 'Articles du même genre, les moins chers d’abord',
     saved: 'Prix enregistrés, les moins chers d’abord',
-    none: 'Aucune autre boutique à {{city}} n’a d’article similaire.',
+    none: 'Aucune autre boutique à {{city}} ne vend ce genre d’article.',
     loadFailed: 'Impossible de charger les prix des autres boutiques.',
   },
 };

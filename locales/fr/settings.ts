@@ -11,7 +11,7 @@ export const settings = {
   alerts: {
     title: 'Alertes de prix',
     hint: 'Quand le prix d’un favori baisse',
-    blocked: 'Bloquées par le téléphone. Touchez pour ouvrir ses réglages.',
+    blocked: 'Bloquées par le téléphone. Appuyez pour ouvrir ses réglages.',
   },
   support: 'Contacter l’assistance',
   terms: 'Conditions d’utilisation',
@@ -44,7 +44,7 @@ export const settings = {
     openBackup: 'Sauvegarder d’abord',
     discard: 'Quitter quand même',
     failed: 'La déconnexion n’a pas abouti. Libérez de la place sur le téléphone et réessayez.',
-    done: 'Déconnexion faite.',
+    done: 'Vous avez quitté votre compte.',
   },
   deletion: {
     store: {
