@@ -33,6 +33,18 @@ describe.each([
   ['Kɔkɔ ne Ɛtɔ', ['koko', 'eto', 'kɔkɔ'], ['kaka']],
   ['Ẹ̀wà Àgọ̀yìn', ['ewa agoyin', 'ẹwa'], ['eba']],
   ['الثَّلَّاجَة ٢٠٠ لتر', ['ثلاجة', 'ثلاجه', '200', 'frigo'], ['غسالة']],
+  ['Huile 5 litres', ['5 l', 'litr'], ['lit']],
+  ['Téléphone Itel', ['télép', 'tel'], ['télé']],
+  ['Tablette Samsung', ['tabl', 'tablet'], ['table']],
+  ['Maillot de football', ['foot'], ['pied']],
+  ['T-shirt blanc', ['shirt', 'tshirt', 'white tee'], ['chemise']],
+  ['Pommes de terre', ['potatoes', 'pomme'], ['apples']],
+  ['Eau de parfum', ['perfume', 'eau'], ['water']],
+  ['Frigo Nasco', ['frigo pas cher', 'je cherche un frigo', 'cheap fridge'], ['prix', 'pas cher']],
+  ['Riz parfumé 25kg', ['sac de riz', 'bag of rice 25 kg'], ['sac', 'parfum']],
+  ['Canapé trois places', ['canapé 3 places', 'three seater sofa'], ['canapé 2 places']],
+  ['Disque dur 2 To', ['2tb', '2to'], ['1tb']],
+  ['Galaxy S23', ['samsung s23', 'samsung'], ['samsung s22']],
   ['𝐑𝐨𝐛𝐞 🔥 wax™', ['robe wax'], ['🔥']],
 ])('matchesQuery on %s', (itemName, matchingQueries, otherQueries) => {
   test.each(matchingQueries)('accepts %s', (queryText) => {
@@ -70,6 +82,10 @@ describe('createTypeaheadFilter', () => {
       expect(filterItems(queryText)).toEqual([{ name: 'Riz parfumé' }]);
     },
   );
+
+  test('keeps an item while the typed start of its name is another word', () => {
+    expect(createTypeaheadFilter([{ name: 'Laitue' }])('lait')).toHaveLength(1);
+  });
 
   test('keeps every item for a blank query', () => {
     expect(filterItems('')).toHaveLength(2);

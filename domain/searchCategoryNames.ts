@@ -1,4 +1,4 @@
-import { extractSignificantWords } from './searchWords';
+import { createWord, splitQueryTokens } from './searchWords';
 import { CATEGORIES, type Category } from './taxonomy';
 
 const CATEGORY_NAMES: Record<Category, string> = {
@@ -19,8 +19,8 @@ const CATEGORY_NAMES: Record<Category, string> = {
 };
 
 function getNameId(name: string): string {
-  return extractSignificantWords(name)
-    .map(({ stem }) => stem)
+  return splitQueryTokens(name)
+    .map((token) => createWord(token).stem)
     .sort()
     .join(' ');
 }

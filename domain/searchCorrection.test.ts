@@ -12,6 +12,11 @@ test.each([
   ['samsumg galxy', 'samsung galaxy'],
   ['robemariage', 'robe mariage'],
   ['taileur', 'tailleur'],
+  ['batery', 'battery'],
+  ['baterie', 'batterie'],
+  ['ifone', 'iphone'],
+  ['frigo à vendre', 'frigo'],
+  ['chausure pas cher', 'chaussure pas cher'],
 ])('listCorrections puts the intended text first for %s', (typedText, expectedText) => {
   expect(listBuiltInCorrections(typedText)[0]).toBe(expectedText);
 });

@@ -10,10 +10,13 @@ import {
   isFillerToken,
   isNumeric,
   removePluralSuffix,
+  splitQueryTokens,
   splitTokens,
 } from './searchWords';
 
 const LETTER_RUN_PATTERN = /[\p{L}\p{M}]+/gu;
+// These words tell a house for sale from one to let, but the names of other goods omit them.
+const FOR_SALE_PATTERN = /\s+([aà] vendre|en vente|for sale)\b/i;
 const MIN_CORRECTED_LENGTH = 3;
 const MIN_LENGTH_FOR_TWO_EDITS = 7;
 const MAX_CORRECTED_WORD_COUNT = 3;
@@ -26,8 +29,8 @@ interface VocabularyWord {
   occurrenceCount: number;
 }
 
-/** Correctly spelled words, by stem. */
-export type Vocabulary = Map<string, VocabularyWord>;
+/** Correctly spelled words, by stem. "Battery" and "batterie" share one. */
+export type Vocabulary = Map<string, VocabularyWord[]>;
 
 function getToken(spelling: string): string {
   return splitTokens(spelling).join('');
@@ -38,8 +41,11 @@ export function createVocabulary(texts: string[]): Vocabulary {
   for (const spelling of texts.join(' ').toLowerCase().match(LETTER_RUN_PATTERN) ?? []) {
     const token = getToken(spelling);
     const { stem } = createWord(token);
-    const word = vocabulary.get(stem) ?? { spelling, token, occurrenceCount: 0 };
-    vocabulary.set(stem, { ...word, occurrenceCount: word.occurrenceCount + 1 });
+    const words = vocabulary.get(stem) ?? [];
+    const singular = removePluralSuffix(token);
+    const word = words.find((other) => removePluralSuffix(other.token) === singular);
+    if (word) word.occurrenceCount += 1;
+    else vocabulary.set(stem, [...words, { spelling, token, occurrenceCount: 1 }]);
   }
   return vocabulary;
 }
@@ -62,10 +68,11 @@ function isAdjacentSwap(first: string, second: string): boolean {
   return swapped + first.slice(index + 2) === second;
 }
 
-/** The edit distance to the singular or plural of `expected`, where a swap is one edit. */
+/** The edit distance to the singular or plural of `expected`. A swap, or f for ph, is one edit. */
 function countEdits(typed: string, expected: string): number {
   const singular = removePluralSuffix(expected);
   const countEditsTo = (form: string) => {
+    if (typed === form.replace('ph', 'f')) return 1;
     const editCount = distance(typed, form);
     if (editCount === 2 && isAdjacentSwap(typed, form)) return 1;
     // A swap or an omission is likelier than one particular wrong letter.
@@ -82,7 +89,9 @@ function countEdits(typed: string, expected: string): number {
 function listSplits(token: string, vocabulary: Vocabulary): string[] {
   return [...token].flatMap((_letter, index) => {
     const parts = [token.slice(0, index), token.slice(index)];
-    const spellings = parts.map((part) => vocabulary.get(createWord(part).stem)?.spelling ?? '');
+    const spellings = parts.map(
+      (part) => vocabulary.get(createWord(part).stem)?.[0]?.spelling ?? '',
+    );
     return spellings.every((spelling) => spelling.length >= 2) ? [spellings.join(' ')] : [];
   });
 }
@@ -90,6 +99,7 @@ function listSplits(token: string, vocabulary: Vocabulary): string[] {
 function listCandidates(token: string, vocabulary: Vocabulary): string[] {
   const maxEditCount = token.length >= MIN_LENGTH_FOR_TWO_EDITS ? 2 : 1;
   const nearWords = [...vocabulary.values()]
+    .flat()
     .filter((word) => Math.abs(word.token.length - token.length) <= maxEditCount + 1)
     .map((word) => ({ ...word, editCount: countEdits(token, word.token) }))
     .filter((word) => word.token.length > 2 && Math.floor(word.editCount) <= maxEditCount)
@@ -113,8 +123,8 @@ function isKnownToken(token: string): boolean {
 /** Returns the longest token of `queryText` that neither is nor starts a built-in word. */
 export function findRareToken(queryText: string): string | undefined {
   const startsKnownWord = (token: string) =>
-    [...getBuiltInVocabulary().values()].some((word) => word.token.startsWith(token));
-  return splitTokens(queryText)
+    [...getBuiltInVocabulary().values()].flat().some((word) => word.token.startsWith(token));
+  return splitQueryTokens(queryText)
     .filter((token) => token.length > MIN_CORRECTED_LENGTH && !isNumeric(token))
     .sort((first, second) => second.length - first.length)
     .find((token) => !isKnownToken(token) && !startsKnownWord(token));
@@ -122,9 +132,11 @@ export function findRareToken(queryText: string): string | undefined {
 
 /** Returns the words of `queryText`, as typed, that may be misspelled. */
 export function listUnknownWords(queryText: string): string[] {
+  const searchedTokens = splitQueryTokens(queryText);
   return [...new Set(queryText.match(LETTER_RUN_PATTERN))].filter((typedWord) => {
     const token = getToken(typedWord);
-    return token.length >= MIN_CORRECTED_LENGTH && !isKnownToken(token);
+    const isSearched = searchedTokens.includes(token);
+    return isSearched && token.length >= MIN_CORRECTED_LENGTH && !isKnownToken(token);
   });
 }
 
@@ -147,6 +159,6 @@ export function listCorrections(queryText: string, vocabulary: Vocabulary): stri
   }
   return corrections
     .sort((first, second) => first.cost - second.cost)
-    .map(({ text }) => text)
+    .map(({ text }) => text.replace(FOR_SALE_PATTERN, ''))
     .filter((text) => text !== queryText && text.length <= MAX_SEARCH_TEXT_LENGTH);
 }

@@ -7,8 +7,11 @@ import type { BusinessType, Category } from './taxonomy';
 /** Every entry has this key, so a search without text uses the same indexes as one with text. */
 const UNIVERSAL_KEY = '*';
 const MAX_KEY_LENGTH = 12;
-/** Firestore's limit on the values of `array-contains-any`, less one for a category key. */
-const MAX_QUERY_KEY_COUNT = 29;
+/**
+ * Firestore allows 100 filters and sort orders, and repeats a query's filters for each value of
+ * `array-contains-any`. Five filters and three orders leave 19 values, one for a category key.
+ */
+const MAX_QUERY_KEY_COUNT = 18;
 
 /** The synonym table holds the other names of each trade. */
 const TRADE_NAMES: Record<BusinessType, string> = {

@@ -1,9 +1,16 @@
-import { findThesaurusEntries, type Expression, type ThesaurusEntry } from './searchThesaurus';
+import type { NameWord } from './searchIdioms';
+import {
+  findThesaurusEntries,
+  isThesaurusWord,
+  type Expression,
+  type ThesaurusEntry,
+} from './searchThesaurus';
 import {
   MIN_PREFIX_LENGTH,
-  extractSignificantWords,
+  createWord,
   isNumeric,
   removePluralSuffix,
+  splitQueryTokens,
   type Word,
 } from './searchWords';
 
@@ -12,24 +19,42 @@ export interface WordPattern {
   stem: string;
   /** Also accept any word that starts with this text. */
   prefix?: string;
+  /** With `prefix`, reject the other words of the synonym table: "lit" is not "litre". */
+  isCompleteWord?: boolean;
   /** Accept this spelling only. */
   exactText?: string;
+  /** Reject an idiomatic word. */
+  isLiteral?: boolean;
 }
+
+/** Which query words also match the longer words that they start. */
+export type PrefixMode = 'none' | 'submitted' | 'typeahead';
+
+const MIN_PREFIX_LENGTHS = { none: Infinity, submitted: MIN_PREFIX_LENGTH, typeahead: 1 };
 
 /** One concept of a query. It matches a name that satisfies every pattern of one alternative. */
 export interface QueryTerm {
   alternatives: WordPattern[][];
 }
 
-function createTypedPattern({ text, stem }: Word, minPrefixLength: number): WordPattern {
-  if (isNumeric(text) || text.length < minPrefixLength) return { stem };
+function createTypedPattern(word: Word, prefixMode: PrefixMode): WordPattern {
+  const { text, stem } = word;
+  if (isNumeric(text) || text.length < MIN_PREFIX_LENGTHS[prefixMode]) return { stem };
   // A 3-letter singular is too short to be a prefix: "bois" must not find "boîte".
   const singular = removePluralSuffix(text);
-  return { stem, prefix: singular.length > MIN_PREFIX_LENGTH ? singular : text };
+  return {
+    stem,
+    prefix: singular.length > MIN_PREFIX_LENGTH ? singular : text,
+    isCompleteWord: prefixMode === 'submitted' && isThesaurusWord(word),
+  };
 }
 
 function createSynonymPatterns({ words, isExact }: Expression): WordPattern[] {
-  return words.map(({ text, stem }) => (isExact ? { stem, exactText: text } : { stem }));
+  return words.map(({ text, stem }) => ({
+    stem,
+    exactText: isExact ? text : undefined,
+    isLiteral: words.length === 1,
+  }));
 }
 
 function getSourceId({ source }: ThesaurusEntry): string {
@@ -53,9 +78,9 @@ function compareEntries(first: ThesaurusEntry, second: ThesaurusEntry): number {
 }
 
 /** Groups the words of `queryText` into terms, and adds each term's synonyms. */
-export function parseQuery(queryText: string, minPrefixLength = MIN_PREFIX_LENGTH): QueryTerm[] {
+export function parseQuery(queryText: string, prefixMode: PrefixMode = 'submitted'): QueryTerm[] {
   const terms: QueryTerm[] = [];
-  let remainingWords = extractSignificantWords(queryText);
+  let remainingWords = splitQueryTokens(queryText).map(createWord);
 
   while (remainingWords.length > 0) {
     const entries = findThesaurusEntries(remainingWords).sort(compareEntries);
@@ -68,19 +93,23 @@ export function parseQuery(queryText: string, minPrefixLength = MIN_PREFIX_LENGT
 
     const typedPatterns = remainingWords
       .filter(isInTerm)
-      .map((word) => createTypedPattern(word, minPrefixLength));
+      .map((word) => createTypedPattern(word, prefixMode));
     terms.push({ alternatives: [typedPatterns, ...synonyms.map(createSynonymPatterns)] });
     remainingWords = remainingWords.filter((word) => !isInTerm(word));
   }
   return terms;
 }
 
-function matchesPattern({ stem, prefix, exactText }: WordPattern, word: Word): boolean {
+function matchesPattern(pattern: WordPattern, word: NameWord): boolean {
+  const { stem, prefix, exactText } = pattern;
+  if (pattern.isLiteral && word.isIdiomatic) return false;
   if (exactText !== undefined) return word.text === exactText;
-  return word.stem === stem || (prefix !== undefined && word.text.startsWith(prefix));
+  if (word.stem === stem) return true;
+  if (prefix === undefined || !word.text.startsWith(prefix)) return false;
+  return !(pattern.isCompleteWord && isThesaurusWord(word));
 }
 
-export function matchesTerm({ alternatives }: QueryTerm, nameWords: Word[]): boolean {
+export function matchesTerm({ alternatives }: QueryTerm, nameWords: NameWord[]): boolean {
   return alternatives.some((patterns) =>
     patterns.every((pattern) => nameWords.some((word) => matchesPattern(pattern, word))),
   );

@@ -39,16 +39,24 @@ function buildIndex(): Map<string, ThesaurusEntry[]> {
   return index;
 }
 
+/** Built on first use, to keep it out of the app's start-up. */
+function getIndex(): Map<string, ThesaurusEntry[]> {
+  return (entriesByFirstStem ??= buildIndex());
+}
+
+/** True when `word` is an expression of the table on its own, and so has a known meaning. */
+export function isThesaurusWord({ stem }: Word): boolean {
+  return (getIndex().get(stem) ?? []).some(({ source }) => source.words.length === 1);
+}
+
 function isSameWord(expression: Expression, expected: Word, actual: Word): boolean {
   return expression.isExact ? expected.text === actual.text : expected.stem === actual.stem;
 }
 
 /** Returns the entries whose source occurs in `words`, in any word order. */
 export function findThesaurusEntries(words: Word[]): ThesaurusEntry[] {
-  // Built on first use, to keep it out of the app's start-up.
-  const index = (entriesByFirstStem ??= buildIndex());
   return words
-    .flatMap(({ stem }) => index.get(stem) ?? [])
+    .flatMap(({ stem }) => getIndex().get(stem) ?? [])
     .filter(({ source }) =>
       source.words.every((expected) => words.some((word) => isSameWord(source, expected, word))),
     );

@@ -27,6 +27,12 @@ const LETTER_REPLACEMENTS: Record<string, string> = {
   ŋ: 'n',
   ɲ: 'ny',
   ƴ: 'y',
+  ɣ: 'g',
+  ɩ: 'i',
+  ɨ: 'i',
+  ʉ: 'u',
+  ʊ: 'u',
+  ʋ: 'v',
   ة: 'ه',
   ى: 'ي',
   ـ: '',
@@ -41,6 +47,10 @@ const FILLER_WORDS = new Set(
    au aux avec d de des du en et l la le les ou par pour sur un une
    في من مع و`.split(/\s+/),
 );
+
+// What buyers type around the name of a product.
+const INTENT_PATTERN =
+  /\b((pas|moins) chere?s?|(bon |meilleur )?prix|je (cherche|veux)|cherche|acheter|cheap(est)?|affordable|(best )?prices?|buy|i (want|need)|looking for|near me)\b/g;
 
 // Next to one of these words, "the" is the French "thé" and not the English article.
 const TEA_NEIGHBOURS = new Set(
@@ -117,11 +127,19 @@ export function extractSignificantWords(text: string): Word[] {
   return splitSignificantTokens(text).map(createWord);
 }
 
+/** The significant tokens of `queryText`, without "pas cher" or "buy" unless it has no others. */
+export function splitQueryTokens(queryText: string): string[] {
+  const tokens = splitFoldedPhrase(foldText(queryText).replace(INTENT_PATTERN, ' '));
+  return tokens.length > 0 ? tokens : splitSignificantTokens(queryText);
+}
+
 /** Splits an item name, adding the words that normalisation would lose. */
 export function splitNameTokens(name: string): string[] {
   return splitTokens(
     name
       .replace(/(\d) ?("|''|”|″)/g, '$1 inch ')
+      // "To", the French for TB, is also an English filler word.
+      .replace(/\d(to|TO| ?To)\b/g, '$& tb')
       // Without its accent "thé" is the English article, so "tea" cannot have it as a synonym.
       .replace(/\bth(é|e\u0301)s?(?![a-z])/gi, '$& tea'),
   );

@@ -1,6 +1,6 @@
 export const BEAUTY_SYNONYMS = `
 beauty, beauté
-perfume, fragrance, parfum, عطر > cologne, eau de toilette, edp, edt
+perfume, fragrance, parfum, عطر, عطور > cologne, eau de toilette, edp, edt
 deodorant, déo > roll-on, antiperspirant
 soap, savon, sabuni, صابون
 black soap, savon noir, ose dudu, alata samina
@@ -13,7 +13,7 @@ cleanser, nettoyant
 scrub, gommage, exfoliant
 mask, masque
 balm, baume
-sunscreen, sunblock, crème solaire, écran solaire
+sunscreen, sun screen, sunblock, crème solaire, écran solaire
 shea, karité
 castor, ricin
 petroleum jelly, vaseline
@@ -22,28 +22,33 @@ face, facial, visage
 body, corps, corporel
 eye, yeux
 lip, lèvre
-tooth, teeth, dent
+lip > lipstick
+tooth, teeth, dent > toothpaste, toothbrush, dentifrice
 beard, barbe
-hair, cheveux, capillaire, nywele
+hair, cheveux, capillaire, nywele > mèche, tissage
 care, soin
 makeup, make up, maquillage, مكياج
-lipstick, rouge à lèvres
+lipstick, lip stick, rouge à lèvres
 foundation, fond de teint
 eyeshadow, eye shadow, fard à paupières
 eyelashes, lashes, cils
 eyebrow, sourcil
 nail, ongle
 nail polish, vernis
+nail clipper, nail cutter, coupe-ongles
 henna, henné, حناء
 shampoo, shampooing, shampoing
 conditioner, après-shampooing, après-shampoing
 relaxer, défrisant
 dye, teinture, coloration
 wig, perruque
+human hair, cheveux naturels, cheveux humains
 weave, weavon, hair extension, tissage, mèche, rajout
 braids, braiding, tresses, nattes
 dreadlocks, dreads, locs
 brazilian, brésilien, brésilienne
+straight, lisse
+curly, bouclée, frisé, frisée
 comb, peigne
 brush, brosse, pinceau
 hair dryer, hairdryer, blow dryer, sèche-cheveux, séchoir

@@ -1,15 +1,24 @@
 export const ELECTRONICS_SYNONYMS = `
-phone, téléphone, cellphone, cell phone, mobile phone, téléphone portable, cellulaire, gsm, simu,
-  هاتف, تلفون > smartphone, iphone, galaxy, redmi, tecno, infinix, itel, nokia, oppo
+phone, téléphone, cellphone, cellulaire, gsm, simu, هاتف, تلفون
+  > smartphone, iphone, galaxy, redmi, tecno, infinix, itel, nokia, oppo
+cell phone, mobile phone, téléphone portable > phone, téléphone, cellphone, cellulaire,
+  smartphone, iphone, galaxy, redmi, tecno, infinix, itel, nokia, oppo
+هواتف > هاتف, phone, téléphone, smartphone
 smartphone, smart phone > phone, téléphone, iphone, galaxy, redmi, tecno, infinix, itel, oppo
-portable > laptop, phone, téléphone, smartphone
+portable > laptop, phone, téléphone, smartphone, iphone
 iphone, i phone, آيفون
+pro max, promax
 samsung, سامسونج
+samsung > galaxy
+galaxy s, samsung s
+xiaomi > redmi, poco
+tecno, techno
 tablet, tablette > tab, ipad
 smartwatch, smart watch, montre connectée, montre intelligente > apple watch, galaxy watch
-earphone, earbud, ear bud, earpiece, écouteur, oreillette > airpods, earpods, buds, freepods
+earphone, earbud, ear bud, earpiece, écouteur, oreillette
+  > airpods, air pods, earpods, buds, freepods
 airpods, air pods
-headphone, headset, casque
+headphone, head phone, headset, casque
 speaker, enceinte, haut-parleur, baffle > woofer
 microphone, mic, micro
 charger, chargeur, شاحن
@@ -41,7 +50,7 @@ printer, imprimante
 photocopier, photocopieuse, photocopieur
 ink, encre
 cartridge, cartouche
-flash drive, flash disk, pen drive, pendrive, usb drive, usb stick, clé usb, clef usb
+flash drive, flash disk, pen drive, pendrive, usb drive, usb stick, usb key, clé usb, clef usb
 hard drive, hard disk, disque dur, hdd
 external, externe
 router, routeur
@@ -51,18 +60,21 @@ projector, projecteur, vidéoprojecteur
 ups, onduleur
 software, logiciel
 game, jeu
+game > gaming, gamer, gamepad
 gaming, gamer
 controller, gamepad, joystick, manette
 playstation, play station, ps
 fridge, refrigerator, frigo, réfrigérateur, frigidaire, friji, ثلاجة
+deep freezer, chest freezer > freezer, congélateur
 freezer, congélateur, congélo
 washing machine, machine à laver, lave-linge, غسالة
 dishwasher, dish washer, lave-vaisselle
+gas cooker > stove, cuisinière, gazinière, réchaud
 cooker, stove, cuisinière, gazinière, réchaud, jiko
 hotplate, hot plate, hob, cooktop, plaque de cuisson, plaque chauffante
 burner, feux, brûleur
 oven, four, فرن
-microwave, micro-ondes, microonde
+microwave, micro wave, micro-ondes, microonde
 fryer, friteuse > airfryer
 air fryer, airfryer, friteuse à air, friteuse sans huile
 toaster, grille-pain
@@ -75,21 +87,24 @@ rice cooker, cuiseur à riz
 pressure cooker, cocotte-minute, autocuiseur
 water dispenser, fontaine, distributeur d'eau
 fan, ventilateur, ventilo, brasseur, مروحة
+standing fan, stand fan, ventilateur sur pied
+ceiling, plafond, plafonnier
 air conditioner, air conditioning, aircon, ac, climatiseur, clim, climatisation, split, مكيف
 water heater, chauffe-eau, geyser
 pressing iron, steam iron, dry iron, iron box, fer à repasser, fer à vapeur
 vacuum, vacuum cleaner, hoover, aspirateur
 sewing machine, machine à coudre
 tv, tvs, télé, télévision, téléviseur, تلفاز, تلفزيون
+smart tv, smarttv > android tv, télé smart, téléviseur smart, télévision smart
 remote, remote control, télécommande
 decoder, décodeur
 home theatre, home theater, home cinéma
 soundbar, sound bar, barre de son
-generator, genset, groupe électrogène, générateur
+generator, genset, gen set, groupe électrogène, générateur
 stabilizer, stabiliser, stabilisateur, régulateur
 panel, panneau
 gas, gaz
-gas cylinder, gas bottle, bouteille de gaz, bonbonne de gaz
+gas cylinder, gas bottle, cooking gas, gaz butane, meko, bouteille de gaz, bonbonne de gaz
 torch, torchlight, flashlight, torche
 scale, balance, pèse-personne
 `;

@@ -1,9 +1,11 @@
 export const FASHION_SYNONYMS = `
 clothes, clothing, vêtement, habit, nguo, ملابس
+cloth > clothes, clothing
 outfit, tenue, ensemble
 dress, gown, robe, فستان
 skirt, jupe
 shirt, chemise, قميص > chemisette
+shirt > tshirt
 blouse, chemisier
 t-shirt, tshirt, tee, tee-shirt, teeshirt
 singlet, tank top, débardeur
@@ -24,10 +26,12 @@ underwear, sous-vêtement, lingerie > boxer, caleçon, panties, culotte, briefs
 boxer, caleçon
 panties, knickers, culotte
 =bra, soutien-gorge, brassière
+=bras > =bra, soutien-gorge
 pyjamas, pajamas, nightwear, sleepwear
 socks, chaussettes
 tights, collant
 tie, necktie, cravate
+bow tie, nœud papillon
 scarf, scarves, foulard, écharpe
 veil, hijab, voile, حجاب
 head tie, headwrap, gele, turban
@@ -39,9 +43,9 @@ sleeve, sleeved, manche
 collar, col
 bag, sac, sacoche, حقيبة > handbag, backpack
 handbag, hand bag, sac à main
-backpack, rucksack, sac à dos
+backpack, back pack, rucksack, sac à dos
 school bag, schoolbag, cartable, sac d'école
-wallet, purse, portefeuille, porte-monnaie
+wallet, purse, portefeuille, porte-feuille, porte-monnaie, portemonnaie
 suitcase, luggage, valise
 watch, wristwatch, wrist watch, montre, ساعة
 =glasses, eyeglasses, spectacles, lunettes, نظارات > sunglasses
@@ -54,7 +58,7 @@ bracelet, bangle, gourmette
 ring, bague
 beads, perles
 fabric, cloth, tissu, étoffe > pagne, bazin, ankara, kitenge
-pagne, wax, ankara, kitenge, chitenge, african print, wrapper
+pagne, wax, ankara, kitenge, chitenge, liputa, maputa, african print, wrapper
 kanga, khanga, leso
 kente, kita
 bazin, brocade, shadda
@@ -70,7 +74,8 @@ shoe, chaussure > baskets, sandal, sandale, sneakers, boot, botte, bottine, esca
 shoe, chaussure, soulier, footwear, viatu, حذاء, أحذية
 sneakers, trainers, baskets, tennis, sports shoes, chaussures de sport
 sandal, sandale, sandalette
-slippers, slides, flip flops, claquettes, tongs, tapettes, pantoufles > babouches
+slippers, slides, flip flops, flipflops, claquettes, tongs, tapettes, pantoufles, mapapa,
+  sans confiance > babouches
 boot, botte, bottine
 heels, high heels, talons, escarpins, stilettos
 loafers, moccasins, mocassins

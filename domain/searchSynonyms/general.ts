@@ -25,7 +25,7 @@ gold, golden, doré, dorée > plaqué or, bague or, chaîne or, collier or, brac
 or > gold
 silver, argent, argenté
 new, neuf, neuve, nouveau, nouvelle
-used, second hand, occasion, seconde main, tokunbo, france au revoir
+used, uk used, second hand, occasion, seconde main, tokunbo, france au revoir
 refurbished, renewed, reconditionné
 big, large, grand, grande, gros
 small, petit, petite
@@ -42,6 +42,7 @@ electric, electrical, électrique
 automatic, automatique
 solar, solaire
 wireless, cordless, sans fil
+refill, recharge
 foldable, folding, pliable, pliant, pliante
 waterproof, étanche, imperméable
 wood, wooden, bois
@@ -62,9 +63,13 @@ liquid, liquide
 bottle, bouteille
 box, boîte, carton
 pack, packet, paquet, lot
+sachet, satchet
 pair, paire
 piece, pcs
 dozen, douzaine
+2, two, deux
+3, three, trois
+4, quatre
 gb, go, giga, gig
 tb, tera
 kg, kgs, kilo, kilogram, kilogramme
@@ -72,14 +77,19 @@ g, gr, gram, gramme
 l, lt, ltr, litre, liter
 m, mètre, meter
 w, watt
+v, volt
 inch, pouce
 foot, feet, pied
+foot > football
+football, soccer
 hand, main
 knife, knives, couteau
 jar, bocal, bocaux
 leaf, leaves, feuille
+loaf, loaves
 animal, animaux
 horse, cheval, chevaux
 newspaper, journal, journaux
+travail, travaux
 lens, lenses, objectif
 `;

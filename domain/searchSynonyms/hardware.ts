@@ -1,5 +1,6 @@
 export const HARDWARE_SYNONYMS = `
 cement, ciment, saruji, إسمنت
+sac de ciment, bag of cement > ciment, cement
 concrete, béton
 sand, sable
 gravel, ballast, gravier
@@ -41,7 +42,7 @@ wire, fil
 socket, prise
 switch, interrupteur
 circuit breaker, disjoncteur
-bulb, ampoule
+bulb, light bulb, ampoule
 extension cord, extension cable, power strip, rallonge, multiprise
 ladder, échelle, escabeau
 scaffolding, échafaudage
@@ -72,10 +73,12 @@ gun, pistolet
 tarpaulin, tarp, bâche
 car, voiture, auto, vehicle, véhicule, سيارة
 motorcycle, motorbike, moto, okada, boda boda, pikipiki
+bike > moto, motorbike, motorcycle
+tricycle, keke, tuk tuk
 bicycle, bike, vélo, baiskeli
 truck, lorry, camion
 spare part, pièce détachée, pièce de rechange
-tyre, pneu
+tyre, tire, pneu
 wheel, roue
 rim, jante
 inner tube, chambre à air

@@ -15,12 +15,14 @@ bed, lit, kitanda, سرير
 bunk bed, lit superposé
 cot, crib, berceau
 mattress, matelas, godoro
+orthopaedic, orthopedic, orthopédique
 wardrobe, closet, cupboard, armoire, penderie, placard, خزانة
 chest of drawers, dresser, commode
 drawer, tiroir
 shelf, shelves, étagère
 bookshelf, bookcase, bibliothèque
 seater, places
+seat > seater
 living room, sitting room, parlour, salon
 kitchen, cuisine
 bathroom, salle de bain
@@ -32,19 +34,24 @@ pillow, oreiller
 cushion, coussin
 duvet, quilt, couette
 blanket, couverture
+bedspread, couvre-lit
 bedsheet, bed sheet, drap
 towel, serviette
 mosquito net, moustiquaire
 clock, horloge
 lamp, lampe
+light, lumière, éclairage > lampe, lamp
 chandelier, lustre
 candle, bougie
+incense, encens, thiouraye, bakhour, بخور
 saucepan, cooking pot, marmite, casserole, sufuria
 frying pan, poêle
 plate, assiette
+bowl, bol
 cup, mug, tasse, gobelet
 spoon, cuillère
 fork, fourchette
+pot > marmite, casserole, sufuria
 flask, thermos
 cooler, glacière
 bucket, seau
@@ -54,21 +61,25 @@ dustbin, bin, poubelle
 detergent, washing powder, lessive
 bleach, javel
 toilet paper, toilet roll, papier toilette, papier hygiénique
-charcoal, charbon, makaa
+charcoal, charbon, makaa, makala
 umbrella, parapluie
 toy, jouet
 doll, poupée
 ball, ballon
 book, livre, كتاب
-exercise book, notebook, cahier
+exercise book, notebook, note book, cahier
 pen, stylo
+school supplies, fournitures scolaires
 pencil, crayon
 paper, papier
 stroller, pram, poussette
+feeding bottle, baby bottle, biberon
 house, maison, nyumba, منزل > villa, bungalow, duplex
 apartment, =flat, appartement, appart, appt, شقة
 studio, bedsitter, bedsit, self contain, self contained
 bedroom, bdrm, room, chambre
+bed flat, bed apartment > bedroom flat, bedroom apartment
+bed house > bedroom house
 land, plot, terrain, parcelle, shamba, أرض
 building, immeuble
 warehouse, entrepôt

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Chip, ChipRow, OptionSheet } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -30,10 +30,7 @@ export function FilterBar({ criteria, currency, onChange }: FilterBarProps) {
         label={label}
         isSelected={isSelected}
         trailingIcon="chevron-down"
-        onPress={() => {
-          Keyboard.dismiss();
-          setOpenSheet(sheetName);
-        }}
+        onPress={() => setOpenSheet(sheetName)}
       />
     );
   }
