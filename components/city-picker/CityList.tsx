@@ -35,7 +35,7 @@ export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityL
   const [searchText, setSearchText] = useState('');
   const countedCities = useCities(country.code).data;
 
-  const citiesWithItems = countedCities?.filter((city) => city.item_count > 0) ?? [];
+  const citiesWithItems = countedCities ?? [];
   const itemCounts = new Map(citiesWithItems.map((city) => [city.id, city.item_count]));
   const knownCities: City[] = [
     ...citiesWithItems,

@@ -52,5 +52,14 @@ export default [
   { name: 'item-unavailable', path: '/i/removed' },
   { name: 'store', path: '/s/chez-awa' },
   { name: 'shop-unavailable', path: '/s/closed' },
+  {
+    name: 'startup-failure',
+    async run({ page, openPath }) {
+      await page.addInitScript(
+        `Storage.prototype.getItem = () => { throw new Error('I/O error'); }`,
+      );
+      await openPath('/');
+    },
+  },
   { name: 'not-found', path: '/no/such/page' },
 ] satisfies Scenario[];
