@@ -62,9 +62,13 @@ service cloud.firestore {
       return value is list && value.size() <= 5 && value.join('').size() <= 2500;
     }
 
+    // A trigger's event is limited to 512 KB, so hiding a larger item would leave it listed. `join`
+    // rejects nested values.
     function hasEditTimes(data) {
+      let times = data.field_updated_at;
       return isTime(data.updated_at)
-        && data.field_updated_at is map && data.field_updated_at.size() <= 16;
+        && times is map && times.size() <= 16
+        && times.keys().concat(times.values()).join('').size() <= 800;
     }
 
     // Phones pull by `synced_at`, so it must be the server's time.
@@ -118,16 +122,24 @@ service cloud.firestore {
 
     // Public projections
 
+    // Each returned document is billed, and the caller needs no account.
+    function isPageQuery() {
+      return request.query.limit <= 100;
+    }
+
     match /cities/{cityId} {
-      allow read;
+      allow get;
+      allow list: if isPageQuery();
     }
 
     match /public_stores/{storeId} {
-      allow read;
+      allow get;
+      allow list: if isPageQuery();
     }
 
     match /listings/{itemId} {
-      allow read;
+      allow get;
+      allow list: if isPageQuery();
     }
 
     // Sellers
@@ -397,8 +409,6 @@ service cloud.firestore {
     }
 
     match /notices/{noticeId} {
-      // The server removes old notices, so a device can ask for one that no longer exists.
-      allow get: if request.auth != null && resource == null;
       allow read: if isUser(resource.data.device_id);
       allow update: if isUser(resource.data.device_id)
         && getChangedFields().hasOnly(['read'])

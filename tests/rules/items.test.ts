@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
-import { serverTimestamp, Timestamp } from 'firebase/firestore';
+import { deleteField, serverTimestamp, Timestamp } from 'firebase/firestore';
 
+import { itemInputSchema } from '@/domain/item';
 import * as limits from '@/domain/limits';
 import { CATEGORIES } from '@/domain/taxonomy';
 
@@ -111,6 +112,16 @@ test('the owner can edit a hidden item but not replace it to drop its status', a
 });
 
 test.each([
+  ['setting its status to visible', 'visible'],
+  ['removing its status', deleteField()],
+])('the owner cannot unhide an item by %s', async (_name, moderation_status) => {
+  const path = await createItem(rules.owner);
+  await rules.admin.doc(path).update({ moderation_status: 'hidden' });
+
+  await expectDenied(updateItem(rules.owner, path, { moderation_status }));
+});
+
+test.each([
   ['id', 'other'],
   ['store_id', 'other'],
   ['owner_id', 'other'],
@@ -127,8 +138,18 @@ test.each([
   ['the status active and no photo', { photo_urls: [] }],
   ['a fractional price', { price_minor: 10.5 }],
   ['an unknown category', { category: 'weapons' }],
+  ['a long text as an edit time', { field_updated_at: { name: 'a'.repeat(1000) } }],
+  ['a map as an edit time', { field_updated_at: { name: { text: 'a' } } }],
+  ['a list as an edit time', { field_updated_at: { name: ['a'] } }],
+  ['an edit time under a long key', { field_updated_at: { ['a'.repeat(1000)]: 1 } }],
 ])('an item with %s is denied', async (_name, fields) => {
   await expectDenied(createItem(rules.owner, fields));
+});
+
+test('an edit time for every editable field is allowed', async () => {
+  const editTimes = Object.keys(itemInputSchema.shape).map((field) => [field, Date.now()]);
+
+  await expectAllowed(createItem(rules.owner, { field_updated_at: Object.fromEntries(editTimes) }));
 });
 
 test('every category is allowed', async () => {

@@ -56,6 +56,9 @@ describe.each(NON_OWNERS)('%s', (caller) => {
 
   test("cannot read the owner's notice", () => assertFails(getDoc(reference)));
 
+  test('cannot learn that a notice is missing', () =>
+    assertFails(getDoc(doc(project[caller], `notices/${DEVICE_ID}_missing`))));
+
   test("cannot list the owner's notices", () => assertFails(listOwnerNotices(project[caller])));
 
   test("cannot mark the owner's notice as read", () =>
