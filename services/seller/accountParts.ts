@@ -35,6 +35,11 @@ export async function openAccountParts(
     openReplica({ storage, reportUnreadableData }),
     openPhotoFiles(context, { storage, reportUnreadableData }),
   ]);
+  // Stored, because the next start-up reads neither old pages nor documents behind the cursors.
+  findings.subscribe(({ hasUnreadableData }) => {
+    if (!hasUnreadableData || replica.getMetadata().has_unreadable_data) return;
+    replica.updateMetadata(() => ({ has_unreadable_data: true })).catch(() => undefined);
+  });
   const clock = createServerClock(context, accountId, replica);
   const access = createAccountAccess(context, accountId, replica, {
     onDeleted,

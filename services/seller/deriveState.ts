@@ -55,6 +55,7 @@ export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<
     isSyncing: outbox.isSyncing || uploads.isSyncing,
     hasSyncFailed: outbox.hasFailed || uploads.hasFailed,
     lastSyncedAt: metadata.last_synced_at,
-    hasUnreadableData: hasUnreadableData || outbox.unreadableCount > 0,
+    hasUnreadableData:
+      hasUnreadableData || metadata.has_unreadable_data || outbox.unreadableCount > 0,
   };
 }

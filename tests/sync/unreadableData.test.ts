@@ -28,6 +28,20 @@ test('an unreadable day is reported and kept while new sales are recorded', asyn
   expect(readCorruptValue()).toBe(CORRUPT_TEXT);
 });
 
+test('an unreadable ledger, which start-up does not read, is still reported after a restart', async () => {
+  const { phoneA } = await setUpStore();
+  const credit = { paidMinor: 0, customer: { name: 'Yao', phone: null } };
+  await getValue(phoneA.session.recordSale(buildSaleInput({}, credit)));
+  await phoneA.goOffline();
+  await restartWithCorruptKey(phoneA, /\/ledgers\//);
+  await phoneA.session.loadStatement(Object.keys(phoneA.getState().debts)[0]);
+  await phoneA.session.syncNow();
+
+  await phoneA.restart();
+
+  expect(phoneA.getState().hasUnreadableData).toBe(true);
+});
+
 test('an unreadable operation counts as unsent work at sign-out', async () => {
   const { phoneA } = await setUpStore();
   await phoneA.goOffline();

@@ -28,6 +28,7 @@ const metadataSchema = z.object({
   is_restored: z.boolean(),
   restored_count: z.int(),
   is_suspended: z.boolean(),
+  has_unreadable_data: z.boolean().default(false),
   clock_offset_ms: z.number(),
   /** The server's time when the offset was measured. */
   clock_measured_at: z.number(),
@@ -41,6 +42,7 @@ const INITIAL_METADATA: Metadata = {
   is_restored: false,
   restored_count: 0,
   is_suspended: false,
+  has_unreadable_data: false,
   clock_offset_ms: 0,
   clock_measured_at: 0,
   last_synced_at: null,
