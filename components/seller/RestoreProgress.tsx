@@ -6,7 +6,6 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/money';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
-import type { SellerState } from '@/services/seller/sellerState';
 
 import { Button, StateMessage, Text } from '../ui';
 
@@ -29,24 +28,15 @@ function ProgressBar({ restoredCount, totalCount }: { restoredCount: number; tot
   );
 }
 
-function AccessIssueMessage({ issue }: { issue: NonNullable<SellerState['accessIssue']> }) {
+function SignInRequiredMessage() {
   const { t } = useTranslation();
-  const { config, sellerSession } = useServices();
   return (
     <StateMessage
       icon="key-outline"
-      title={t(`seller.backup.headings.${issue}`)}
-      message={t(`seller.restore.${issue}`, { email: config.supportEmail })}
+      title={t('seller.backup.headings.sign_in_required')}
+      message={t('seller.restore.signInRequired')}
     >
-      {issue === 'sign_in_required' ? (
-        <Button label={t('seller.signIn.againHeader')} onPress={() => router.push('/open-store')} />
-      ) : (
-        <Button
-          label={t('common.retry')}
-          icon="refresh"
-          onPress={() => void sellerSession.syncNow()}
-        />
-      )}
+      <Button label={t('seller.signIn.againHeader')} onPress={() => router.push('/open-store')} />
     </StateMessage>
   );
 }
@@ -57,8 +47,9 @@ export function RestoreProgress() {
   const { sellerSession } = useServices();
   const progress = useSellerState((state) => state.restoreProgress);
   const isPaused = useSellerState((state) => state.hasSyncFailed && !state.isSyncing);
-  const accessIssue = useSellerState((state) => state.accessIssue);
-  if (accessIssue) return <AccessIssueMessage issue={accessIssue} />;
+  // A suspension stops only writes, so it does not interrupt a restore.
+  const isSignInRequired = useSellerState((state) => state.accessIssue === 'sign_in_required');
+  if (isSignInRequired) return <SignInRequiredMessage />;
 
   const activeState = progress
     ? { title: t('seller.restore.progressTitle'), message: t('seller.restore.message') }

@@ -75,6 +75,9 @@ export default [
       await capture('backup');
       await press(t('seller.signIn.againHeader'));
       await capture('sign-in');
+      await removeStorageKeys(context, 'account/');
+      await openPath('/my-store');
+      await capture('restore');
     },
   },
   {
@@ -103,9 +106,6 @@ export default [
       await capture('banner');
       await openPath('/backup');
       await capture('backup');
-      await removeStorageKeys(context, 'account/');
-      await openPath('/my-store');
-      await capture('restore');
     },
   },
   {

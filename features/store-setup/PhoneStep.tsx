@@ -101,7 +101,9 @@ export function PhoneStep({
     return (
       <FormScreen header={header} actions={sendButton}>
         <StepIntro title={t('seller.signIn.phoneTitle')}>
-          {t('seller.signIn.againMessage', { phone: formatPhoneNumber(accountPhone) })}
+          {t('seller.signIn.againMessage', {
+            phone: formatPhoneNumber(accountPhone).replaceAll(' ', '\u00a0'),
+          })}
         </StepIntro>
         {codeRequest.error && <ErrorMessage message={codeRequest.error} />}
       </FormScreen>

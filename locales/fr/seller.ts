@@ -29,9 +29,7 @@ export const seller = {
     progressTitle: 'Votre boutique revient',
     message: 'Vos articles, vos ventes et les dettes de vos clients arrivent sur ce téléphone.',
     progress: '{{restored}} sur {{total}}',
-    suspended:
-      'Elle ne peut pas revenir sur ce téléphone. Écrivez à {{email}} pour savoir pourquoi.',
-    sign_in_required: 'Confirmez votre numéro, et votre boutique revient sur ce téléphone.',
+    signInRequired: 'Confirmez votre numéro, et votre boutique revient sur ce téléphone.',
     pausedTitle: 'On attend le réseau',
     pausedMessage: 'Rien n’est perdu. On reprendra là où on s’est arrêté.',
   },

@@ -42,14 +42,13 @@ test('a new code can be requested once the countdown has ended', async () => {
   expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
 });
 
-test('a restore that a suspension blocks gives the support address', async () => {
-  const { seller, city } = await seedStore();
+test('a suspended seller’s store is still restored', async () => {
+  const { seller, store, city } = await seedStore();
   const phone = await createAppPhone({ city, sellerId: seller.id });
   const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
   await sellerDocument.update({ suspended: true });
 
   await phone.launch('/my-store');
 
-  const { supportEmail } = phone.dependencies.config;
-  expect(await screen.findByText(supportEmail, { exact: false })).toBeOnTheScreen();
+  expect(await screen.findByText(store.name)).toBeOnTheScreen();
 });

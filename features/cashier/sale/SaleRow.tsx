@@ -47,7 +47,7 @@ export function SaleRow({ store, cart, defaultLine, item, onEdit }: SaleRowProps
       >
         <ItemPhoto item={item} />
         <View style={styles.text}>
-          <Text numberOfLines={2}>{name}</Text>
+          <Text numberOfLines={3}>{name}</Text>
           <View style={styles.details}>
             <Amount
               amountMinor={line.unit_minor}
