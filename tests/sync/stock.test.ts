@@ -1,9 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { MAX_SALE_LINE_COUNT } from '@/domain/limits';
 
 import { buildItemInput, buildSaleInput, getValue } from '../support/sellerPhone';
 import { getAmountReceived, isCommit, listBalances, setUpItem, setUpStore } from './support';
+
+const ACTION_INTERVAL_MS = 10;
 
 async function setUpOfflinePhones(stock) {
   const setup = await setUpItem(stock);
@@ -17,8 +20,11 @@ function sellItem({ session }, itemId, qty, fields = {}) {
   return getValue(session.recordSale(buildSaleInput({ item_id: itemId, qty }, fields)));
 }
 
-function recountItem({ session }, itemId, stock) {
-  return getValue(session.updateItem(itemId, { stock }));
+/** Two offline phones order actions only by the clock, so a count gets milliseconds of its own. */
+async function recountItem({ session }, itemId, stock) {
+  await delay(ACTION_INTERVAL_MS);
+  await getValue(session.updateItem(itemId, { stock }));
+  await delay(ACTION_INTERVAL_MS);
 }
 
 /** Syncs the phones in order, then the first again, and resolves to everyone's stock. */
