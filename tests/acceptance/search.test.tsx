@@ -7,7 +7,7 @@ import { getAdminClient } from '@/tests/support/admin';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { createUniqueCity, seedListedItem, seedStore } from '@/tests/support/fixtures';
 import { buildListing, buildPublicStore, writeSearchRecords } from '@/tests/support/searchFixtures';
-import { fill, press } from '@/tests/support/userActions';
+import { fill, press, waitForAbsence } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
 let city;
@@ -166,7 +166,7 @@ test('a recent search can be removed', async () => {
 
   await press('Remove “chemise” from recent searches');
 
-  await waitFor(() => expect(screen.queryByText('Recent searches')).toBeNull());
+  await waitForAbsence('Recent searches');
 });
 
 test('a failed search offers Retry, and does not claim that nothing was found', async () => {
@@ -228,6 +228,7 @@ describe('in a city with more than a page of results', () => {
 
     await press('More shops');
 
-    await waitFor(() => expect(screen.getAllByText(/^Atelier \d/)).toHaveLength(8));
+    // A failed toHaveLength would print the elements, which blocks the request for minutes.
+    await waitFor(() => expect(screen.getAllByText(/^Atelier \d/).length).toBe(8));
   });
 });
