@@ -10,7 +10,7 @@ export const common = {
   share: 'Partager',
   all: 'Tout',
   openStore: 'Ouvrir une boutique',
-  openSettings: 'Ouvrir les réglages du téléphone',
+  openSettings: 'Ouvrir les paramètres du téléphone',
   goHome: 'Aller à l’accueil',
   noLongerAvailable: 'Plus disponible',
   itemCount_one: '{{formattedCount}} article',
@@ -54,7 +54,7 @@ export const common = {
     title: 'Scanner un code-barres',
     instruction: 'Placez le code-barres dans le cadre.',
     deniedTitle: 'Etala n’a pas accès à la caméra',
-    deniedMessage: 'Autorisez la caméra dans les réglages du téléphone pour scanner.',
+    deniedMessage: 'Autorisez la caméra dans les paramètres du téléphone pour scanner.',
     allow: 'Autoriser la caméra',
   },
 };

@@ -67,7 +67,7 @@ export const favourites = {
   block: {
     title: 'Bloquer {{name}} ?',
     message:
-      'Vous ne verrez plus cette boutique ni ses articles, même dans vos favoris. La boutique n’est pas prévenue. Vous pourrez la débloquer dans les réglages.',
+      'Vous ne verrez plus cette boutique ni ses articles, même dans vos favoris. La boutique n’est pas prévenue. Vous pourrez la débloquer dans les paramètres.',
     confirm: 'Bloquer',
     unblock: 'Débloquer',
     unblockNamed: 'Débloquer {{name}}',

@@ -43,7 +43,7 @@ export const items = {
     errors: {
       unreadable: 'Cette image est illisible. Choisissez-en une autre.',
       gallery_denied:
-        'Etala ne peut pas ouvrir votre galerie. Dans les réglages du téléphone, ouvrez Etala et autorisez Photos.',
+        'Etala ne peut pas ouvrir votre galerie. Dans les paramètres du téléphone, ouvrez Etala et autorisez Photos.',
     },
   },
   camera: {

@@ -147,7 +147,7 @@ export const seller = {
   },
   myStore: {
     title: 'Ma boutique',
-    settings: 'Réglages',
+    settings: 'Paramètres',
     shareTitle: 'Montrez tout votre catalogue',
     shareMessage: 'Un lien pour les groupes WhatsApp et Facebook, une affiche pour votre porte.',
     share: 'Partager le catalogue',
@@ -180,7 +180,7 @@ export const seller = {
       sign_in_required:
         'Rien ne part tant que vous n’avez pas confirmé votre numéro. Tout est gardé sur ce téléphone.',
       unreadable:
-        'Elles sont conservées. Pour récupérer votre sauvegarde, déconnectez-vous dans Réglages, puis reconnectez-vous.',
+        'Elles sont conservées. Pour récupérer votre sauvegarde, déconnectez-vous dans Paramètres, puis reconnectez-vous.',
     },
     contents: {
       store: 'Les infos de votre boutique',

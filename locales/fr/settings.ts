@@ -1,5 +1,5 @@
 export const settings = {
-  title: 'Réglages',
+  title: 'Paramètres',
   sections: { preferences: 'Préférences', about: 'Aide et informations', account: 'Votre compte' },
   city: 'Ville',
   language: {
@@ -11,7 +11,7 @@ export const settings = {
   alerts: {
     title: 'Alertes de prix',
     hint: 'Quand le prix d’un favori baisse',
-    blocked: 'Bloquées par le téléphone. Appuyez pour ouvrir ses réglages.',
+    blocked: 'Bloquées par le téléphone. Appuyez pour ouvrir ses paramètres.',
   },
   support: 'Contacter l’assistance',
   terms: 'Conditions d’utilisation',

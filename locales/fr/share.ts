@@ -18,7 +18,7 @@ export const share = {
     failed: 'L’affiche n’a pas pu être créée. Libérez de l’espace et réessayez.',
     deniedTitle: 'Etala n’a pas accès à votre galerie',
     deniedMessage:
-      'Autorisez Etala à ajouter des photos dans les réglages du téléphone. Vous pouvez aussi envoyer l’affiche directement à un imprimeur.',
+      'Autorisez Etala à ajouter des photos dans les paramètres du téléphone. Vous pouvez aussi envoyer l’affiche directement à un imprimeur.',
   },
   unsynced: {
     title: 'Votre boutique n’est pas encore en ligne',

@@ -40,11 +40,11 @@ test('the chosen language survives a restart', async () => {
   const phone = await launchSettings();
   await press(/^Language/);
   await press('Français');
-  await screen.findByText('Réglages');
+  await screen.findByText('Paramètres');
 
   await phone.launch('/settings');
 
-  expect(await screen.findByText('Réglages')).toBeOnTheScreen();
+  expect(await screen.findByText('Paramètres')).toBeOnTheScreen();
 });
 
 test('the chosen language becomes the language of pushes', async () => {
