@@ -104,14 +104,14 @@ export function ItemDetailScreen({
         <PhotoGallery photoUrls={listing.photo_urls} />
         <ItemSummary listing={listing} reportAction={renderReportAction?.(listing)} />
         {renderRelated?.(listing)}
-        <View style={styles.toolbar}>
-          <BackButton />
-          <View style={styles.toolbarActions}>
-            <ShareButton message={t('catalogue.item.shareMessage', messageValues)} />
-            {renderHeaderAction?.(listing)}
-          </View>
-        </View>
       </ScrollView>
+      <View style={styles.toolbar}>
+        <BackButton />
+        <View style={styles.toolbarActions}>
+          <ShareButton message={t('catalogue.item.shareMessage', messageValues)} />
+          {renderHeaderAction?.(listing)}
+        </View>
+      </View>
     </Screen>
   );
 }

@@ -13,8 +13,8 @@ export const common = {
   openSettings: 'Open phone settings',
   goHome: 'Go to Home',
   noLongerAvailable: 'No longer available',
-  itemCount_one: '{{formattedCount}} item',
-  itemCount_other: '{{formattedCount}} items',
+  itemCount_one: '{{formattedCount}}\u00A0item',
+  itemCount_other: '{{formattedCount}}\u00A0items',
   savedResults: 'Showing saved results',
   saveFailed: 'This could not be saved on your phone. Free up some space and try again.',
   offline: {

@@ -13,8 +13,8 @@ export const common = {
   openSettings: 'Ouvrir les paramètres du téléphone',
   goHome: 'Aller à l’accueil',
   noLongerAvailable: 'Plus disponible',
-  itemCount_one: '{{formattedCount}} article',
-  itemCount_other: '{{formattedCount}} articles',
+  itemCount_one: '{{formattedCount}}\u00A0article',
+  itemCount_other: '{{formattedCount}}\u00A0articles',
   savedResults: 'Résultats enregistrés',
   saveFailed: 'Impossible d’enregistrer sur le téléphone. Libérez de la place et réessayez.',
   offline: {

@@ -230,7 +230,9 @@ test('search finds an item whatever its accents', async () => {
   await fill('Find an item', 'ecou');
 
   await findButton(/^Add Écouteurs/);
-  await waitFor(() => expect(screen.queryByRole('button', { name: /^Add Charger/ })).toBeNull());
+  await waitFor(() =>
+    expect(screen.queryAllByRole('button', { name: /^Add Charger/ }).length).toBe(0),
+  );
 });
 
 test('the next sale starts with an empty search', async () => {
