@@ -17,6 +17,7 @@ import { COLLECTIONS } from '@/domain/collections';
 import type { Item } from '@/domain/item';
 import { listingSchema, type Listing } from '@/domain/listing';
 import type { Store } from '@/domain/store';
+import { createTaskQueue } from '@/services/taskQueue';
 
 import { getAdminClient } from './admin';
 import { waitUntil } from './waitUntil';
@@ -66,11 +67,16 @@ export async function seedStore(
   return { seller, store, city };
 }
 
+// A seller's uploads share one rate-limit document, so they run one at a time, as on a phone.
+const runUpload = createTaskQueue();
+
 /** Creates an item, by default active and with one stored photo. */
 export async function seedItem(store: Store, options: Partial<Item> & { projectId?: string } = {}) {
   const { projectId, ...fields } = options;
   const context = createDevServerContext(projectId);
-  const photoUrls = fields.photo_urls ?? [await writePhoto(context, store, await createJpeg())];
+  const photoUrls = fields.photo_urls ?? [
+    await runUpload(async () => writePhoto(context, store, await createJpeg())),
+  ];
   return writeItem(context, store, {
     name: 'Robe wax',
     price_minor: 5000,
