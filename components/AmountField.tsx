@@ -17,7 +17,8 @@ interface AmountFieldProps extends TextFieldProps {
 export function AmountField({ currency, variant = 'title', hint, ...props }: AmountFieldProps) {
   const parsed = parseAmount(props.value, currency);
   const isAmbiguous =
-    'value' in parsed && formatAmountInput(parsed.value, currency) !== props.value;
+    'value' in parsed &&
+    formatAmountInput(parsed.value, currency) !== props.value.replaceAll(' ', '\u00A0');
 
   return (
     <TextField

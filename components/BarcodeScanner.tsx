@@ -1,5 +1,4 @@
 import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera';
-import * as Linking from 'expo-linking';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -8,7 +7,8 @@ import { colors, radius, spacing } from '@/constants/theme';
 import { normalizeBarcode } from '@/domain/barcode';
 import { playLightHaptic } from '@/services/device/haptics';
 
-import { Button, Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
+import { CameraPermissionButtons } from './CameraPermissionButtons';
+import { Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
 
 const BARCODE_TYPES: BarcodeType[] = [
   'ean13',
@@ -63,14 +63,10 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
             title={t('common.scanner.deniedTitle')}
             message={t('common.scanner.deniedMessage')}
           >
-            <Button label={t('common.scanner.allow')} onPress={() => void requestPermission()} />
-            {!permission.canAskAgain && (
-              <Button
-                label={t('common.openSettings')}
-                variant="outline"
-                onPress={() => void Linking.openSettings()}
-              />
-            )}
+            <CameraPermissionButtons
+              canAskAgain={permission.canAskAgain}
+              requestPermission={requestPermission}
+            />
           </StateMessage>
         )}
       </Screen>

@@ -65,7 +65,7 @@ export function ListingGrid({
         </View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={remote.hasMore ? null : <View style={styles.empty}>{emptyState}</View>}
+      ListEmptyComponent={remote.hasMore ? null : <View>{emptyState}</View>}
       ListFooterComponent={<PagingFooter paging={remote} />}
       // By default FlashList would keep newer listings scrolled out of view after a refresh.
       maintainVisibleContentPosition={{ disabled: true }}
@@ -99,7 +99,6 @@ export function ListingGridSkeleton() {
 const styles = StyleSheet.create({
   leftCell: { paddingTop: spacing.lg, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   rightCell: { paddingTop: spacing.lg, paddingLeft: spacing.xs, paddingRight: spacing.lg },
-  empty: { paddingTop: spacing.xxl },
   footer: { gap: spacing.md, padding: spacing.xl },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
   skeletonCell: { width: '50%', gap: spacing.sm },

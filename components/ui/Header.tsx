@@ -63,5 +63,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingHorizontal: spacing.md,
   },
-  title: { flex: 1, marginHorizontal: spacing.xs },
+  title: { flex: 1, margin: spacing.xs },
 });

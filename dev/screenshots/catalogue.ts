@@ -19,7 +19,7 @@ export default [
     name: 'home',
     async run({ t, press, capture }) {
       await capture('all');
-      await press(t('categories.real_estate'));
+      await press(new RegExp(`^${t('categories.real_estate')}$`));
       await capture('large-prices');
       await press(/2.500.000.000/);
       await capture('large-price-item');

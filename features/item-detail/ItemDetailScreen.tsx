@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,6 +17,8 @@ import { useServices } from '@/hooks/useServices';
 
 import { ItemSummary } from './ItemSummary';
 import { PhotoGallery, useGalleryHeight } from './PhotoGallery';
+
+const TOOLBAR_HEIGHT = 60;
 
 function ItemSkeleton() {
   const galleryHeight = useGalleryHeight();
@@ -51,6 +53,8 @@ export function ItemDetailScreen({
   const insets = useSafeAreaInsets();
   const remote = useListing(itemId);
   const listing = remote.data;
+  const galleryHeight = useGalleryHeight();
+  const [isPastGallery, setIsPastGallery] = useState(false);
 
   if (listing === null) {
     return (
@@ -97,6 +101,10 @@ export function ItemDetailScreen({
     <Screen header={header} footer={footer}>
       <ScrollView
         contentContainerStyle={styles.content}
+        scrollEventThrottle={50}
+        onScroll={({ nativeEvent }) =>
+          setIsPastGallery(nativeEvent.contentOffset.y > galleryHeight - TOOLBAR_HEIGHT)
+        }
         refreshControl={
           <RefreshControl refreshing={remote.isRefreshing} onRefresh={remote.refresh} />
         }
@@ -105,7 +113,7 @@ export function ItemDetailScreen({
         <ItemSummary listing={listing} reportAction={renderReportAction?.(listing)} />
         {renderRelated?.(listing)}
       </ScrollView>
-      <View style={styles.toolbar}>
+      <View style={[styles.toolbar, isPastGallery && styles.opaqueToolbar]}>
         <BackButton />
         <View style={styles.toolbarActions}>
           <ShareButton message={t('catalogue.item.shareMessage', messageValues)} />
@@ -121,12 +129,20 @@ const styles = StyleSheet.create({
   content: { paddingBottom: spacing.xl },
   toolbar: {
     position: 'absolute',
-    top: spacing.sm,
-    left: spacing.md,
-    right: spacing.md,
+    width: '100%',
+    top: 0,
+    height: TOOLBAR_HEIGHT,
+    paddingHorizontal: spacing.md,
     flexDirection: 'row',
+    alignItems: 'center',
     justifyContent: 'space-between',
     pointerEvents: 'box-none',
+  },
+  opaqueToolbar: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.divider,
+    backgroundColor: colors.barBackground,
+    pointerEvents: 'auto',
   },
   toolbarActions: { flexDirection: 'row' },
   skeletonLines: { gap: spacing.md, padding: spacing.lg },

@@ -1,9 +1,9 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import * as Linking from 'expo-linking';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { CameraPermissionButtons } from '@/components/CameraPermissionButtons';
 import {
   Button,
   Footer,
@@ -102,17 +102,10 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
               onPress={onOpenGallery}
             />
             {isDenied && (
-              <Button
-                label={t('common.scanner.allow')}
+              <CameraPermissionButtons
+                canAskAgain={permission.canAskAgain}
+                requestPermission={requestPermission}
                 variant="outline"
-                onPress={() => void requestPermission()}
-              />
-            )}
-            {isDenied && !permission.canAskAgain && (
-              <Button
-                label={t('common.openSettings')}
-                variant="link"
-                onPress={() => void Linking.openSettings()}
               />
             )}
           </StateMessage>

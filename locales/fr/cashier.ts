@@ -81,7 +81,7 @@ export const cashier = {
     decrease: 'Un de moins\u00a0: {{name}}',
     editLine: 'Modifier {{name}}',
     paid: 'Payé',
-    creditOrEdit: 'Crédit, avance ou remise',
+    creditOrEdit: 'Crédit ou avance',
     clear: 'Effacer la vente',
     clearTitle: 'Effacer cette vente\u00a0?',
     clearMessage: 'Les articles choisis seront retirés. Rien n’a encore été enregistré.',

@@ -51,7 +51,7 @@ export const common = {
     numberCopied: 'Numéro copié',
   },
   scanner: {
-    title: 'Scanner un code-barres',
+    title: 'Scanner un code',
     instruction: 'Placez le code-barres dans le cadre.',
     deniedTitle: 'Etala n’a pas accès à la caméra',
     deniedMessage: 'Autorisez la caméra dans les paramètres du téléphone pour scanner.',

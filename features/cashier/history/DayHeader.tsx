@@ -22,15 +22,14 @@ export function DayHeader({ dayTotal, today, currency }: DayHeaderProps) {
   const { businessDay, amountReceivedMinor } = dayTotal;
   const relativeDayKey = RELATIVE_DAY_KEYS[countDaysBetween(businessDay, today)];
   const isThisYear = businessDay.slice(0, 4) === today.slice(0, 4);
+  const date = formatBusinessDay(businessDay, language, isThisYear ? 'weekdayDayMonth' : 'full');
 
   return (
     <View accessible role="heading" style={styles.header}>
       {relativeDayKey ? (
         <Text variant="subheading">{t(relativeDayKey)}</Text>
       ) : (
-        <Text variant="bodyBold" style={styles.date}>
-          {formatBusinessDay(businessDay, language, isThisYear ? 'weekdayDayMonth' : 'full')}
-        </Text>
+        <Text variant="bodyBold">{date.charAt(0).toUpperCase() + date.slice(1)}</Text>
       )}
       <View style={styles.total}>
         <Text variant="caption" color="textSecondary">
@@ -53,6 +52,5 @@ const styles = StyleSheet.create({
     paddingTop: spacing.xl,
     paddingBottom: spacing.xs,
   },
-  date: { textTransform: 'capitalize' },
   total: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
 });
