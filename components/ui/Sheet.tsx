@@ -127,6 +127,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flex: 1, marginVertical: spacing.sm },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
 });

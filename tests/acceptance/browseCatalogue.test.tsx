@@ -79,6 +79,20 @@ describe('an unchanged catalogue', () => {
     expect(screen.getByText('Robe wax')).toBeOnTheScreen();
   });
 
+  test('a thumbnail that failed offline loads again when the network returns', async () => {
+    const phone = await launchAtHome(city);
+    phone.setNetwork('offline');
+    await phone.launch();
+    const [photo] = await screen.findAllByTestId('photo');
+    fireEvent(photo, 'error', { nativeEvent: { error: 'offline' } });
+    await waitUntil(() => screen.getAllByTestId('photo').length === 1);
+
+    phone.setNetwork('online');
+
+    await waitForAbsence(SAVED_BANNER);
+    expect(screen.getAllByTestId('photo')).toHaveLength(2);
+  });
+
   test('Item detail opens from a list before any response', async () => {
     const phone = await launchAtHome(city);
     phone.setNetwork('stalled');
