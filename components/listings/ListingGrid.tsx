@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
@@ -11,6 +11,9 @@ import type { Paging, RemoteData } from '@/hooks/useRemoteData';
 
 import { Button, Skeleton, SkeletonBlock, Text } from '../ui';
 import { ListingCard } from './ListingCard';
+
+/** An empty state fills a window of this height, and moves down on a taller one. */
+const SMALL_WINDOW_HEIGHT = 640;
 
 interface ListingGridProps {
   listings: readonly Listing[];
@@ -51,6 +54,7 @@ export function ListingGrid({
   showsStore,
 }: ListingGridProps) {
   const insets = useSafeAreaInsets();
+  const emptyStateOffset = Math.max(0, useWindowDimensions().height - SMALL_WINDOW_HEIGHT) / 3;
   const visibleListings = useUnblockedListings(listings);
 
   return (
@@ -65,7 +69,9 @@ export function ListingGrid({
         </View>
       )}
       ListHeaderComponent={header}
-      ListEmptyComponent={remote.hasMore ? null : <View>{emptyState}</View>}
+      ListEmptyComponent={
+        remote.hasMore ? null : <View style={{ paddingTop: emptyStateOffset }}>{emptyState}</View>
+      }
       ListFooterComponent={<PagingFooter paging={remote} />}
       // By default FlashList would keep newer listings scrolled out of view after a refresh.
       maintainVisibleContentPosition={{ disabled: true }}
