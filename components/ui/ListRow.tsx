@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
 import { colors, spacing, type ColorName } from '@/constants/theme';
 
@@ -7,7 +7,10 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-interface ListRowProps {
+interface ListRowProps extends Pick<
+  AccessibilityProps,
+  'role' | 'aria-checked' | 'accessibilityHint'
+> {
   title: string;
   onPress: () => void;
   subtitle?: string;
@@ -34,9 +37,15 @@ export function ListRow({
   color,
   hasChevron = true,
   accessibilityLabel = [title, subtitle, value].filter(Boolean).join(', '),
+  ...accessibilityProps
 }: ListRowProps) {
   return (
-    <Touchable accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.row}>
+    <Touchable
+      {...accessibilityProps}
+      accessibilityLabel={accessibilityLabel}
+      onPress={onPress}
+      style={styles.row}
+    >
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
         <Text color={color} numberOfLines={2}>
