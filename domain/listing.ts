@@ -1,10 +1,11 @@
 import { z } from 'zod';
 
+import { DAY_MS } from './duration';
 import { BUSINESS_TYPES, CATEGORIES } from './taxonomy';
 
 export const LISTING_PAGE_SIZE = 20;
 
-const RECENT_DROP_DURATION_MS = 14 * 24 * 60 * 60_000;
+const RECENT_DROP_DURATION_MS = 14 * DAY_MS;
 
 export const storeSummarySchema = z.object({
   id: z.string(),

@@ -5,12 +5,11 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { getBusinessDay, getMsUntilNextBusinessDay } from '@/domain/businessDay';
 import { COLLECTIONS } from '@/domain/collections';
 import { deriveCustomerId, type Customer, type CustomerRecord } from '@/domain/customer';
+import { DAY_MS } from '@/domain/duration';
 import type { Item } from '@/domain/item';
 import { calculateSaleTotal, type Payment, type Sale } from '@/domain/sale';
 import type { Store } from '@/domain/store';
 import type { ServerContext } from '@/functions/src/dependencies';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 const CUSTOMERS = {
   mariam: { name: 'Mariam Koné', phone: '+2250700000101' },

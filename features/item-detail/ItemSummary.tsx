@@ -6,12 +6,12 @@ import { StyleSheet, View } from 'react-native';
 
 import { Amount, Avatar, Icon, Text, Touchable } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
+import { DAY_MS } from '@/domain/duration';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
 import { formatAmount } from '@/domain/money';
 import { useLabels } from '@/hooks/useLabels';
 import { useMountTime } from '@/hooks/useMountTime';
 
-const DAY_MS = 24 * 60 * 60_000;
 const DAYS_PER_MONTH = 30;
 
 function describePriceAge(t: TFunction, ageMs: number): string {

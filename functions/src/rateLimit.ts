@@ -2,8 +2,6 @@ import { Timestamp, type Firestore, type Transaction } from 'firebase-admin/fire
 
 import { getDocumentReference } from './collections';
 
-export const DAY_MS = 24 * 60 * 60_000;
-
 export interface RateLimit {
   /** The id of the counter document. */
   key: string;

@@ -1,5 +1,5 @@
 import { writePhoto } from '@/dev/demo/writeRecords';
-import { DAY_MS } from '@/functions/src/rateLimit';
+import { DAY_MS } from '@/domain/duration';
 import { runMaintenance } from '@/functions/src/scheduled/maintenance';
 import { handleStoreWritten } from '@/functions/src/triggers/storeWritten';
 

@@ -1,12 +1,13 @@
 import type { Firestore, Transaction } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
 import { MAX_UPLOADS_PER_DAY } from '@/domain/limits';
 import { buildPhotoUrl } from '@/domain/links';
 import { getMediaPath, getMediaStoreId } from '@/domain/media';
 
 import { getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
-import { consumeRateLimits, DAY_MS } from '../rateLimit';
+import { consumeRateLimits } from '../rateLimit';
 import { isActiveSeller } from '../sellers';
 import { MediaError } from './mediaError';
 

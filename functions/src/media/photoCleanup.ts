@@ -1,8 +1,9 @@
 import { Filter, type DocumentReference, type Firestore } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
+
 import { COLLECTIONS, getDocumentReference } from '../collections';
 import { deleteQueryResults, paginateQuery } from '../pagination';
-import { DAY_MS } from '../rateLimit';
 import { getMediaReference, getStoreMediaPaths } from './mediaStorage';
 
 /** The seller's second phone can be offline with a newer edit that keeps the replaced photo. */

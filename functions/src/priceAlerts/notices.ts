@@ -1,5 +1,6 @@
 import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
 import type { Notice } from '@/domain/engagement';
 import type { Language } from '@/domain/language';
 import type { Listing } from '@/domain/listing';
@@ -9,7 +10,6 @@ import { COLLECTIONS, getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { paginateQuery } from '../pagination';
 import { pushToDevices, type PushContent } from '../push/pushToDevices';
-import { DAY_MS } from '../rateLimit';
 
 const FAVOURITES_PER_PAGE = 500;
 const NOTICE_LIFETIME_MS = 90 * DAY_MS;

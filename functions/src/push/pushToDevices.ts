@@ -1,12 +1,12 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
 import { deviceSchema } from '@/domain/engagement';
 import type { Language } from '@/domain/language';
 
 import { COLLECTIONS, getDocumentReference } from '../collections';
 import type { PushMessage, PushTicket, ServerContext } from '../dependencies';
 import { paginateQuery } from '../pagination';
-import { DAY_MS } from '../rateLimit';
 
 export type PushContent = Omit<PushMessage, 'token'>;
 

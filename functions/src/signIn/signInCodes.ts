@@ -3,6 +3,7 @@ import { randomInt, timingSafeEqual } from 'node:crypto';
 import { Timestamp } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 
+import { DAY_MS } from '@/domain/duration';
 import type { Language } from '@/domain/language';
 import {
   MAX_SIGN_IN_ATTEMPTS,
@@ -16,7 +17,7 @@ import type { RequestCodeRequest, SignInRejection, VerifyCodeRequest } from '@/d
 
 import { getDocumentReference } from '../collections';
 import type { ServerContext, Settings } from '../dependencies';
-import { consumeRateLimits, DAY_MS, type RateLimit } from '../rateLimit';
+import { consumeRateLimits, type RateLimit } from '../rateLimit';
 import { computeKeyedHash } from './keyedHash';
 
 const LIFETIME_MINUTES = SIGN_IN_CODE_LIFETIME_MS / 60_000;

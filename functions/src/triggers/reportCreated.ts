@@ -1,12 +1,13 @@
 import { FieldValue, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
 import { reportSchema, type ReportReason } from '@/domain/engagement';
 import { MAX_COUNTED_REPORTS_PER_DAY, REPORT_COUNT_TO_HIDE } from '@/domain/limits';
 
 import { getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { closeReports, readReportTally, type OpenReport } from '../moderation/reportTally';
-import { consumeRateLimits, DAY_MS, type RateLimit } from '../rateLimit';
+import { consumeRateLimits, type RateLimit } from '../rateLimit';
 
 /**
  * The key holds the report's own UTC day and the counter outlives an event's retries, so a report

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { DAY_MS } from '@/domain/duration';
 import { buildLocalPhotoReference, getLocalPhotoId } from '@/domain/photoReference';
 
 import type { ServiceContext } from '../../serviceContext';
@@ -7,7 +8,7 @@ import { createTaskQueue } from '../../taskQueue';
 import { openTable, type TableStorage } from './recordTable';
 
 /** An unfinished form can refer to a photo for this long. */
-const UNUSED_PHOTO_LIFETIME_MS = 30 * 24 * 60 * 60_000;
+const UNUSED_PHOTO_LIFETIME_MS = 30 * DAY_MS;
 
 const photoRowSchema = z.object({
   id: z.string(),
