@@ -73,6 +73,10 @@ export function isRecount(operation: SellerOperation): operation is OperationOf<
   return operation.type === 'update_item' && operation.changes.stock !== undefined;
 }
 
+export function isStoreEdit(operation: SellerOperation): boolean {
+  return operation.type === 'update_store' || operation.type === 'attach_logo';
+}
+
 function getPhotoReferences(operation: SellerOperation): (string | null | undefined)[] {
   if (operation.type === 'update_item') return operation.changes.photos ?? [];
   return operation.type === 'update_store' ? [operation.changes.logo] : [];

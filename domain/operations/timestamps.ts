@@ -17,12 +17,16 @@ export function getNextTimestamp(
   return Math.max(nowMs, ...readRecords.map((record) => (record?.updated_at ?? 0) + 1));
 }
 
-/** Brings back to `serverNowMs` the times that a phone with a fast clock put in the future. */
+/**
+ * Brings back to `serverNowMs` the times that a phone with a fast clock put in the future. Returns
+ * `operation` itself when its `timestamp`, the latest of its times, is not in the future.
+ */
 export function clampOperation(
   records: SellerRecords,
   operation: SellerOperation,
   serverNowMs: number,
 ): SellerOperation {
+  if (operation.timestamp <= serverNowMs) return operation;
   const latestTimestamp = getNextTimestamp(records, operation, serverNowMs);
   const timestamp = Math.min(operation.timestamp, latestTimestamp);
 

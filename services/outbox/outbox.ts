@@ -14,8 +14,11 @@ export class OperationRejectedError<Code extends string = string> extends Error 
 }
 
 interface OutboxOptions<Operation, Result> extends OutboxLogOptions<Operation, Result> {
-  /** Must be idempotent. Any error but `OperationRejectedError` leaves the outcome unknown. */
-  send(operation: Operation): Promise<Result>;
+  /**
+   * Must be idempotent. Any error but `OperationRejectedError` leaves the outcome unknown.
+   * `replaceOperation` stores the version of the operation that later attempts receive.
+   */
+  send(operation: Operation, replaceOperation: (next: Operation) => Promise<void>): Promise<Result>;
   /** Copies a committed result to the confirmed records. Must be idempotent. */
   saveResult(result: Result): Promise<void>;
   /** Whether `operation` must wait while `earlierOperation` is rejected or waiting. */
@@ -24,8 +27,16 @@ interface OutboxOptions<Operation, Result> extends OutboxLogOptions<Operation, R
   pull?(): Promise<void>;
 }
 
+export interface EntryChange<Operation, Result> {
+  /** A completed entry has left the outbox, after its result was saved. */
+  type: 'appended' | 'updated' | 'completed';
+  entry: OutboxEntry<Operation, Result>;
+}
+
 interface OutboxState<Operation, Result> {
   entries: OutboxEntry<Operation, Result>[];
+  /** How `entries` differs from its previous value. Null after a load or a discard. */
+  lastChange: EntryChange<Operation, Result> | null;
   /** Stored entries that failed validation. They are kept and never sent. */
   unreadableCount: number;
   isSyncing: boolean;
@@ -55,11 +66,13 @@ export function createOutbox<Operation, Result>(
   const runLogTask = createTaskQueue();
   const state = createStore<OutboxState<Operation, Result>>(() => ({
     entries: [],
+    lastChange: null,
     unreadableCount: 0,
     isSyncing: false,
     hasFailed: false,
   }));
   const getEntries = () => state.getState().entries;
+  const findEntryIndex = (id: string) => getEntries().findIndex((entry) => entry.id === id);
 
   let isStopped = false;
   let isPassRequested = false;
@@ -71,7 +84,9 @@ export function createOutbox<Operation, Result>(
   let retryCount = 0;
 
   function replaceEntry(entry: Entry) {
-    state.setState({ entries: getEntries().map((old) => (old.id === entry.id ? entry : old)) });
+    const entries = getEntries().slice();
+    entries[findEntryIndex(entry.id)] = entry;
+    state.setState({ entries, lastChange: { type: 'updated', entry } });
   }
 
   function storeEntry(entry: Entry) {
@@ -81,9 +96,13 @@ export function createOutbox<Operation, Result>(
     });
   }
 
-  function removeEntries(entries: Entry[]) {
-    return log.removeEntries(entries, () =>
-      state.setState({ entries: getEntries().filter((entry) => !entries.includes(entry)) }),
+  function completeEntry(entry: Entry) {
+    return runLogTask(() =>
+      log.removeEntries([entry], () => {
+        const entries = getEntries().slice();
+        entries.splice(findEntryIndex(entry.id), 1);
+        state.setState({ entries, lastChange: { type: 'completed', entry } });
+      }),
     );
   }
 
@@ -92,25 +111,30 @@ export function createOutbox<Operation, Result>(
   }
 
   /** Resolves to false when the server rejects the entry. */
-  async function sendEntry(entry: Entry): Promise<boolean> {
-    const attempts = entry.attempts + 1;
-    let result = entry.result;
+  async function sendEntry(queuedEntry: Entry): Promise<boolean> {
+    let entry = { ...queuedEntry, attempts: queuedEntry.attempts + 1 };
+    async function replaceOperation(operation: Operation) {
+      await storeEntry({ ...entry, operation });
+      entry = { ...entry, operation };
+    }
+
+    let { result } = entry;
     if (result === undefined) {
       try {
-        result = await options.send(entry.operation);
+        result = await options.send(entry.operation, replaceOperation);
       } catch (error) {
         if (!(error instanceof OperationRejectedError)) {
-          replaceEntry({ ...entry, attempts });
+          replaceEntry(entry);
           throw error;
         }
-        await storeEntry({ ...entry, attempts, rejection_code: error.rejectionCode });
+        await storeEntry({ ...entry, rejection_code: error.rejectionCode });
         return false;
       }
       // Stored before it is copied, so that a kill in between never applies the operation twice.
-      await storeEntry({ ...entry, attempts, rejection_code: null, result });
+      await storeEntry({ ...entry, rejection_code: null, result });
     }
     await options.saveResult(result);
-    await runLogTask(() => removeEntries(getEntries().filter(({ id }) => id === entry.id)));
+    await completeEntry(entry);
     if (state.getState().hasFailed) state.setState({ hasFailed: false });
     return true;
   }
@@ -197,9 +221,12 @@ export function createOutbox<Operation, Result>(
 
     async enqueue(id, operation) {
       await runLogTask(async () => {
-        if (getEntries().some((entry) => entry.id === id)) return;
+        if (findEntryIndex(id) >= 0) return;
         const entry = await log.appendEntry(id, operation);
-        state.setState({ entries: [...getEntries(), entry] });
+        state.setState({
+          entries: [...getEntries(), entry],
+          lastChange: { type: 'appended', entry },
+        });
       });
       void requestPass();
     },
@@ -220,7 +247,11 @@ export function createOutbox<Operation, Result>(
             discardedEntries.push(entry);
           }
         }
-        if (discardedEntries.length > 0) await removeEntries(discardedEntries);
+        if (discardedEntries.length === 0) return;
+        await log.removeEntries(discardedEntries, () => {
+          const entries = getEntries().filter((entry) => !discardedEntries.includes(entry));
+          state.setState({ entries, lastChange: null });
+        });
       }),
 
     stop() {

@@ -13,7 +13,7 @@ import { createPhotoUploads } from './remote/photoUploads';
 import { createServerClock } from './remote/serverClock';
 import { createSynchronizer } from './remote/synchronizer';
 import type { DeletionNotice } from './sellerState';
-import { loadLedgersOf, loadRecordsFor } from './sellerView';
+import { loadLedgersOf, loadRecordsFor } from './view/loadRecords';
 
 export type AccountParts = Awaited<ReturnType<typeof openAccountParts>>;
 
@@ -60,10 +60,10 @@ export async function openAccountParts(
     operationSchema: sellerOperationSchema,
     resultSchema: recordChangesSchema,
     dependsOn,
-    saveResult: replica.saveChanges,
+    saveResult: replica.saveResult,
     pull: synchronizer.pull,
-    async send(operation) {
-      const result = await synchronizer.send(operation);
+    async send(operation, replaceOperation) {
+      const result = await synchronizer.send(operation, replaceOperation);
       await loadLedgersOf(replica, result);
       const isStoreAdopted =
         operation.type === 'create_store' && result.stores?.[0]?.id !== operation.store_id;

@@ -4,10 +4,11 @@ import { getNextTimestamp } from '@/domain/operations/timestamps';
 import type { ServiceContext } from '../serviceContext';
 import { createTaskQueue } from '../taskQueue';
 import { openAccountParts } from './accountParts';
-import { deriveRecordState, deriveSyncState } from './deriveState';
+import { derivePendingChanges, deriveSyncState } from './deriveState';
 import { reconcilePhotos } from './reconcilePhotos';
 import type { DeletionNotice, SellerAccount, SellerState } from './sellerState';
-import { buildView, loadRecordsFor } from './sellerView';
+import { loadRecordsFor } from './view/loadRecords';
+import { buildView } from './view/sellerView';
 
 type WithoutIdentity<Operation> = Operation extends unknown
   ? Omit<Operation, 'id' | 'timestamp'>
@@ -42,29 +43,42 @@ export async function openAccountSession(
     listeners.onStateChange(deriveSyncState(parts, view));
   }
 
-  function publishRecords() {
-    view = buildView(replica, getEntries());
-    listeners.onRecordsChange({
-      ...deriveRecordState(parts, view),
+  function publishPendingChanges() {
+    listeners.onStateChange({
       ...deriveSyncState(parts, view),
+      pendingChanges: derivePendingChanges(parts, view),
+    });
+  }
+
+  function publishRecords() {
+    listeners.onRecordsChange({
+      ...view.getDisplayedRecords(),
+      ...deriveSyncState(parts, view),
+      pendingChanges: derivePendingChanges(parts, view),
       account,
     });
     void schedulePhotoSteps();
+  }
+
+  function rebuildView() {
+    view = buildView(replica, getEntries(), view.getDisplayedRecords());
+    publishRecords();
   }
 
   const unsubscribeFunctions = [
     parts.findings.subscribe(publishSyncState),
     replica.state.subscribe((state, previous) => {
       const isStoreChanged = state.metadata.store !== previous.metadata.store;
-      if (isStoreChanged || state.revision !== previous.revision) publishRecords();
-      else publishSyncState();
+      if (isStoreChanged || state.revision !== previous.revision) rebuildView();
+      else publishPendingChanges();
     }),
-    outbox.state.subscribe((state, previous) => {
-      if (state.entries !== previous.entries) publishRecords();
-      else publishSyncState();
+    outbox.state.subscribe(({ entries, lastChange }, previous) => {
+      if (entries === previous.entries) publishSyncState();
+      else if (lastChange && view.tryEntryChange(lastChange)) publishRecords();
+      else rebuildView();
     }),
     uploads.state.subscribe((state, previous) => {
-      publishSyncState();
+      publishPendingChanges();
       if (state.entries.length < previous.entries.length) void schedulePhotoSteps();
     }),
   ];
@@ -97,7 +111,7 @@ export async function openAccountSession(
       await uploads.waitUntilIdle();
       await schedulePhotoSteps();
       await outbox.waitUntilIdle();
-      const usedPhotoIds = view.pendingPhotos.map(({ photoId }) => photoId);
+      const usedPhotoIds = view.listPendingPhotos().map(({ photoId }) => photoId);
       await photoFiles.deleteUnusedPhotos(usedPhotoIds, clock.getNow()).catch(() => undefined);
     },
 

@@ -10,7 +10,6 @@ import { calculateDayTotal, type DayTotal } from '@/domain/salesFigures';
 
 import type { AccountSession } from './accountSession';
 import { loadCustomers } from './actions/customerActions';
-import { overlayLedger } from './sellerView';
 
 /** A page ends with the day that brings it to this many entries. */
 const HISTORY_PAGE_ENTRY_COUNT = 50;
@@ -31,19 +30,22 @@ export interface CustomerStatement {
 
 async function listDays(session: AccountSession): Promise<string[]> {
   const confirmedDays = await session.replica.listDays();
-  const pendingDays = session.getView().pendingRecords.map((record) => record.business_day);
+  const pendingDays = session
+    .getView()
+    .listPendingRecords()
+    .map((record) => record.business_day);
   return [...new Set([...confirmedDays, ...pendingDays])].sort();
 }
 
 /** Resolves to the day's confirmed and pending records, oldest first. */
 async function loadDayRecords(session: AccountSession, day: string): Promise<(Sale | Payment)[]> {
   // Taken before the read too, since an operation can leave the outbox during it.
-  const earlierPendingRecords = session.getView().pendingRecords;
+  const earlierPendingRecords = session.getView().listPendingRecords();
   const confirmedRecords = await session.replica.loadDay(day);
   const records = [
     ...earlierPendingRecords,
     ...confirmedRecords,
-    ...session.getView().pendingRecords,
+    ...session.getView().listPendingRecords(),
   ];
   const dayRecords = records.filter((record) => record.business_day === day);
   return [...new Map(dayRecords.map((record) => [record.id, record])).values()].sort(
@@ -56,7 +58,8 @@ async function loadEntryBuilder(session: AccountSession) {
   const customers = new Map((await loadCustomers(session)).map((known) => [known.id, known]));
   return (record: Sale | Payment): CashierEntry => {
     const customer = record.customer && customers.get(record.customer.id);
-    return toCashierEntry(customer ? { ...record, customer } : record, session.getView().debts);
+    const { debts } = session.getView().getDisplayedRecords();
+    return toCashierEntry(customer ? { ...record, customer } : record, debts);
   };
 }
 
@@ -113,14 +116,9 @@ export async function loadStatement(
 ): Promise<CustomerStatement | null> {
   const knownCustomer = (await loadCustomers(session)).find(({ id }) => id === customerId);
   await session.replica.loadLedger(customerId);
-  const { pendingRecords, debts } = session.getView();
-  const customer = knownCustomer ?? debts[customerId]?.customer;
+  const { getDisplayedRecords, getLedgerEntries } = session.getView();
+  const customer = knownCustomer ?? getDisplayedRecords().debts[customerId]?.customer;
   if (!customer) return null;
-  const entries = buildStatement(
-    overlayLedger(
-      session.replica.getLedgerEntries(customerId),
-      pendingRecords.filter((record) => record.customer?.id === customerId),
-    ),
-  );
+  const entries = buildStatement(getLedgerEntries(customerId));
   return { customer, balanceMinor: entries[0]?.balanceAfterMinor ?? 0, entries };
 }

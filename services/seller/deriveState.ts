@@ -3,27 +3,25 @@ import { getStore } from '@/domain/operations/records';
 import type { AccountParts } from './accountParts';
 import { listPendingChanges, type WaitingPhoto } from './pendingChanges';
 import type { SellerState } from './sellerState';
-import { getDisplayedItems, type SellerView } from './sellerView';
-
-/** The part of the state that is costly to derive, and changes only with `view`. */
-export function deriveRecordState({ replica }: AccountParts, view: SellerView) {
-  return {
-    store: getStore(view.records) ?? null,
-    items: getDisplayedItems(replica, view),
-    sales: Object.fromEntries(view.records.sales),
-    payments: Object.fromEntries(view.records.payments),
-    debts: view.debts,
-  } satisfies Partial<SellerState>;
-}
+import type { SellerView } from './view/sellerView';
 
 function listWaitingPhotos({ photoFiles, uploads }: AccountParts, view: SellerView) {
   const { entries } = uploads.state.getState();
   const rejectionCodes = new Map(entries.map((entry) => [entry.id, entry.rejection_code]));
-  return view.pendingPhotos.flatMap(({ photoId, itemId }): WaitingPhoto[] => {
+  return view.listPendingPhotos().flatMap(({ photoId, itemId }): WaitingPhoto[] => {
     const photo = photoFiles.getPhoto(photoId);
     const rejectionCode = rejectionCodes.get(photoId) ?? null;
     return photo ? [{ photoId, itemId, createdAt: photo.created_at, rejectionCode }] : [];
   });
+}
+
+export function derivePendingChanges(parts: AccountParts, view: SellerView) {
+  return listPendingChanges(
+    view.records,
+    view.listQueuedChanges(),
+    listWaitingPhotos(parts, view),
+    parts.replica.getMetadata().is_suspended,
+  );
 }
 
 export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<SellerState> {
@@ -45,13 +43,7 @@ export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<
           },
     accessIssue: isSignInRequired ? 'sign_in_required' : suspension,
     isStoreSynced: metadata.store !== null,
-    localPhotoUris: parts.photoFiles.listDisplayUris(),
-    pendingChanges: listPendingChanges(
-      view.records,
-      outbox.entries,
-      listWaitingPhotos(parts, view),
-      metadata.is_suspended,
-    ),
+    localPhotoUris: parts.photoFiles.getDisplayUris(),
     isSyncing: outbox.isSyncing || uploads.isSyncing,
     hasSyncFailed: outbox.hasFailed || uploads.hasFailed,
     lastSyncedAt: metadata.last_synced_at,

@@ -2,7 +2,6 @@ import type { SellerOperation } from '@/domain/operations/operation';
 import { getStore, type SellerRecords } from '@/domain/operations/records';
 
 import type { PendingChange, RejectionCode } from './sellerState';
-import type { SellerEntry } from './sellerView';
 
 /** A photo on this phone that an item, or the store when `itemId` is null, is waiting for. */
 export interface WaitingPhoto {
@@ -18,7 +17,7 @@ function getSubject(records: SellerRecords, itemId: string | null): string | nul
   return (itemId === null ? getStore(records) : records.items.get(itemId))?.name ?? null;
 }
 
-function describeOperation(records: SellerRecords, operation: SellerOperation) {
+export function describeOperation(records: SellerRecords, operation: SellerOperation) {
   const itemId = 'item_id' in operation ? operation.item_id : null;
   const details = { itemId, subject: getSubject(records, itemId), amountMinor: null };
   switch (operation.type) {
@@ -47,22 +46,13 @@ function describeOperation(records: SellerRecords, operation: SellerOperation) {
   }
 }
 
-/** Lists one change per action: an item's photos count only once its own operations are sent. */
-export function listPendingChanges(
+/** An item's photos count as one change, and only once its own operations are sent. */
+function listPhotoChanges(
   records: SellerRecords,
-  entries: readonly SellerEntry[],
+  changes: readonly PendingChange[],
   waitingPhotos: readonly WaitingPhoto[],
-  isSuspended: boolean,
 ): PendingChange[] {
-  const getRejectionCode = (code: string | null) =>
-    isSuspended ? 'suspended' : (code as RejectionCode | null);
-  const changes: PendingChange[] = entries.map(({ id, operation, rejection_code }) => ({
-    ...describeOperation(records, operation),
-    id,
-    createdAt: operation.timestamp,
-    rejectionCode: getRejectionCode(rejection_code),
-  }));
-
+  if (waitingPhotos.length === 0) return [];
   const queuedTargets = new Set(
     changes
       .filter((change) => change.itemId !== null || change.type.endsWith('_store'))
@@ -78,8 +68,21 @@ export function listPendingChanges(
       amountMinor: null,
       itemId,
       createdAt,
-      rejectionCode: getRejectionCode(rejectionCode),
+      rejectionCode: rejectionCode as RejectionCode | null,
     });
   }
-  return [...photoChanges.values(), ...changes];
+  return [...photoChanges.values()];
+}
+
+/** Lists one change per action. `queuedChanges` are those of the outbox's entries. */
+export function listPendingChanges(
+  records: SellerRecords,
+  queuedChanges: readonly PendingChange[],
+  waitingPhotos: readonly WaitingPhoto[],
+  isSuspended: boolean,
+): PendingChange[] {
+  const changes = listPhotoChanges(records, queuedChanges, waitingPhotos).concat(queuedChanges);
+  return isSuspended
+    ? changes.map((change) => ({ ...change, rejectionCode: 'suspended' }))
+    : changes;
 }

@@ -1,5 +1,5 @@
 import type { AccountParts } from './accountParts';
-import type { SellerView } from './sellerView';
+import type { SellerView } from './view/sellerView';
 
 /**
  * Queues the next step for each pending photo that this phone holds: its upload, then the
@@ -7,7 +7,7 @@ import type { SellerView } from './sellerView';
  */
 export async function reconcilePhotos(
   { replica, photoFiles, uploads, outbox, clock }: AccountParts,
-  { pendingPhotos }: SellerView,
+  view: SellerView,
 ): Promise<void> {
   // The media function accepts photos only for a store that exists.
   const { store } = replica.getMetadata();
@@ -15,7 +15,7 @@ export async function reconcilePhotos(
 
   const unusedUploadIds = new Set(uploads.state.getState().entries.map((entry) => entry.id));
   const queuedUploadIds = new Set(unusedUploadIds);
-  for (const { photoId: photo_id, itemId } of pendingPhotos) {
+  for (const { photoId: photo_id, itemId } of view.listPendingPhotos()) {
     unusedUploadIds.delete(photo_id);
     const url = photoFiles.getPhoto(photo_id)?.url;
     if (url) {

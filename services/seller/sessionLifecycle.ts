@@ -1,4 +1,3 @@
-import { replaceEqualDeep } from '@tanstack/react-query';
 import { signOut } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
@@ -37,13 +36,8 @@ export function createSessionLifecycle(context: ServiceContext) {
   const signInWithCode = createCodeVerifier(context);
   let session: AccountSession | undefined;
 
-  /** Keeps the identity of every unchanged record, so that only changed rows render again. */
-  function updateState(changes: Partial<SellerState>) {
-    state.setState((current) => replaceEqualDeep(current, { ...current, ...changes }), true);
-  }
-
   function updateRecords(changes: Partial<SellerState>) {
-    updateState({ ...changes, revision: state.getState().revision + 1 });
+    state.setState({ ...changes, revision: state.getState().revision + 1 });
   }
 
   async function closeAccount() {
@@ -55,7 +49,7 @@ export function createSessionLifecycle(context: ServiceContext) {
   async function openAccount(account: SellerAccount) {
     await closeAccount();
     const openedSession: AccountSession = await openAccountSession(context, account, {
-      onStateChange: updateState,
+      onStateChange: state.setState,
       onRecordsChange: updateRecords,
       // If the erasure fails, the next sync or start finds the deletion again.
       onDeleted: (notice) =>
@@ -154,7 +148,7 @@ export function createSessionLifecycle(context: ServiceContext) {
         }).catch(() => ({ errorCode: 'storage_failed' as const })),
       deleteStore: () => requestDeletion('deleteStore', 'store'),
       deleteAccount: () => requestDeletion('deleteAccount', 'account'),
-      dismissDeletionNotice: () => updateState({ deletionNotice: null }),
+      dismissDeletionNotice: () => state.setState({ deletionNotice: null }),
     },
   };
 }

@@ -6,7 +6,7 @@ import { getItemStatus } from '@/domain/item';
 
 import { buildItemInput, buildSaleInput, getValue } from '../support/sellerPhone';
 import { waitUntil } from '../support/waitUntil';
-import { isCommit, setUpItem, setUpStore } from './support';
+import { loseCommitResponses, setUpItem, setUpStore } from './support';
 
 const PHOTO_URL = 'https://etala.example/m/store/photo.jpg';
 
@@ -69,10 +69,28 @@ test('an edit made with a clock a year fast does not lock the item', async () =>
   expect((await readItem(itemId)).price_minor).toBe(3000);
 });
 
+test("a replayed edit from a fast clock does not override another phone's later edit", async () => {
+  const { phoneA, phoneB, itemId, readItem } = await setUpOfflinePhones();
+  const getRealTime = Date.now;
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * 86_400_000);
+  await editAndSync(phoneA, itemId, { price_minor: 2000 });
+  jest.restoreAllMocks();
+  loseCommitResponses(phoneA);
+  await phoneA.session.syncNow();
+  phoneA.phone.network.setMode('offline');
+  await phoneB.goOnline();
+  await editAndSync(phoneB, itemId, { price_minor: 3000 });
+
+  await phoneA.restart();
+  await phoneA.goOnline();
+
+  expect((await readItem(itemId)).price_minor).toBe(3000);
+});
+
 test('a replayed creation does not bring back an item that another phone deleted', async () => {
   const { phoneA, addPhone, readItem } = await setUpStore();
   const itemId = randomUUID();
-  phoneA.phone.network.setMode((request) => (isCommit(request) ? 'response_lost' : 'online'));
+  loseCommitResponses(phoneA);
   await getValue(phoneA.session.createItem(itemId, buildItemInput()));
   await waitUntil(() => phoneA.getState().hasSyncFailed);
   phoneA.phone.network.setMode('offline');

@@ -6,7 +6,7 @@ import { MAX_AMOUNT_MINOR, MAX_QUANTITY, MAX_SALE_LINE_COUNT } from '@/domain/li
 import { createUniqueCity } from '../support/fixtures';
 import { buildSaleInput, getValue } from '../support/sellerPhone';
 import { waitUntil } from '../support/waitUntil';
-import { getAmountReceived, isCommit, setUpItem, setUpStore } from './support';
+import { getAmountReceived, isCommit, loseCommitResponses, setUpItem, setUpStore } from './support';
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -21,7 +21,7 @@ async function expectOneSaleOfTwoUnits({ phoneA, itemId, readItem, readRecords }
 }
 
 async function sellWithLostResponse({ phoneA, itemId }) {
-  phoneA.phone.network.setMode((request) => (isCommit(request) ? 'response_lost' : 'online'));
+  loseCommitResponses(phoneA);
   await getValue(phoneA.session.recordSale(buildSaleInput({ item_id: itemId, qty: 2 })));
   await phoneA.session.syncNow();
 }

@@ -4,7 +4,13 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { MAX_SALE_LINE_COUNT } from '@/domain/limits';
 
 import { buildItemInput, buildSaleInput, getValue } from '../support/sellerPhone';
-import { getAmountReceived, isCommit, listBalances, setUpItem, setUpStore } from './support';
+import {
+  getAmountReceived,
+  loseCommitResponses,
+  listBalances,
+  setUpItem,
+  setUpStore,
+} from './support';
 
 const ACTION_INTERVAL_MS = 10;
 
@@ -42,7 +48,7 @@ test('a cancellation that is replayed reverses stock, takings and debt once', as
   const sale = await sellItem(phoneA, itemId, 3, { paidMinor: 1000, customer });
   await phoneA.session.syncNow();
 
-  phoneA.phone.network.setMode((request) => (isCommit(request) ? 'response_lost' : 'online'));
+  loseCommitResponses(phoneA);
   await getValue(phoneA.session.cancelSale(sale));
   await phoneA.session.syncNow();
   await phoneA.goOnline();

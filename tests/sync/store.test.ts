@@ -46,7 +46,7 @@ test('two stores of the same name that sync together get different slugs', async
 
 test('a store whose creation lost its response keeps its slug', async () => {
   const { phoneA } = await setUpSeller();
-  phoneA.phone.network.setMode((request) => (isCommit(request) ? 'response_lost' : 'online'));
+  loseCommitResponses(phoneA);
   await getValue(phoneA.session.createStore(buildStoreInput()));
   await phoneA.session.syncNow();
 

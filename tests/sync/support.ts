@@ -22,6 +22,10 @@ export function isCommit(request: ProxiedRequest): boolean {
   return request.path.includes(':commit') && !request.body.includes('seller_clocks');
 }
 
+export function loseCommitResponses({ phone }: SellerPhone): void {
+  phone.network.setMode((request) => (isCommit(request) ? 'response_lost' : 'online'));
+}
+
 function createPhoneFactory(seller: { id: string; phone: string }, projectId: string) {
   const mediaStore = createFakeMediaStore();
   return { mediaStore, addPhone: () => createSellerPhone(seller, { projectId, mediaStore }) };

@@ -89,12 +89,12 @@ export async function recordPayment(
   session: AccountSession,
   { id, customerId, amountMinor }: { id: string; customerId: string; amountMinor: number },
 ): Promise<ActionResult<Payment, 'amount_exceeds_balance'>> {
-  const { records, debts } = session.getView();
+  const { records, getDisplayedRecords } = session.getView();
   const existingPayment = records.payments.get(id);
   if (existingPayment) return { value: existingPayment };
   const fields = createRecordFields(session, id);
   if (!fields) return { errorCode: 'no_store' };
-  const debt = debts[customerId];
+  const debt = getDisplayedRecords().debts[customerId];
   if (!debt || amountMinor > debt.balanceMinor) return { errorCode: 'amount_exceeds_balance' };
 
   const payment = { ...fields, customer: debt.customer, amount_minor: amountMinor };

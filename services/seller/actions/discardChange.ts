@@ -8,8 +8,8 @@ import { submitAction, type ActionResult } from './actionResult';
 
 /** Takes a photo off its item. An item left without any photo becomes a draft. */
 async function discardPhoto(session: AccountSession, photoId: string): Promise<ActionResult> {
-  const { records, pendingPhotos } = session.getView();
-  const pendingPhoto = pendingPhotos.find((photo) => photo.photoId === photoId);
+  const { records, listPendingPhotos } = session.getView();
+  const pendingPhoto = listPendingPhotos().find((photo) => photo.photoId === photoId);
   if (!pendingPhoto) return { value: null };
   const item = pendingPhoto.itemId === null ? undefined : getLiveItem(records, pendingPhoto.itemId);
   if (!item) {

@@ -26,7 +26,10 @@ type OpenDebt = z.infer<typeof openDebtSchema>;
 const getOpenDebtKey = (customerId: string) => `open_debts/${customerId}`;
 
 /** Confirmed customers and their ledgers. Opening reads only the open debts. */
-export async function openCustomerLedgers(tableStorage: TableStorage) {
+export async function openCustomerLedgers(
+  tableStorage: TableStorage,
+  onCustomersLoaded: () => void,
+) {
   const { storage, reportUnreadableData } = tableStorage;
   const debtorIndex = await openTable(tableStorage, 'debtor_index', idRowSchema);
   const openDebts = new Map<string, OpenDebt>();
@@ -42,7 +45,9 @@ export async function openCustomerLedgers(tableStorage: TableStorage) {
   );
 
   async function loadCustomers() {
-    customers ??= await openTable(tableStorage, 'customers', customerRecordSchema);
+    if (customers) return customers;
+    customers = await openTable(tableStorage, 'customers', customerRecordSchema);
+    onCustomersLoaded();
     return customers;
   }
 
@@ -73,7 +78,9 @@ export async function openCustomerLedgers(tableStorage: TableStorage) {
     loadCustomers,
     loadLedger,
     listLoadedCustomers: () => customers?.list() ?? [],
-    listOpenDebts: () => [...openDebts.values()],
+    getLoadedCustomer: (customerId: string) => customers?.get(customerId),
+    listDebtorIds: () => [...openDebts.keys()],
+    getDebtor: (customerId: string) => openDebts.get(customerId)?.customer,
 
     /** Returns the whole ledger after `loadLedger`, and its compacted form before. */
     getEntries: (customerId: string) =>

@@ -17,8 +17,13 @@ const dayRowSchema = z.union([saleSchema, paymentSchema]);
 /** Confirmed sales and payments, one table per business day. Only recent days stay in memory. */
 export function createDayTables(tableStorage: TableStorage) {
   const recentTables = new Map<string, RecordTable<Sale | Payment>>();
-  const openDayIndex = () => openTable(tableStorage, 'day_index', idRowSchema);
+  let dayIndex: RecordTable<{ id: string }> | undefined;
   let firstRecentDay: string | undefined;
+
+  async function openDayIndex() {
+    dayIndex ??= await openTable(tableStorage, 'day_index', idRowSchema);
+    return dayIndex;
+  }
 
   async function openDay(day: string) {
     const table =
@@ -29,6 +34,7 @@ export function createDayTables(tableStorage: TableStorage) {
 
   return {
     listRecentRecords: () => [...recentTables.values()].flatMap((table) => table.list()),
+    isRecent: (day: string) => recentTables.has(day),
 
     /** Loads the report's days. A day on each side covers every time zone. */
     async loadRecentDays(nowMs: number) {
@@ -46,16 +52,11 @@ export function createDayTables(tableStorage: TableStorage) {
     listDays: async () => (await openDayIndex()).list().map(({ id }) => id),
 
     async saveRecords(records: readonly (Sale | Payment)[]) {
-      const groups = [...groupRows(records, (record) => record.business_day)];
-      const days = await Promise.all(
-        groups.map(async ([id, rows]) => ({ id, rows, table: await openDay(id) })),
-      );
-      const newDays = days.filter(({ table }) => table.list().length === 0);
+      if (records.length === 0) return;
+      const groups = groupRows(records, (record) => record.business_day);
       // The index comes first, so that no stored day is ever missing from it.
-      if (newDays.length > 0) {
-        await (await openDayIndex()).update(newDays.map(({ id }) => ({ id })));
-      }
-      for (const { table, rows } of days) await table.update(rows);
+      await (await openDayIndex()).update([...groups.keys()].map((id) => ({ id })));
+      for (const [day, rows] of groups) await (await openDay(day)).update(rows);
     },
   };
 }

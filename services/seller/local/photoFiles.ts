@@ -30,9 +30,21 @@ export async function openPhotoFiles(
   const runTask = createTaskQueue();
   const getFileUri = (photoId: string) => fileStore.getUri(getFileName(photoId));
 
+  const listDisplayUris = (): Record<string, string> =>
+    Object.fromEntries(
+      table.list().map(({ id, url }) => [buildLocalPhotoReference(id), url ?? getFileUri(id)]),
+    );
+  let displayUris = listDisplayUris();
+
+  async function updateTable(...changes: Parameters<typeof table.update>) {
+    await table.update(...changes);
+    displayUris = listDisplayUris();
+  }
+
   async function deletePhotos(photoIds: string[]) {
+    if (photoIds.length === 0) return;
     for (const photoId of photoIds) await fileStore.deleteFile(getFileName(photoId));
-    await table.update([], photoIds);
+    await updateTable([], photoIds);
   }
 
   return {
@@ -44,15 +56,12 @@ export async function openPhotoFiles(
       return table.get(getLocalPhotoId(reference) ?? '')?.url ?? reference;
     },
 
-    listDisplayUris: (): Record<string, string> =>
-      Object.fromEntries(
-        table.list().map(({ id, url }) => [buildLocalPhotoReference(id), url ?? getFileUri(id)]),
-      ),
+    getDisplayUris: () => displayUris,
 
     importPhoto: (sourceUri: string, nowMs: number) =>
       runTask(async () => {
         const id = generateUuid();
-        await table.update([{ id, created_at: nowMs, url: null }]);
+        await updateTable([{ id, created_at: nowMs, url: null }]);
         await fileStore.persistFile(sourceUri, getFileName(id));
         return buildLocalPhotoReference(id);
       }),
@@ -60,7 +69,7 @@ export async function openPhotoFiles(
     recordUpload: (photoId: string, url: string) =>
       runTask(async () => {
         const photo = table.get(photoId);
-        if (photo) await table.update([{ ...photo, url }]);
+        if (photo) await updateTable([{ ...photo, url }]);
         await fileStore.deleteFile(getFileName(photoId));
       }),
 

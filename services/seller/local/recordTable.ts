@@ -41,7 +41,13 @@ export async function openTable<Row extends { id: string }>(
     }
   }
 
-  const findPageIndex = (id: string) => pages.findIndex((page) => page?.has(id));
+  const pageIndexes = new Map<string, number>();
+  function indexPage(pageIndex: number) {
+    for (const id of pages[pageIndex]?.keys() ?? []) pageIndexes.set(id, pageIndex);
+  }
+  for (const pageIndex of pages.keys()) indexPage(pageIndex);
+
+  const findPageIndex = (id: string) => pageIndexes.get(id) ?? -1;
   const get = (id: string) => pages[findPageIndex(id)]?.get(id);
 
   async function update(rows: readonly Row[], removedIds: readonly string[] = []) {
@@ -76,6 +82,7 @@ export async function openTable<Row extends { id: string }>(
     for (const [pageIndex, page] of changedPages) {
       await writeVersioned(storage, `${name}/${pageIndex}`, [...page.values()]);
       pages[pageIndex] = page;
+      indexPage(pageIndex);
     }
   }
 

@@ -54,17 +54,17 @@ export type Replica = Awaited<ReturnType<typeof openReplica>>;
 export async function openReplica(tableStorage: TableStorage) {
   const { storage } = tableStorage;
   const runTask = createTaskQueue();
+  const state = createStore(() => ({ metadata: INITIAL_METADATA, revision: 0 }));
+  const getMetadata = () => state.getState().metadata;
+  const incrementRevision = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
   const days = createDayTables(tableStorage);
   const [metadataRead, items, ledgers] = await Promise.all([
     readVersioned(storage, METADATA_KEY, metadataSchema),
     openTable(tableStorage, 'items', itemSchema),
-    openCustomerLedgers(tableStorage),
+    openCustomerLedgers(tableStorage, incrementRevision),
   ]);
   // Unreadable metadata costs only a new restore.
-  const metadata = 'value' in metadataRead ? metadataRead.value : INITIAL_METADATA;
-  const state = createStore(() => ({ metadata, revision: 0 }));
-  const getMetadata = () => state.getState().metadata;
-  const incrementRevision = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  if ('value' in metadataRead) state.setState({ metadata: metadataRead.value });
 
   async function writeMetadata(changes: Partial<Metadata>) {
     const newMetadata = { ...getMetadata(), ...changes };
@@ -85,11 +85,14 @@ export async function openReplica(tableStorage: TableStorage) {
   }
 
   return {
-    /** `revision` grows whenever the records in memory may have changed. */
+    /** `revision` grows whenever the records in memory may have changed, except by `saveResult`. */
     state,
     getMetadata,
     getItem: items.get,
-    listOpenDebts: ledgers.listOpenDebts,
+    getLoadedCustomer: ledgers.getLoadedCustomer,
+    isRecentDay: days.isRecent,
+    listDebtorIds: ledgers.listDebtorIds,
+    getDebtor: ledgers.getDebtor,
     getLedgerEntries: ledgers.getEntries,
 
     listLoadedRecords(): RecordChanges {
@@ -107,6 +110,8 @@ export async function openReplica(tableStorage: TableStorage) {
     /** Idempotent, so an interrupted save is repaired by repeating it. */
     saveChanges: (changes: RecordChanges) =>
       runTask(() => writeChanges(changes).finally(incrementRevision)),
+    /** Like `saveChanges`, for the result of an outbox entry, which the view already shows. */
+    saveResult: (result: RecordChanges) => runTask(() => writeChanges(result)),
     updateMetadata: (getChanges: (current: Metadata) => Partial<Metadata>) =>
       runTask(() => writeMetadata(getChanges(getMetadata()))),
 

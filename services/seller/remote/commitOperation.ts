@@ -12,7 +12,6 @@ import {
   type RecordKind,
   type SellerRecords,
 } from '@/domain/operations/records';
-import { clampOperation } from '@/domain/operations/timestamps';
 import type { Store } from '@/domain/store';
 
 import { OperationRejectedError } from '../../outbox/outbox';
@@ -62,7 +61,6 @@ function writeChanges(scope: TransactionScope, records: SellerRecords, changes: 
 async function createStore(
   scope: TransactionScope,
   operation: OperationOf<'create_store'>,
-  nowMs: number,
 ): Promise<RecordChanges> {
   const { records, freeSlug } = await readStoreClaims(scope, operation);
   const existingStore = getStore(records);
@@ -71,8 +69,7 @@ async function createStore(
 
   const { firestore, transaction } = scope;
   const { store_id, owner_id } = operation;
-  const claimedOperation = clampOperation(records, { ...operation, slug: freeSlug }, nowMs);
-  const changes = applyOperation(records, claimedOperation);
+  const changes = applyOperation(records, { ...operation, slug: freeSlug });
   writeChanges(scope, records, changes);
   transaction.set(doc(firestore, COLLECTIONS.storeOwners, owner_id), { store_id });
   transaction.set(doc(firestore, COLLECTIONS.storeSlugs, freeSlug), { store_id, owner_id });
@@ -83,9 +80,8 @@ async function changeRecords(
   scope: TransactionScope,
   operation: SellerOperation,
   store: Store,
-  nowMs: number,
 ): Promise<RecordChanges> {
-  const records = await readOperationRecords(scope, operation, nowMs);
+  const records = await readOperationRecords(scope, operation);
   const isItemEdit = 'item_id' in operation && operation.type !== 'create_item';
   if (isItemEdit && !records.items.has(operation.item_id)) {
     throw new OperationRejectedError<RejectionCode>('item_missing');
@@ -94,10 +90,7 @@ async function changeRecords(
     ...records,
     stores: new Map([[store.id, getStore(records) ?? store]]),
   };
-  const changes = applyOperation(
-    recordsWithStore,
-    clampOperation(recordsWithStore, operation, nowMs),
-  );
+  const changes = applyOperation(recordsWithStore, operation);
   writeChanges(scope, records, changes);
   // The unchanged records are returned too: after a lost response they hold the outcome.
   return { ...listRecords(mergeChanges(records, changes)), stock_adjustments: [] };
@@ -108,7 +101,6 @@ export async function commitOperation(
   { sellerClient: { firestore }, connectivity }: ServiceContext,
   operation: SellerOperation,
   store: Store | null,
-  nowMs: number,
 ): Promise<RecordChanges> {
   let isAbandoned = false;
 
@@ -116,10 +108,10 @@ export async function commitOperation(
     let changes: RecordChanges;
     if (operation.type === 'create_store') {
       const scope = { firestore, transaction, storeId: operation.store_id };
-      changes = await createStore(scope, operation, nowMs);
+      changes = await createStore(scope, operation);
     } else if (store) {
       const scope = { firestore, transaction, storeId: store.id };
-      changes = await changeRecords(scope, operation, store, nowMs);
+      changes = await changeRecords(scope, operation, store);
     } else {
       throw new OperationRejectedError<RejectionCode>('permission_denied');
     }

@@ -1,7 +1,8 @@
 import { getDoc } from 'firebase/firestore/lite';
 
-import type { SellerOperation } from '@/domain/operations/operation';
-import type { RecordChanges } from '@/domain/operations/records';
+import { getReadIds, type SellerOperation } from '@/domain/operations/operation';
+import { createRecords, type RecordChanges } from '@/domain/operations/records';
+import { clampOperation } from '@/domain/operations/timestamps';
 import type { Store } from '@/domain/store';
 
 import { OperationRejectedError } from '../../outbox/outbox';
@@ -16,6 +17,8 @@ import type { ServerClock } from './serverClock';
 
 const MAX_CLOCK_AGE_TO_SEND_MS = 10 * 60_000;
 const MAX_CLOCK_AGE_TO_PULL_MS = 60_000;
+
+type ReplaceOperation = (operation: SellerOperation) => Promise<void>;
 
 interface SynchronizerOptions {
   context: ServiceContext;
@@ -49,18 +52,38 @@ export function createSynchronizer(options: SynchronizerOptions) {
     if (replica.getMetadata().is_suspended) throw new Error('the seller is suspended');
   }
 
-  async function prepareAndCommit(operation: SellerOperation): Promise<RecordChanges> {
+  function getConfirmedRecords(operation: SellerOperation) {
+    const { store } = replica.getMetadata();
+    const readIds = getReadIds(operation);
+    return createRecords({
+      stores: store ? [store] : [],
+      items: readIds.items.flatMap((id) => replica.getItem(id) ?? []),
+      customers: readIds.customers.flatMap((id) => replica.getLoadedCustomer(id) ?? []),
+    });
+  }
+
+  async function prepareAndCommit(operation: SellerOperation, replaceOperation: ReplaceOperation) {
     if (replica.getMetadata().is_suspended) await access.checkAccount();
     assertNotSuspended();
     await clock.measureOffset(MAX_CLOCK_AGE_TO_SEND_MS);
     const needsStore = operation.type !== 'create_store';
     const store = replica.getMetadata().store ?? (needsStore ? await pullStore() : null);
-    return commitOperation(context, operation, store, clock.createTimestamp());
+    const clampedOperation = clampOperation(
+      getConfirmedRecords(operation),
+      operation,
+      clock.createTimestamp(),
+    );
+    // Stored first, because a replay clamped to a later time would override the edits made since.
+    if (clampedOperation !== operation) await replaceOperation(clampedOperation);
+    return commitOperation(context, clampedOperation, store);
   }
 
-  async function send(operation: SellerOperation): Promise<RecordChanges> {
+  async function send(
+    operation: SellerOperation,
+    replaceOperation: ReplaceOperation,
+  ): Promise<RecordChanges> {
     try {
-      return await access.runAsAccount(() => prepareAndCommit(operation));
+      return await access.runAsAccount(() => prepareAndCommit(operation, replaceOperation));
     } catch (error) {
       assertNotSuspended();
       if (hasErrorCode(error, 'permission-denied')) {

@@ -11,6 +11,7 @@ import { COLLECTIONS } from '@/domain/collections';
 import {
   getReadIds,
   isRecount,
+  isStoreEdit,
   type OperationOf,
   type SellerOperation,
 } from '@/domain/operations/operation';
@@ -56,8 +57,7 @@ async function readRecords(
 async function readMovementsAfter(
   scope: TransactionScope,
   records: SellerRecords,
-  { item_id }: OperationOf<'update_item'>,
-  countedAt: number,
+  { item_id, timestamp: countedAt }: OperationOf<'update_item'>,
 ) {
   async function findLaterRecords<Kind extends RecordKind>(kind: Kind, timeField: string) {
     const collection = getCollection(scope.firestore, kind, scope.storeId);
@@ -83,15 +83,11 @@ async function readMovementsAfter(
 export async function readOperationRecords(
   scope: TransactionScope,
   operation: SellerOperation,
-  nowMs: number,
 ): Promise<SellerRecords> {
   const records = createRecords();
-  const isStoreEdit = operation.type === 'update_store' || operation.type === 'attach_logo';
-  const stores = isStoreEdit ? [scope.storeId] : [];
+  const stores = isStoreEdit(operation) ? [scope.storeId] : [];
   await readRecords(scope, records, { ...getReadIds(operation), stores });
-  if (isRecount(operation)) {
-    await readMovementsAfter(scope, records, operation, Math.min(operation.timestamp, nowMs));
-  }
+  if (isRecount(operation)) await readMovementsAfter(scope, records, operation);
   return records;
 }
 

@@ -4,7 +4,7 @@ import { setTimeout as delay } from 'node:timers/promises';
 import fc from 'fast-check';
 
 import { createIsolatedProject } from '../../support/admin';
-import { isCommit, setUpItem } from '../support';
+import { loseCommitResponses, setUpItem } from '../support';
 import { expectConvergence, expectNoDoubleCount } from './invariants';
 import { scheduleArbitrary } from './schedule';
 import { addModelItem, createModel, INITIAL_STOCK, USER_STEPS } from './userSteps';
@@ -47,10 +47,7 @@ const FAULT_STEPS = {
     let requestCount = 0;
     sellerPhone.phone.network.setMode(() => modes[requestCount++ % modes.length]);
   },
-  lose_commit_responses: ({ sellerPhone }) =>
-    sellerPhone.phone.network.setMode((request) =>
-      isCommit(request) ? 'response_lost' : 'online',
-    ),
+  lose_commit_responses: ({ sellerPhone }) => loseCommitResponses(sellerPhone),
   expire_requests: ({ sellerPhone }) => sellerPhone.expireRequests(),
   set_clock: (device, { errorMs }) => void (device.clockErrorMs = errorMs),
   fill_disk: (device, { writeCount }) => failWritesAfter(device, writeCount),
