@@ -11,19 +11,18 @@ import { writeContactSheets } from '../screenshots/support/contactSheet';
 import { launchChromium } from '../screenshots/support/launchChromium';
 import { runScenario } from '../screenshots/support/runScenario';
 import type { Scenario } from '../screenshots/support/scenario';
+import { DEFAULT_SCREEN, SCREENS } from '../screenshots/support/screens';
 import { startPreview } from '../screenshots/support/startPreview';
+import type { Picture } from '../screenshots/support/stateCapture';
 import { runScript } from './cleanup';
 import { loadDefaultExport } from './loadDefaultExport';
 
 const SCENARIO_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/screenshots');
-const LARGE_TEXT_SCALE = 1.3;
 
 const optionsSchema = z.object({
-  width: z.coerce.number().int().min(240).default(360),
-  height: z.coerce.number().int().min(240).default(740),
-  language: z.enum(LANGUAGES).default('en'),
-  'large-text': z.boolean().default(false),
-  sheet: z.boolean().default(false),
+  screen: z.enum(SCREENS.map(({ name }) => name)).optional(),
+  language: z.enum(LANGUAGES).optional(),
+  matrix: z.boolean().default(false),
   reseed: z.boolean().default(false),
 });
 
@@ -42,54 +41,50 @@ function loadScenarios(nameFilters: string[]): Scenario[] {
     );
 }
 
+/** Prints each defect of a variant once, with the first state that has it. */
+function printDefects(pictures: Picture[]): void {
+  const printedLines = new Set<string>();
+  for (const { stateName, variantName, defects } of pictures) {
+    for (const { kind, text } of defects) {
+      const line = `(${variantName}) ${kind}: ${text}`;
+      if (!printedLines.has(line)) console.error(`${stateName} ${line}`);
+      printedLines.add(line);
+    }
+  }
+}
+
 runScript(async () => {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
     options: {
-      width: { type: 'string' },
-      height: { type: 'string' },
+      screen: { type: 'string' },
       language: { type: 'string' },
-      'large-text': { type: 'boolean' },
-      sheet: { type: 'boolean' },
+      matrix: { type: 'boolean' },
       reseed: { type: 'boolean' },
     },
   });
-  const {
-    width,
-    height,
-    language,
-    'large-text': hasLargeText,
-    sheet,
-    reseed,
-  } = optionsSchema.parse(values);
+  const { screen, language, matrix, reseed } = optionsSchema.parse(values);
   const scenarios = loadScenarios(positionals);
   if (scenarios.length === 0)
     throw new Error(`no scenario name contains "${positionals.join('" or "')}"`);
 
-  const variantName = `${language}-${width}${hasLargeText ? '-large-text' : ''}`;
-  const options = {
-    previewUrl: await startPreview(reseed),
-    outputDirectory: path.join(ROOT_DIRECTORY, 'screenshots', variantName),
-    viewport: { width, height },
-    language,
-    textScale: hasLargeText ? LARGE_TEXT_SCALE : 1,
-  };
+  const screenName = screen ?? DEFAULT_SCREEN.name;
+  const screens = matrix && !screen ? SCREENS : SCREENS.filter(({ name }) => name === screenName);
+  const languages = matrix && !language ? LANGUAGES : [language ?? 'en'];
+  const previewUrl = await startPreview(reseed);
   const browser = await launchChromium();
   const results = [];
   for (const scenario of scenarios) {
-    const result = await runScenario(browser, scenario, options);
-    console.log(result.picturePaths.join('\n'));
-    results.push(result);
+    console.log(scenario.name);
+    for (const language of languages) {
+      const result = await runScenario(browser, scenario, { previewUrl, language, screens });
+      printDefects(result.pictures);
+      results.push(result);
+    }
   }
 
-  if (sheet) {
-    const picturePaths = results.flatMap((result) => result.picturePaths);
-    const sheetPaths = await writeContactSheets(
-      picturePaths,
-      options.viewport,
-      options.outputDirectory,
-    );
-    console.log(sheetPaths.join('\n'));
-  }
-  return results.some(({ hasFailed }) => hasFailed) ? 1 : 0;
+  const pictures = results.flatMap((result) => result.pictures);
+  console.log((await writeContactSheets(pictures, screens.length * languages.length)).join('\n'));
+  const hasDefect = pictures.some(({ defects }) => defects.length > 0);
+  return hasDefect || results.some(({ hasFailed }) => hasFailed) ? 1 : 0;
 });
