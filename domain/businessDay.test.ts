@@ -7,8 +7,7 @@ import {
   getLocalTime,
   getMsUntilNextBusinessDay,
 } from './businessDay';
-
-const HOUR_MS = 3_600_000;
+import { HOUR_MS } from './duration';
 
 test.each([
   ['2027-03-01T21:30:00Z', 'Africa/Nairobi', '2027-03-02'],

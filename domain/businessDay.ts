@@ -1,8 +1,7 @@
-import { DAY_MS } from './duration';
+import { DAY_MS, MINUTE_MS } from './duration';
 
 // A business day is a calendar date in the store's time zone, written as YYYY-MM-DD.
 
-const MINUTE_MS = 60_000;
 /** An upper bound on a day's length, which a daylight saving change extends. */
 const MAX_DAY_MINUTES = 27 * 60;
 

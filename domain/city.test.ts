@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 
 import { getBusinessDay } from './businessDay';
-import { createCity, getBundledCities, parseCityName } from './city';
+import { createCity, getBundledCities } from './city';
+import { parseCityName } from './cityName';
 import { COUNTRIES } from './country';
 
 const ALL_CITIES = COUNTRIES.flatMap((country) => getBundledCities(country.code));

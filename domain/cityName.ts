@@ -1,6 +1,6 @@
 import { MAX_NAME_LENGTH } from './limits';
 import type { ParseResult } from './parseResult';
-import { foldText, normalizeTypedText } from './typedText';
+import { foldCaseAndAccents, normalizeTypedText } from './typedText';
 
 export type CityNameErrorCode = 'empty' | 'invalid_name' | 'too_long';
 
@@ -29,7 +29,7 @@ const SYMBOL_PATTERN = /[^0-9a-z\u00c0-\u1fff\u2d30-\ud7ff\uf900-\ufdff\ufe70-\u
  * spaces and punctuation. City ids are derived from it, so its output must never change.
  */
 export function normalizeCityName(name: string): string {
-  return foldText(normalizeTypedText(name))
+  return foldCaseAndAccents(normalizeTypedText(name))
     .replace(/^st(e?)[ .-]/, 'saint$1')
     .replace(/[æœßøłđðıħɛɔ]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
     .replace(PUNCTUATION_PATTERN, '');

@@ -1,8 +1,8 @@
 import { CURRENCY_CODES, getCurrency } from './currency';
-import { foldText } from './typedText';
+import { foldCaseAndAccents } from './typedText';
 
 function foldMarker(text: string): string {
-  return foldText(text).replace(/[ .:]/g, '');
+  return foldCaseAndAccents(text).replace(/[ .:]/g, '');
 }
 
 function listMarkers(text: string): string[] {

@@ -21,3 +21,8 @@ export function buildPhotoUrl(publicBaseUrl: string, mediaPath: string): string 
 export function getThumbnailUrl(photoUrl: string): string {
   return photoUrl.replace(/^(https?:.+)\.jpg$/, '$1.webp');
 }
+
+/** Shortens a link for display: "etala.example/s/chez-awa". */
+export function removeUrlScheme(url: string): string {
+  return url.replace(/^https?:\/\//, '');
+}

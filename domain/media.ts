@@ -19,6 +19,16 @@ export const mediaRejectionSchema = z.object({
 });
 export type MediaErrorCode = z.infer<typeof mediaRejectionSchema>['errorCode'];
 
+/** The `media` function rejects a request. The function throws it, and so does its client. */
+export class MediaRejectedError extends Error {
+  readonly errorCode: MediaErrorCode;
+
+  constructor(errorCode: MediaErrorCode, message: string) {
+    super(message);
+    this.errorCode = errorCode;
+  }
+}
+
 const MEDIA_PATH_PATTERN = /^([A-Za-z0-9-]{1,64})\/[A-Za-z0-9-]{1,64}$/;
 
 /** Returns the store id in `<storeId>/<photoId>`, or null when `mediaPath` has another form. */

@@ -134,3 +134,8 @@ export function formatAmount(amountMinor: number | bigint, currency: string): st
   const prefix = /[a-z.]$/i.test(symbol) && symbol.length > 1 ? symbol + NO_BREAK_SPACE : symbol;
   return amountMinor < 0 ? `-${prefix}${number.slice(1)}` : prefix + number;
 }
+
+/** Formats an amount in major units as machines read it: "12500", "58.99". */
+export function formatDecimalAmount(amountMinor: number, currency: string): string {
+  return formatAmountInput(amountMinor, currency).replace(/\s/g, '').replace(',', '.');
+}

@@ -117,6 +117,11 @@ export function formatPhoneNumber(phoneNumber: string): string {
   return parsedNumber?.number === phoneNumber ? parsedNumber.formatInternational() : phoneNumber;
 }
 
+/** `formatPhoneNumber` with no-break spaces, for a number inside a sentence. */
+export function formatNoBreakPhoneNumber(phoneNumber: string): string {
+  return formatPhoneNumber(phoneNumber).replaceAll(' ', '\u00a0');
+}
+
 /** Returns "+225" for "CI", and null for a territory without a calling code. */
 export function getCallingCode(countryCode: string): string | null {
   return isSupportedCountry(countryCode) ? `+${getCountryCallingCode(countryCode)}` : null;

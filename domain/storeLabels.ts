@@ -1,3 +1,6 @@
+import { MAX_COUNTED_ITEMS } from './limits';
+import { formatCount } from './money';
+
 /** Returns the first letters of the first two words of `name`, for a store without a logo. */
 export function getInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
@@ -15,4 +18,9 @@ export function formatStoreSubtitle(
   cityName: string,
 ): string {
   return `${businessTypeLabel} · ${[district, cityName].filter(Boolean).join(', ')}`;
+}
+
+/** Formats "48", or "10 000+" at the cap of the server's count. */
+export function formatCappedItemCount(itemCount: number): string {
+  return formatCount(itemCount) + (itemCount >= MAX_COUNTED_ITEMS ? '+' : '');
 }

@@ -20,7 +20,7 @@ export function normalizeTypedText(text: string): string {
 }
 
 /** Lower-cases `text` and removes its combining accents. */
-export function foldText(text: string): string {
+export function foldCaseAndAccents(text: string): string {
   return text
     .toLowerCase()
     .normalize('NFD')

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 import type { FavouriteKind } from '@/domain/savedFavourite';
 import type { BuyerRecords } from '@/services/buyer/records';
 
-import { useRefresh } from './useRemoteData';
+import { useRefresh } from './useRefresh';
 import { useServices } from './useServices';
 
 const buyerKeys = {

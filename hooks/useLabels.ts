@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { MAX_COUNTED_ITEMS } from '@/domain/limits';
 import type { StoreSummary } from '@/domain/listing';
-import { formatCount } from '@/domain/money';
-import { formatStoreSubtitle } from '@/domain/storeLabels';
+import { formatCappedItemCount, formatStoreSubtitle } from '@/domain/storeLabels';
 
 /** Translated phrases that several screens share. */
 export function useLabels() {
@@ -11,8 +9,7 @@ export function useLabels() {
   return {
     /** "48 items", or "10 000+ items" at the server's counting cap. */
     formatItemCount(count: number): string {
-      const formattedCount = `${formatCount(count)}${count >= MAX_COUNTED_ITEMS ? '+' : ''}`;
-      return t('common.itemCount', { count, formattedCount });
+      return t('common.itemCount', { count, formattedCount: formatCappedItemCount(count) });
     },
     /** "Tailor · Cocody, Abidjan". */
     describeStore(store: Pick<StoreSummary, 'business_type' | 'district'>, cityName: string) {

@@ -14,10 +14,3 @@ export function usePreferences<Selection>(selector: (state: Preferences) => Sele
 export function useLanguage(): Language {
   return useTranslation().i18n.language === 'fr' ? 'fr' : 'en';
 }
-
-export function useUnblockedListings<Entry extends { store: { id: string } }>(
-  listings: readonly Entry[],
-): Entry[] {
-  const blockedStores = usePreferences((state) => state.blockedStores);
-  return listings.filter(({ store }) => !blockedStores.some(({ id }) => id === store.id));
-}

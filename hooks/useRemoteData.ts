@@ -6,11 +6,12 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useCallback } from 'react';
 import { z } from 'zod';
 
 import { hasAtMostOnePage } from '@/state/queryClient';
 
+import { useRefresh } from './useRefresh';
 import { useServices } from './useServices';
 
 export interface RemoteData<Data> {
@@ -63,15 +64,6 @@ function useRefetchOnScreenFocus(queryKey: QueryKey): void {
       );
     }, [queryClient, queryHash]),
   );
-}
-
-export function useRefresh(refetch: () => Promise<unknown>) {
-  const [isRefreshing, setIsRefreshing] = useState(false);
-  function refresh() {
-    setIsRefreshing(true);
-    void refetch().finally(() => setIsRefreshing(false));
-  }
-  return { isRefreshing, refresh };
 }
 
 interface RemoteDataOptions<Data> {

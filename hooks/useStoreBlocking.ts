@@ -1,4 +1,4 @@
-import type { StoreSummary } from '@/domain/listing';
+import type { Listing, PublicStore, StoreSummary } from '@/domain/listing';
 
 import { usePreferences } from './usePreferences';
 import { useServices } from './useServices';
@@ -21,4 +21,14 @@ export function useStoreBlocking() {
       preferences.setState({ blockedStores: listOtherStores(storeId) });
     },
   };
+}
+
+export function useUnblockedListings(listings: readonly Listing[]): Listing[] {
+  const { isBlocked } = useStoreBlocking();
+  return listings.filter(({ store }) => !isBlocked(store.id));
+}
+
+export function useUnblockedStores(stores: readonly PublicStore[]): PublicStore[] {
+  const { isBlocked } = useStoreBlocking();
+  return stores.filter(({ id }) => !isBlocked(id));
 }

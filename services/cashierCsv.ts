@@ -5,7 +5,7 @@ import { getLocalTime } from '@/domain/businessDay';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { Language } from '@/domain/language';
 import { getOldestUnpaidDay, type CashierEntry, type Debt } from '@/domain/ledger';
-import { formatAmountInput } from '@/domain/money';
+import { formatDecimalAmount } from '@/domain/money';
 import { formatPhoneNumber } from '@/domain/phone';
 import type { Store } from '@/domain/store';
 
@@ -56,9 +56,8 @@ type DebtColumn = (typeof DEBT_COLUMNS)[number];
 
 /** `amountMinor` must not be negative, because a leading minus sign is escaped as a formula. */
 function formatAmountCell(amountMinor: number, { store, language }: CsvContext): string {
-  return formatAmountInput(amountMinor, store.currency)
-    .replace(/\s/g, '')
-    .replace(/[.,]/, DIALECTS[language].decimalSeparator);
+  const { decimalSeparator } = DIALECTS[language];
+  return formatDecimalAmount(amountMinor, store.currency).replace('.', decimalSeparator);
 }
 
 /** "(+225) 07 01 23 45 67" stays text, whereas "+225…" is read as a formula or a number. */

@@ -1,6 +1,8 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+import { hasErrorCode } from './firebase/errorCode';
+
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 // Firestore Lite reports a failed fetch as `unknown`, and the Functions SDK as `internal`.
 const NETWORK_ERROR_CODES = [
@@ -16,9 +18,7 @@ const NETWORK_ERROR_CODES = [
 export class NetworkError extends Error {}
 
 export function isNetworkError(error: unknown): boolean {
-  if (error instanceof NetworkError) return true;
-  const code = (error as { code?: unknown } | null)?.code;
-  return typeof code === 'string' && NETWORK_ERROR_CODES.includes(code);
+  return error instanceof NetworkError || hasErrorCode(error, ...NETWORK_ERROR_CODES);
 }
 
 /**

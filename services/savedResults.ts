@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { KeyValueStorage } from './dependencies';
 import { createTaskQueue } from './taskQueue';
-import { readVersioned, writeVersioned } from './versionedStorage';
+import { readVersionedOrNull, writeVersioned } from './versionedStorage';
 
 const MAX_RESULTS_PER_GROUP = 30;
 
@@ -25,15 +25,10 @@ export function createSavedResults(storage: KeyValueStorage): SavedResults {
   // Writes run one at a time, because each one rewrites the index.
   const enqueueWrite = createTaskQueue();
 
-  async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
-    const result = await readVersioned(storage, key, schema);
-    return 'value' in result ? result.value : null;
-  }
-
   async function writeAndEvict(resultKey: ResultKey, value: unknown) {
     const key = getStorageKey(resultKey);
     const indexKey = `results/${resultKey.group}`;
-    const previousKeys = (await readValue(indexKey, z.array(z.string()))) ?? [];
+    const previousKeys = (await readVersionedOrNull(storage, indexKey, z.array(z.string()))) ?? [];
     const keys = [...new Set([key, ...previousKeys])];
     const evictedKeys = keys.splice(MAX_RESULTS_PER_GROUP);
     if (evictedKeys.length > 0) await storage.multiRemove(evictedKeys);
@@ -42,7 +37,8 @@ export function createSavedResults(storage: KeyValueStorage): SavedResults {
   }
 
   return {
-    read: (key, schema) => readValue(getStorageKey(key), schema).catch(() => null),
+    read: (key, schema) =>
+      readVersionedOrNull(storage, getStorageKey(key), schema).catch(() => null),
     write: (key, value) => enqueueWrite(() => writeAndEvict(key, value)).catch(() => undefined),
   };
 }

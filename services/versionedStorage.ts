@@ -24,6 +24,16 @@ export async function readVersioned<Value>(
   }
 }
 
+/** `readVersioned` for a value that can be rebuilt: a missing or unreadable one is null. */
+export async function readVersionedOrNull<Value>(
+  storage: ValueStorage,
+  key: string,
+  schema: z.ZodType<Value>,
+): Promise<Value | null> {
+  const result = await readVersioned(storage, key, schema);
+  return 'value' in result ? result.value : null;
+}
+
 export function writeVersioned(storage: ValueStorage, key: string, value: unknown): Promise<void> {
   return storage.setItem(key, JSON.stringify({ version: STORAGE_FORMAT_VERSION, value }));
 }

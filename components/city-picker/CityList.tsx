@@ -5,14 +5,8 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '@/constants/theme';
-import {
-  citySchema,
-  createCity,
-  getBundledCities,
-  normalizeCityName,
-  parseCityName,
-  type City,
-} from '@/domain/city';
+import { citySchema, createCity, getBundledCities, type City } from '@/domain/city';
+import { normalizeCityName, parseCityName } from '@/domain/cityName';
 import type { Country } from '@/domain/country';
 import { useCities } from '@/hooks/useCatalogue';
 import { useLabels } from '@/hooks/useLabels';

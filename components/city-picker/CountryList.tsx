@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { normalizeCityName } from '@/domain/city';
+import { normalizeCityName } from '@/domain/cityName';
 import { COUNTRIES, type Country } from '@/domain/country';
 import type { Language } from '@/domain/language';
 import { useLanguage } from '@/hooks/usePreferences';

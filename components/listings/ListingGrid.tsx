@@ -6,8 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
-import { useUnblockedListings } from '@/hooks/usePreferences';
 import type { Paging, RemoteData } from '@/hooks/useRemoteData';
+import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
 import { Button, Skeleton, SkeletonBlock, Text } from '../ui';
 import { ListingCard } from './ListingCard';

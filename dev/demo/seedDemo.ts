@@ -1,6 +1,7 @@
 import { createCity } from '@/domain/city';
 import { COLLECTIONS } from '@/domain/collections';
 import { getCurrency } from '@/domain/currency';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@/domain/duration';
 import type { Item } from '@/domain/item';
 import type { Store } from '@/domain/store';
 import type { ServerContext } from '@/functions/src/dependencies';
@@ -14,9 +15,8 @@ import { renderPicture } from './renderPicture';
 import { seedCashier } from './seedCashier';
 import { updateRecord, writeItem, writePhoto, writeSeller, writeStore } from './writeRecords';
 
-const HOUR_MS = 60 * 60_000;
-const STORE_AGE_MS = 60 * 24 * HOUR_MS;
-const PROJECTION_TIMEOUT_MS = 10 * 60_000;
+const STORE_AGE_MS = 60 * DAY_MS;
+const PROJECTION_TIMEOUT_MS = 10 * MINUTE_MS;
 const CASHIER_STORE_SLUG = 'chez-awa';
 const COMPLETION_MARKER_PATH = 'dev_state/demo';
 

@@ -5,7 +5,7 @@ import { ListingCard } from '@/components/listings/ListingCard';
 import { Banner, Skeleton, SkeletonBlock, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
-import { useUnblockedListings } from '@/hooks/usePreferences';
+import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
 import { SectionTitle } from './SectionTitle';
 import { useSimilarListings } from './useSearchQueries';

@@ -10,13 +10,13 @@ import type { City } from '@/domain/city';
 import type { Listing } from '@/domain/listing';
 import { summarizePrices } from '@/domain/priceSummary';
 import type { SearchCriteria, SearchResponse } from '@/domain/searchRequest';
-import { useUnblockedListings } from '@/hooks/usePreferences';
+import { useUnblockedListings, useUnblockedStores } from '@/hooks/useStoreBlocking';
 
 import { NO_FILTERS, hasFilters } from './criteria';
 import { PriceSummaryPanel } from './PriceSummaryPanel';
 import { addRecentSearch, useRecentSearchStore } from './recentSearches';
 import { SectionTitle } from './SectionTitle';
-import { StoreResults, useUnblockedStores } from './StoreResults';
+import { StoreResults } from './StoreResults';
 import { useSearchPages } from './useSearchQueries';
 
 interface SearchResultsProps {

@@ -5,16 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { Avatar, Banner, Button, ListRow } from '@/components/ui';
 import type { PublicStore } from '@/domain/listing';
 import { useLabels } from '@/hooks/useLabels';
-import { useUnblockedListings } from '@/hooks/usePreferences';
+import { useUnblockedStores } from '@/hooks/useStoreBlocking';
 
 import { SectionTitle } from './SectionTitle';
 import { useFurtherStorePages, type StoreQuery } from './useSearchQueries';
 
 const COLLAPSED_STORE_COUNT = 2;
-
-export function useUnblockedStores(stores: PublicStore[]): PublicStore[] {
-  return useUnblockedListings(stores.map((store) => ({ store }))).map(({ store }) => store);
-}
 
 function StoreRows({ stores }: { stores: PublicStore[] }) {
   const { describeStore, formatItemCount } = useLabels();

@@ -20,8 +20,7 @@ export function LossLine({ icon, text }: { icon: IconName; text: string }) {
 export function StoreLosses({ store }: { store: Store }) {
   const { t } = useTranslation();
   const itemCount = useSellerState((state) => Object.keys(state.items).length);
-  const { debts, outstandingBalanceMinor } = useDebts();
-  const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
+  const { debtorCount, outstandingBalanceMinor } = useDebts();
 
   return (
     <>

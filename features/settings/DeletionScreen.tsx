@@ -18,7 +18,7 @@ import {
   useToast,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { formatPhoneNumber } from '@/domain/phone';
+import { formatNoBreakPhoneNumber } from '@/domain/phone';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
 
@@ -99,7 +99,7 @@ export function DeletionScreen({ scope }: { scope: DeletionScope }) {
           <LossLine
             icon="person-outline"
             text={t('settings.deletion.losses.account', {
-              phone: formatPhoneNumber(account.phone).replaceAll(' ', '\u00A0'),
+              phone: formatNoBreakPhoneNumber(account.phone),
             })}
           />
         )}

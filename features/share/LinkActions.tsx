@@ -5,6 +5,7 @@ import { Share, StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable, useToast } from '@/components/ui';
 import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { removeUrlScheme } from '@/domain/links';
 import { openWhatsApp } from '@/services/device/whatsapp';
 
 interface ShareTargetProps {
@@ -33,7 +34,7 @@ function ShareTarget({ label, icon, shareLink }: ShareTargetProps) {
 export function LinkActions({ storeName, storeUrl }: { storeName: string; storeUrl: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
-  const displayedLink = storeUrl.replace(/^https?:\/\//, '');
+  const displayedLink = removeUrlScheme(storeUrl);
   const message = t('share.message', { store: storeName, url: storeUrl });
 
   function copyLink() {

@@ -10,7 +10,7 @@ import { spacing } from '@/constants/theme';
 import type { PublicStore } from '@/domain/listing';
 import type { Category } from '@/domain/taxonomy';
 import { useListings } from '@/hooks/useCatalogue';
-import { usePreferences } from '@/hooks/usePreferences';
+import { useStoreBlocking } from '@/hooks/useStoreBlocking';
 
 interface StoreCatalogueProps {
   store: PublicStore;
@@ -23,9 +23,7 @@ export function StoreCatalogue({ store, profile, onRefresh }: StoreCatalogueProp
   const { t } = useTranslation();
   const [category, setCategory] = useState<Category | null>(null);
   const remote = useListings({ storeId: store.id, category });
-  const isBlocked = usePreferences((state) =>
-    state.blockedStores.some(({ id }) => id === store.id),
-  );
+  const isBlocked = useStoreBlocking().isBlocked(store.id);
 
   function refresh() {
     onRefresh();

@@ -12,7 +12,7 @@ import {
 } from '@/components/ui';
 import { findCountry } from '@/domain/country';
 import {
-  formatPhoneNumber,
+  formatNoBreakPhoneNumber,
   getCallingCode,
   normalizePhoneNumber,
   type PhoneErrorCode,
@@ -102,7 +102,7 @@ export function PhoneStep({
       <FormScreen header={header} actions={sendButton}>
         <StepIntro title={t('seller.signIn.phoneTitle')}>
           {t('seller.signIn.againMessage', {
-            phone: formatPhoneNumber(accountPhone).replaceAll(' ', '\u00a0'),
+            phone: formatNoBreakPhoneNumber(accountPhone),
           })}
         </StepIntro>
         {codeRequest.error && <ErrorMessage message={codeRequest.error} />}

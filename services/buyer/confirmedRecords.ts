@@ -6,7 +6,7 @@ import { savedFavouriteSchema } from '@/domain/savedFavourite';
 
 import type { KeyValueStorage } from '../dependencies';
 import { createTaskQueue } from '../taskQueue';
-import { readVersioned, writeVersioned } from '../versionedStorage';
+import { readVersionedOrNull, writeVersioned } from '../versionedStorage';
 import type { BuyerRecords } from './records';
 
 const FAVOURITE_KEY_PREFIX = 'buyer/favourites/';
@@ -25,18 +25,13 @@ interface ConfirmedState extends BuyerRecords {
 }
 
 async function readConfirmedState(storage: KeyValueStorage): Promise<ConfirmedState> {
-  async function readValue<Value>(key: string, schema: z.ZodType<Value>) {
-    const result = await readVersioned(storage, key, schema);
-    return 'value' in result ? result.value : null;
-  }
-
   const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(FAVOURITE_KEY_PREFIX));
   const [favourites, deviceId, device, reportedItemIds, notices] = await Promise.all([
-    Promise.all(keys.map((key) => readValue(key, savedFavouriteSchema))),
-    readValue(SINGLE_KEYS.deviceId, z.string()),
-    readValue(SINGLE_KEYS.device, deviceSchema),
-    readValue(SINGLE_KEYS.reportedItemIds, z.array(z.string())),
-    readValue(SINGLE_KEYS.notices, z.array(noticeSchema)),
+    Promise.all(keys.map((key) => readVersionedOrNull(storage, key, savedFavouriteSchema))),
+    readVersionedOrNull(storage, SINGLE_KEYS.deviceId, z.string()),
+    readVersionedOrNull(storage, SINGLE_KEYS.device, deviceSchema),
+    readVersionedOrNull(storage, SINGLE_KEYS.reportedItemIds, z.array(z.string())),
+    readVersionedOrNull(storage, SINGLE_KEYS.notices, z.array(noticeSchema)),
   ]);
   return {
     favourites: Object.fromEntries(

@@ -7,7 +7,7 @@ import type { Language } from '@/domain/language';
 import type { PushPermission } from '../pushClient';
 import type { ServiceContext } from '../serviceContext';
 import { createTaskQueue } from '../taskQueue';
-import { readVersioned, writeVersioned } from '../versionedStorage';
+import { readVersionedOrNull, writeVersioned } from '../versionedStorage';
 import type { BuyerRecords } from './records';
 
 const CHOICE_KEY = 'buyer/alert-choice';
@@ -48,9 +48,9 @@ export async function loadPriceAlerts(
   { storage, pushClient }: ServiceContext,
   { getRecords, getLanguage, registerDevice }: PriceAlertOptions,
 ): Promise<PriceAlerts> {
-  const storedChoice = await readVersioned(storage, CHOICE_KEY, choiceSchema);
+  const storedChoice = await readVersionedOrNull(storage, CHOICE_KEY, choiceSchema);
   const state = createStore<PriceAlertState>(() => ({
-    choice: 'value' in storedChoice ? storedChoice.value : 'unasked',
+    choice: storedChoice ?? 'unasked',
     permission: null,
   }));
   const runRegistrationTask = createTaskQueue();

@@ -1,23 +1,13 @@
 import {
   getMediaPath,
+  MediaRejectedError,
   mediaRejectionSchema,
   uploadResponseSchema,
-  type MediaErrorCode,
 } from '@/domain/media';
 
 import { NetworkError } from '../connectivity';
 import type { AppConfig, FileStore, MediaStore } from '../dependencies';
 import type { FirebaseClient } from '../firebase/firebaseClient';
-
-/** The `media` function received the request and rejected it. */
-export class MediaRejectedError extends Error {
-  readonly errorCode: MediaErrorCode;
-
-  constructor(errorCode: MediaErrorCode, message: string) {
-    super(message);
-    this.errorCode = errorCode;
-  }
-}
 
 /** The production MediaStore. Callers apply the timeout, through `connectivity.runRequest`. */
 export function createHttpMediaStore(

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '@/dev/fakes/fakeMediaStore';
-import { MediaRejectedError } from '@/services/media/httpMediaStore';
+import { MediaRejectedError } from '@/domain/media';
 import { fillItemForm, launchSeller } from '@/tests/support/sellerActions';
 import { fill, press } from '@/tests/support/userActions';
 

@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
 import { buildMediaPath, buildPhotoUrl } from '@/domain/links';
+import { MediaRejectedError } from '@/domain/media';
 import { readPhoto } from '@/functions/src/media/mediaStorage';
 import { NetworkError } from '@/services/connectivity';
-import { MediaRejectedError } from '@/services/media/httpMediaStore';
 
 import { getAdminClient } from '../support/admin';
 import { createJpeg, seedStore } from '../support/fixtures';

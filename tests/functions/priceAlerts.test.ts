@@ -1,11 +1,10 @@
+import { DAY_MS, HOUR_MS } from '@/domain/duration';
 import { noticeSchema } from '@/domain/engagement';
 import { formatAmount } from '@/domain/money';
 import { runMaintenance } from '@/functions/src/scheduled/maintenance';
 import { handleItemWritten } from '@/functions/src/triggers/itemWritten';
 
 import { createServerWithListing } from './testServer';
-
-const HOUR_MS = 3_600_000;
 
 async function createServerWithFavourite() {
   const { server, store, item } = await createServerWithListing();
@@ -34,7 +33,7 @@ describe('notices', () => {
     const { server, item } = await createServerWithFavourite();
     await server.updateItem(item, { price_minor: 8000 });
     const [notice] = await server.readCollection('notices');
-    expect(notice.expires_at.toMillis() - notice.created_at).toBe(90 * 24 * HOUR_MS);
+    expect(notice.expires_at.toMillis() - notice.created_at).toBe(90 * DAY_MS);
   });
 
   test('a rise gives a history row and no notice', async () => {

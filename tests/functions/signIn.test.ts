@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 
+import { DAY_MS, MINUTE_MS } from '@/domain/duration';
 import { requestCode, verifyCode } from '@/functions/src/callable/signIn';
 
 import { buildCallableRequest, createTestServer } from './testServer';
@@ -7,7 +8,6 @@ import { buildCallableRequest, createTestServer } from './testServer';
 jest.mock('firebase-functions/logger');
 
 const PHONE = '+2250701234567';
-const MINUTE_MS = 60_000;
 
 function createSignInServer(settings = {}) {
   const server = createTestServer(settings);
@@ -84,7 +84,7 @@ describe('requestCode', () => {
       await server.advanceTime(MINUTE_MS);
     }
     await expectRejection(server.sendCode(), 'too_many_codes');
-    await server.advanceTime(24 * 60 * MINUTE_MS);
+    await server.advanceTime(DAY_MS);
     await server.sendCode();
     expect(server.smsMessages).toHaveLength(11);
   });

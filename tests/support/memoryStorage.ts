@@ -13,7 +13,7 @@ export interface MemoryStorage extends KeyValueStorage {
 
 /** An in-memory AsyncStorage with Android's limit on the size of one value. */
 export function createMemoryStorage(values = new Map<string, string>()): MemoryStorage {
-  function readValue(key: string): string | null {
+  async function getItem(key: string): Promise<string | null> {
     const value = values.get(key) ?? null;
     storage.readByteCount += Buffer.byteLength(value ?? '');
     return value;
@@ -23,9 +23,8 @@ export function createMemoryStorage(values = new Map<string, string>()): MemoryS
     values,
     readByteCount: 0,
     onBeforeWrite: null,
-    getItem: async (key) => readValue(key),
+    getItem,
     getAllKeys: async () => [...values.keys()],
-    multiGet: async (keys) => keys.map((key) => [key, readValue(key)] as const),
     async setItem(key, value) {
       storage.onBeforeWrite?.(key);
       const byteCount = Buffer.byteLength(value);

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 
 import { addDays } from '@/domain/businessDay';
+import { DAY_MS } from '@/domain/duration';
 import { normalizePhoneNumber } from '@/domain/phone';
 
 import { buildSaleInput, getValue } from '../support/sellerPhone';
 import { getAmountReceived, listBalances, setUpStore } from './support';
 
-const DAY_MS = 86_400_000;
 const YAO = { name: 'Yao', phone: null };
 
 afterEach(() => jest.restoreAllMocks());

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { FieldValue } from 'firebase-admin/firestore';
 
+import { DAY_MS } from '@/domain/duration';
 import { getItemStatus } from '@/domain/item';
 
 import { buildItemInput, buildSaleInput, getValue } from '../support/sellerPhone';
@@ -58,7 +59,7 @@ test('edits of different fields on two phones are both kept', async () => {
 test('an edit made with a clock a year fast does not lock the item', async () => {
   const { phoneA, phoneB, itemId, readItem } = await setUpOfflinePhones();
   const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * 86_400_000);
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * DAY_MS);
   await editAndSync(phoneA, itemId, { price_minor: 2000 });
   jest.restoreAllMocks();
   await phoneA.goOnline();

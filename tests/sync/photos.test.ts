@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
+import { DAY_MS } from '@/domain/duration';
 import { getItemPhotos } from '@/domain/item';
-import { MediaRejectedError } from '@/services/media/httpMediaStore';
+import { MediaRejectedError } from '@/domain/media';
 
 import { buildItemInput, buildSaleInput, getValue } from '../support/sellerPhone';
 import { waitUntil } from '../support/waitUntil';
@@ -148,7 +149,7 @@ test('a photo that no item uses is deleted after 30 days', async () => {
   await phoneA.goOffline();
   expect(phoneA.phone.fileStore.files.size).toBe(1);
 
-  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31 * 86_400_000);
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 31 * DAY_MS);
   await phoneA.session.syncNow();
 
   expect(phoneA.phone.fileStore.files.size).toBe(0);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { getBusinessDay } from '@/domain/businessDay';
+import { DAY_MS } from '@/domain/duration';
 import { MAX_AMOUNT_MINOR, MAX_QUANTITY, MAX_SALE_LINE_COUNT } from '@/domain/limits';
 
 import { createUniqueCity } from '../support/fixtures';
@@ -149,7 +150,7 @@ test('a sale made with a clock a year fast is stored on the day that it syncs', 
   const { phoneA, store, readRecords } = await setUpStore();
   await phoneA.goOffline();
   const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * 86_400_000);
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * DAY_MS);
   await getValue(phoneA.session.recordSale(buildSaleInput({ unit_minor: 900 })));
 
   await phoneA.goOnline();

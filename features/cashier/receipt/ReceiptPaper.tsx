@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Badge, Text } from '@/components/ui';
 import { colors, radius, spacing, type TextVariant } from '@/constants/theme';
+import { removeUrlScheme } from '@/domain/links';
 
 import { AmountRow } from '../shared/AmountRow';
 import { formatUnitPrice, type ReceiptContent, type ReceiptFigure } from './receiptContent';
@@ -73,7 +74,7 @@ export function ReceiptPaper({ content }: { content: ReceiptContent }) {
       })}
       {content.storeUrl && (
         <Text variant="caption" color="textSecondary" align="center" style={styles.link}>
-          {content.storeUrl.replace(/^https?:\/\//, '')}
+          {removeUrlScheme(content.storeUrl)}
         </Text>
       )}
       <PerforatedEdge />

@@ -1,10 +1,9 @@
 import type { Request } from 'firebase-functions/https';
 
-import { getMediaStoreId, type MediaErrorCode } from '@/domain/media';
+import { getMediaStoreId, MediaRejectedError, type MediaErrorCode } from '@/domain/media';
 
 import type { ServerContext } from '../dependencies';
 import { encodePhoto } from '../media/encodePhoto';
-import { MediaError } from '../media/mediaError';
 import { savePhoto, verifyMediaOwner } from '../media/mediaStorage';
 import { deleteUnusedPhotos } from '../media/photoCleanup';
 
@@ -24,14 +23,20 @@ const HTTP_STATUSES: Record<MediaErrorCode, number> = {
 async function authenticateSeller({ auth }: ServerContext, authorization = ''): Promise<string> {
   const token = await auth.verifyIdToken(authorization.replace(/^Bearer /, '')).catch(() => null);
   if (token?.seller === true) return token.uid;
-  throw new MediaError('unauthenticated', 'Authorization must hold the ID token of a seller');
+  throw new MediaRejectedError(
+    'unauthenticated',
+    'Authorization must hold the ID token of a seller',
+  );
 }
 
 async function executeRequest(context: ServerContext, request: MediaRequest): Promise<object> {
   const { firestore } = context;
   const mediaPath = request.path.slice(1);
   if (!['POST', 'DELETE'].includes(request.method) || !getMediaStoreId(mediaPath)) {
-    throw new MediaError('invalid_request', 'expected POST or DELETE of /<storeId>/<photoId>');
+    throw new MediaRejectedError(
+      'invalid_request',
+      'expected POST or DELETE of /<storeId>/<photoId>',
+    );
   }
   const sellerId = await authenticateSeller(context, request.headers.authorization);
   await verifyMediaOwner(firestore, firestore, sellerId, mediaPath);
@@ -52,7 +57,7 @@ export async function handleMediaRequest(
   try {
     return { status: 200, body: await executeRequest(context, request) };
   } catch (error) {
-    if (!(error instanceof MediaError)) throw error;
+    if (!(error instanceof MediaRejectedError)) throw error;
     const { errorCode, message } = error;
     return { status: HTTP_STATUSES[errorCode], body: { errorCode, message } };
   }

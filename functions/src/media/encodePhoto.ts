@@ -1,8 +1,8 @@
 import sharp from 'sharp';
 
 import { MAX_PHOTO_EDGE_PX, MAX_UPLOAD_BYTES, TARGET_PHOTO_BYTES } from '@/domain/limits';
+import { MediaRejectedError } from '@/domain/media';
 
-import { MediaError } from './mediaError';
 import type { EncodedPhoto } from './mediaStorage';
 
 const THUMBNAIL_EDGE_PX = 320;
@@ -11,26 +11,26 @@ const JPEG_QUALITIES = [80, 70, 55, 40, 25, 10];
 const JPEG_SIGNATURE = Buffer.from([0xff, 0xd8, 0xff]);
 
 function rejectUndecodable(cause: Error): never {
-  throw new MediaError('not_an_image', `body is not a decodable JPEG: ${cause.message}`);
+  throw new MediaRejectedError('not_an_image', `body is not a decodable JPEG: ${cause.message}`);
 }
 
 /** Reads only the header, so an image that decodes to a huge one costs no memory. */
 async function validateUpload(bytes: Buffer): Promise<void> {
   if (bytes.length > MAX_UPLOAD_BYTES) {
-    throw new MediaError(
+    throw new MediaRejectedError(
       'upload_too_large',
       `body must be at most ${MAX_UPLOAD_BYTES} bytes, received ${bytes.length}`,
     );
   }
   // Checked before sharp, so that untrusted bytes never reach its SVG, TIFF or HEIF decoders.
   if (!bytes.subarray(0, JPEG_SIGNATURE.length).equals(JPEG_SIGNATURE)) {
-    throw new MediaError('not_an_image', 'body must be a JPEG image');
+    throw new MediaRejectedError('not_an_image', 'body must be a JPEG image');
   }
   const { width, height } = await sharp(bytes, { limitInputPixels: false })
     .metadata()
     .catch(rejectUndecodable);
   if (Math.max(width, height) > MAX_PHOTO_EDGE_PX) {
-    throw new MediaError(
+    throw new MediaRejectedError(
       'image_too_large',
       `image edges must be at most ${MAX_PHOTO_EDGE_PX} px, received ${width}×${height}`,
     );

@@ -3,13 +3,12 @@ import type { Firestore, Transaction } from 'firebase-admin/firestore';
 import { DAY_MS } from '@/domain/duration';
 import { MAX_UPLOADS_PER_DAY } from '@/domain/limits';
 import { buildPhotoUrl } from '@/domain/links';
-import { getMediaPath, getMediaStoreId } from '@/domain/media';
+import { getMediaPath, getMediaStoreId, MediaRejectedError } from '@/domain/media';
 
 import { getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { consumeRateLimits } from '../rateLimit';
 import { isActiveSeller } from '../sellers';
-import { MediaError } from './mediaError';
 
 // `media_files/{store id}_{photo id}` holds a photo's bytes in both formats, its `store_id`, the
 // `url` that its upload returned, and `check_at`, the time of its next orphan check or null.
@@ -42,10 +41,13 @@ export async function verifyMediaOwner(
     getDocumentReference(firestore, 'storeOwners', sellerId),
   );
   if (!seller || !isActiveSeller(seller)) {
-    throw new MediaError('account_inactive', 'the seller account is suspended or deleted');
+    throw new MediaRejectedError('account_inactive', 'the seller account is suspended or deleted');
   }
   if (claim?.get('store_id') !== getMediaStoreId(mediaPath)) {
-    throw new MediaError('not_store_owner', `the seller does not own the store of ${mediaPath}`);
+    throw new MediaRejectedError(
+      'not_store_owner',
+      `the seller does not own the store of ${mediaPath}`,
+    );
   }
 }
 
@@ -69,7 +71,7 @@ export function savePhoto(
       windowMs: DAY_MS,
     };
     if (await consumeRateLimits(firestore, transaction, [limit])) {
-      throw new MediaError(
+      throw new MediaRejectedError(
         'upload_limit_reached',
         `a seller can upload at most ${MAX_UPLOADS_PER_DAY} photos a day`,
       );

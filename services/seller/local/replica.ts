@@ -6,7 +6,7 @@ import type { RecordChanges } from '@/domain/operations/records';
 import { storeSchema } from '@/domain/store';
 
 import { createTaskQueue } from '../../taskQueue';
-import { readVersioned, writeVersioned } from '../../versionedStorage';
+import { readVersionedOrNull, writeVersioned } from '../../versionedStorage';
 import { openCustomerLedgers } from './customerLedgers';
 import { createDayTables } from './dayTables';
 import { openTable, type TableStorage } from './recordTable';
@@ -58,13 +58,13 @@ export async function openReplica(tableStorage: TableStorage) {
   const getMetadata = () => state.getState().metadata;
   const incrementRevision = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
   const days = createDayTables(tableStorage);
-  const [metadataRead, items, ledgers] = await Promise.all([
-    readVersioned(storage, METADATA_KEY, metadataSchema),
+  const [storedMetadata, items, ledgers] = await Promise.all([
+    readVersionedOrNull(storage, METADATA_KEY, metadataSchema),
     openTable(tableStorage, 'items', itemSchema),
     openCustomerLedgers(tableStorage, incrementRevision),
   ]);
   // Unreadable metadata costs only a new restore.
-  if ('value' in metadataRead) state.setState({ metadata: metadataRead.value });
+  if (storedMetadata) state.setState({ metadata: storedMetadata });
 
   async function writeMetadata(changes: Partial<Metadata>) {
     const newMetadata = { ...getMetadata(), ...changes };

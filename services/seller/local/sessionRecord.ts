@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { ServiceContext } from '../../serviceContext';
 import { getAccountKeyPrefix } from '../../storageKeys';
-import { readVersioned, writeVersioned, type ValueStorage } from '../../versionedStorage';
+import { readVersionedOrNull, writeVersioned, type ValueStorage } from '../../versionedStorage';
 import { createAccountStorage } from './accountStorage';
 import { openPhotoFiles } from './photoFiles';
 
@@ -17,9 +17,8 @@ const sessionRecordSchema = z.object({
 export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 
 /** An unreadable record only costs a new sign-in, after which the account's data is found again. */
-export async function readSessionRecord(storage: ValueStorage): Promise<SessionRecord | null> {
-  const read = await readVersioned(storage, SESSION_KEY, sessionRecordSchema);
-  return 'value' in read ? read.value : null;
+export function readSessionRecord(storage: ValueStorage): Promise<SessionRecord | null> {
+  return readVersionedOrNull(storage, SESSION_KEY, sessionRecordSchema);
 }
 
 export function writeSessionRecord(storage: ValueStorage, record: SessionRecord | null) {

@@ -2,10 +2,10 @@ import { doc, getDoc } from 'firebase/firestore/lite';
 
 import { COLLECTIONS } from '@/domain/collections';
 
+import { hasErrorCode } from '../../firebase/errorCode';
 import type { ServiceContext } from '../../serviceContext';
 import type { Replica } from '../local/replica';
 import type { DeletionNotice } from '../sellerState';
-import { hasErrorCode } from './documents';
 
 interface AccessListeners {
   onDeleted(notice: DeletionNotice): void;

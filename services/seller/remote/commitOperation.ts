@@ -14,14 +14,15 @@ import {
 } from '@/domain/operations/records';
 import type { Store } from '@/domain/store';
 
+import { REQUEST_TIMEOUT_MS } from '../../connectivity';
+import { hasErrorCode } from '../../firebase/errorCode';
 import { OperationRejectedError } from '../../outbox/outbox';
 import type { ServiceContext } from '../../serviceContext';
 import type { RejectionCode } from '../sellerState';
-import { getReference, hasErrorCode } from './documents';
+import { getReference } from './documents';
 import { readOperationRecords, readStoreClaims, type TransactionScope } from './transactionReads';
 
 const MAX_ATTEMPT_COUNT = 4;
-const TIMEOUT_MS = 15_000;
 const TIMEOUT_PER_SALE_LINE_MS = 500;
 /** A recount can download every sale that another phone has made since. */
 const RECOUNT_TIMEOUT_MS = 120_000;
@@ -37,7 +38,7 @@ const SERVER_ONLY_FIELDS: Partial<Record<RecordKind, string[]>> = {
 function getTimeoutMs(operation: SellerOperation): number {
   const lineCount = 'sale' in operation ? operation.sale.lines.length : 0;
   if (isRecount(operation)) return RECOUNT_TIMEOUT_MS;
-  return TIMEOUT_MS + lineCount * TIMEOUT_PER_SALE_LINE_MS;
+  return REQUEST_TIMEOUT_MS + lineCount * TIMEOUT_PER_SALE_LINE_MS;
 }
 
 function writeChanges(scope: TransactionScope, records: SellerRecords, changes: RecordChanges) {

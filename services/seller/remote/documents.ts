@@ -15,7 +15,3 @@ export function getReference(firestore: Firestore, kind: RecordKind, storeId: st
 export function parseRecord<Kind extends RecordKind>(kind: Kind, snapshot: DocumentSnapshot) {
   return RECORD_SCHEMAS[kind].safeParse(snapshot.data()).data as RecordOf<Kind> | undefined;
 }
-
-export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
-  return codes.includes(String((error as { code?: unknown } | null)?.code));
-}

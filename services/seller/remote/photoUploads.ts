@@ -1,10 +1,9 @@
 import { z } from 'zod';
 
 import { buildMediaPath } from '@/domain/links';
-import type { MediaErrorCode } from '@/domain/media';
+import { MediaRejectedError, type MediaErrorCode } from '@/domain/media';
 
 import { createConnectivity } from '../../connectivity';
-import { MediaRejectedError } from '../../media/httpMediaStore';
 import { createOutbox, OperationRejectedError } from '../../outbox/outbox';
 import type { ServiceContext } from '../../serviceContext';
 import type { AccountStorage } from '../local/accountStorage';

@@ -5,13 +5,14 @@ import { createRecords, type RecordChanges } from '@/domain/operations/records';
 import { clampOperation } from '@/domain/operations/timestamps';
 import type { Store } from '@/domain/store';
 
+import { hasErrorCode } from '../../firebase/errorCode';
 import { OperationRejectedError } from '../../outbox/outbox';
 import type { ServiceContext } from '../../serviceContext';
 import type { Replica } from '../local/replica';
 import type { RejectionCode } from '../sellerState';
 import type { AccountAccess } from './accountAccess';
 import { commitOperation } from './commitOperation';
-import { getReference, hasErrorCode, parseRecord } from './documents';
+import { getReference, parseRecord } from './documents';
 import { countRecords, pullRecords } from './pullRecords';
 import type { ServerClock } from './serverClock';
 

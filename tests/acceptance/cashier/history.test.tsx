@@ -5,6 +5,7 @@ import { FieldValue } from 'firebase-admin/firestore';
 import { parse } from 'papaparse';
 
 import { getBusinessDay } from '@/domain/businessDay';
+import { DAY_MS } from '@/domain/duration';
 import { press } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
@@ -21,8 +22,6 @@ import {
   seedCashier,
   startSale,
 } from './support';
-
-const DAY_MS = 24 * 60 * 60_000;
 
 function seedCashSale(store, label: string, daysAgo: number) {
   const id = randomUUID();

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
+import { DAY_MS, MINUTE_MS } from '@/domain/duration';
 
 function defineStep<Type extends string, Fields extends Record<string, fc.Arbitrary<unknown>>>(
   type: Type,

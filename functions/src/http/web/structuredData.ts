@@ -1,11 +1,6 @@
 import { buildItemUrl, buildStoreUrl } from '@/domain/links';
 import type { Listing, PublicStore } from '@/domain/listing';
-import { formatAmountInput } from '@/domain/money';
-
-/** Formats a price in major units as machines read it: "12500", "58.99". */
-export function formatDecimalPrice({ price_minor, currency }: Listing): string {
-  return formatAmountInput(price_minor, currency).replace(/\s/g, '').replace(',', '.');
-}
+import { formatDecimalAmount } from '@/domain/money';
 
 export function describeLocalBusiness(publicBaseUrl: string, store: PublicStore) {
   return {
@@ -33,7 +28,7 @@ export function describeProduct(publicBaseUrl: string, listing: Listing) {
     offers: {
       '@type': 'Offer',
       url: buildItemUrl(publicBaseUrl, listing.id),
-      price: formatDecimalPrice(listing),
+      price: formatDecimalAmount(listing.price_minor, listing.currency),
       priceCurrency: listing.currency,
       availability: 'https://schema.org/InStock',
       seller: {

@@ -1,11 +1,9 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { MAX_COUNTED_ITEMS } from '@/domain/limits';
 import { buildStoreUrl } from '@/domain/links';
 import type { PublicStore } from '@/domain/listing';
-import { formatCount } from '@/domain/money';
 import { formatPhoneNumber } from '@/domain/phone';
-import { formatStoreSubtitle } from '@/domain/storeLabels';
+import { formatCappedItemCount, formatStoreSubtitle } from '@/domain/storeLabels';
 import { buildWhatsAppUrl } from '@/domain/whatsapp';
 
 import type { PageContext } from '../pageContext';
@@ -17,8 +15,7 @@ import { Icon } from './Icon';
 export function formatStoreSummary({ language, text }: PageContext, store: PublicStore): string {
   const isSingular = new Intl.PluralRules(language).select(store.item_count) === 'one';
   const itemCount = fillTemplate(text.common[isSingular ? 'itemCount_one' : 'itemCount_other'], {
-    formattedCount:
-      formatCount(store.item_count) + (store.item_count >= MAX_COUNTED_ITEMS ? '+' : ''),
+    formattedCount: formatCappedItemCount(store.item_count),
   });
   const businessType = text.businessTypes[store.business_type];
   return `${formatStoreSubtitle(businessType, store.district, store.city_name)} · ${itemCount}`;

@@ -4,7 +4,7 @@ import type { Child, JSX } from 'hono/jsx';
 
 import { COUNTRIES } from '@/domain/country';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
-import { formatPhoneNumber } from '@/domain/phone';
+import { formatNoBreakPhoneNumber } from '@/domain/phone';
 
 import { Layout } from '../components/Layout';
 import type { PageContext } from '../pageContext';
@@ -95,7 +95,7 @@ export function PhoneFormPage({
 
 export function CodeFormPage({ page, phone = '', error }: FormPageProps) {
   const text = page.text.web.deletion;
-  const displayedPhone = formatPhoneNumber(phone).replace(/ /g, '\u00a0');
+  const displayedPhone = formatNoBreakPhoneNumber(phone);
   return (
     <DeletionLayout page={page}>
       <form class="stack" method="post" action={page.buildLink('/delete-account/confirm')}>

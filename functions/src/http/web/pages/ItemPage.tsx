@@ -2,7 +2,7 @@
 /** @jsxImportSource hono/jsx */
 import { buildItemUrl, getThumbnailUrl } from '@/domain/links';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
-import { formatAmount } from '@/domain/money';
+import { formatAmount, formatDecimalAmount } from '@/domain/money';
 import { formatPhoneNumber } from '@/domain/phone';
 import { formatStoreSubtitle } from '@/domain/storeLabels';
 
@@ -12,7 +12,7 @@ import { Layout } from '../components/Layout';
 import { ListingGrid } from '../components/ListingGrid';
 import { buildOrderUrl } from '../orderUrl';
 import type { PageContext } from '../pageContext';
-import { describeProduct, formatDecimalPrice } from '../structuredData';
+import { describeProduct } from '../structuredData';
 import { fillTemplate } from '../text';
 
 interface ItemPageProps {
@@ -100,7 +100,10 @@ export function ItemPage(props: ItemPageProps) {
     canonicalUrl: buildItemUrl(page.settings.publicBaseUrl, listing.id),
     description: `${store.name} · ${subtitle}`,
     imageUrl: listing.photo_urls[0],
-    price: { amount: formatDecimalPrice(listing), currency: listing.currency },
+    price: {
+      amount: formatDecimalAmount(listing.price_minor, listing.currency),
+      currency: listing.currency,
+    },
     structuredData: describeProduct(page.settings.publicBaseUrl, listing),
   };
 
