@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { sizes } from '@/constants/theme';
 import { citySchema, createCity, getBundledCities, type City } from '@/domain/city';
@@ -12,7 +10,7 @@ import { useCities } from '@/hooks/useCatalogue';
 import { useLabels } from '@/hooks/useLabels';
 import { useLanguage } from '@/hooks/usePreferences';
 
-import { ListRow, Text, Touchable } from '../ui';
+import { ListRow, RecordList, Text, Touchable } from '../ui';
 import { PickerLayout, PickerMessage, type PickerFrameProps } from './PickerLayout';
 
 interface CityListProps extends PickerFrameProps {
@@ -24,7 +22,6 @@ interface CityListProps extends PickerFrameProps {
 export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityListProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const insets = useSafeAreaInsets();
   const { formatItemCount } = useLabels();
   const [searchText, setSearchText] = useState('');
   const countedCities = useCities(country.code).data;
@@ -74,7 +71,7 @@ export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityL
       searchText={searchText}
       onSearchTextChange={setSearchText}
     >
-      <FlashList
+      <RecordList
         data={cities}
         keyExtractor={(city) => city.id}
         renderItem={({ item: city }) => (
@@ -99,9 +96,6 @@ export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityL
             />
           ) : null
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </PickerLayout>
   );

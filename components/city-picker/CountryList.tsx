@@ -1,15 +1,13 @@
-import { FlashList } from '@shopify/flash-list';
 import { getLocales } from 'expo-localization';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { normalizeCityName } from '@/domain/cityName';
 import { COUNTRIES, type Country } from '@/domain/country';
 import type { Language } from '@/domain/language';
 import { useLanguage } from '@/hooks/usePreferences';
 
-import { ListRow } from '../ui';
+import { ListRow, RecordList } from '../ui';
 import { PickerLayout, PickerMessage, type PickerFrameProps } from './PickerLayout';
 
 /** Returns every country in alphabetical order, with the phone's region first. */
@@ -31,7 +29,6 @@ interface CountryListProps extends PickerFrameProps {
 export function CountryList({ onSelect, describeCountry, ...frame }: CountryListProps) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const insets = useSafeAreaInsets();
   const [searchText, setSearchText] = useState('');
   const regionCode = getLocales()[0]?.regionCode;
   const searchKey = normalizeCityName(searchText);
@@ -46,7 +43,7 @@ export function CountryList({ onSelect, describeCountry, ...frame }: CountryList
       searchText={searchText}
       onSearchTextChange={setSearchText}
     >
-      <FlashList
+      <RecordList
         data={countries}
         keyExtractor={(country) => country.code}
         renderItem={({ item: country }) => (
@@ -58,9 +55,6 @@ export function CountryList({ onSelect, describeCountry, ...frame }: CountryList
           />
         )}
         ListEmptyComponent={<PickerMessage message={t('catalogue.city.noCountry')} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
       />
     </PickerLayout>
   );

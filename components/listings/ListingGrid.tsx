@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +8,7 @@ import type { Listing } from '@/domain/listing';
 import type { Paging, RemoteData } from '@/hooks/useRemoteData';
 import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
-import { Button, Skeleton, SkeletonBlock, Text } from '../ui';
+import { Button, RecordList, Skeleton, SkeletonBlock, Text } from '../ui';
 import { ListingCard } from './ListingCard';
 
 /** An empty state fills a window of this height, and moves down on a taller one. */
@@ -58,7 +57,7 @@ export function ListingGrid({
   const visibleListings = useUnblockedListings(listings);
 
   return (
-    <FlashList
+    <RecordList
       testID="listing-grid"
       data={visibleListings}
       numColumns={2}
@@ -73,13 +72,9 @@ export function ListingGrid({
         remote.hasMore ? null : <View style={{ paddingTop: emptyStateOffset }}>{emptyState}</View>
       }
       ListFooterComponent={<PagingFooter paging={remote} />}
-      // By default FlashList would keep newer listings scrolled out of view after a refresh.
-      maintainVisibleContentPosition={{ disabled: true }}
       onEndReached={remote.hasMore && !remote.hasLoadMoreFailed ? remote.loadMore : undefined}
       refreshing={remote.isRefreshing}
       onRefresh={remote.refresh}
-      keyboardDismissMode="on-drag"
-      keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: insets.bottom + spacing.xl }}
     />
   );

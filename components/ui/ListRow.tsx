@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type AccessibilityProps } from 'react-native';
 
-import { colors, spacing, type ColorName } from '@/constants/theme';
+import { spacing, type ColorName } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
+import { sharedStyles } from './sharedStyles';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -44,7 +45,7 @@ export function ListRow({
       {...accessibilityProps}
       accessibilityLabel={accessibilityLabel}
       onPress={onPress}
-      style={styles.row}
+      style={[sharedStyles.listRow, styles.row]}
     >
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
@@ -69,16 +70,7 @@ export function ListRow({
 }
 
 const styles = StyleSheet.create({
-  row: {
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { minHeight: 56, paddingVertical: spacing.sm },
   text: { flex: 1 },
   value: { maxWidth: '45%' },
 });

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
-import { ConfirmDialog, Header, Screen, Text, useToast } from '@/components/ui';
+import { ConfirmDialog, Header, RecordList, Screen, Text, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { Store } from '@/domain/store';
 import { useSellerState } from '@/hooks/seller/useSellerState';

@@ -1,10 +1,9 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SavedResultsBanner } from '@/components/DataState';
-import { Button, Note, StateMessage } from '@/components/ui';
+import { Button, Note, RecordList, StateMessage } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { FavouriteKind } from '@/domain/savedFavourite';
 import { useBuyerState, useFavouritesRefresh } from '@/hooks/useBuyer';
@@ -38,7 +37,7 @@ export function FavouriteList({ kind }: { kind: FavouriteKind }) {
   return (
     <>
       {error && <SavedResultsBanner />}
-      <FlashList
+      <RecordList
         testID="favourite-list"
         data={favourites}
         keyExtractor={(favourite) => favourite.target.id}
@@ -50,8 +49,6 @@ export function FavouriteList({ kind }: { kind: FavouriteKind }) {
           )
         }
         ListFooterComponent={uninstallNote}
-        // By default FlashList would keep a newly saved favourite scrolled out of view.
-        maintainVisibleContentPosition={{ disabled: true }}
         refreshing={isRefreshing}
         onRefresh={refresh}
       />

@@ -3,22 +3,22 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { FavouriteButton } from '@/components/FavouriteButton';
-import { Badge, Button, Text, Touchable } from '@/components/ui';
+import { Badge, Button, sharedStyles, Text, Touchable } from '@/components/ui';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
-import { colors, spacing } from '@/constants/theme';
+import { spacing } from '@/constants/theme';
 import type { SavedFavourite } from '@/domain/savedFavourite';
 import { useServices } from '@/hooks/useServices';
 
 interface RowContentProps extends PropsWithChildren {
   favourite: SavedFavourite;
-  picture: ReactNode;
+  thumbnail: ReactNode;
   subtitle: string;
 }
 
-function RowContent({ favourite, picture, subtitle, children }: RowContentProps) {
+function RowContent({ favourite, thumbnail, subtitle, children }: RowContentProps) {
   return (
     <>
-      <View style={!favourite.is_available && styles.faded}>{picture}</View>
+      <View style={!favourite.is_available && styles.faded}>{thumbnail}</View>
       <View style={styles.text}>
         <Text numberOfLines={2}>{favourite.target.name}</Text>
         <Text variant="caption" color="textSecondary" numberOfLines={1}>
@@ -36,8 +36,8 @@ function UnavailableRow(props: RowContentProps) {
   const showSaveFeedback = useSaveFeedback();
   const { id, name } = props.favourite.target;
   return (
-    <View style={[styles.row, styles.unavailableRow]}>
-      <View accessible style={styles.content}>
+    <View style={[sharedStyles.splitRow, styles.unavailableRow]}>
+      <View accessible style={sharedStyles.splitRowContent}>
         <RowContent {...props}>
           <Badge tone="neutral" label={t('common.noLongerAvailable')} />
         </RowContent>
@@ -63,11 +63,11 @@ export function FavouriteRow({ detailLabel, onPress, ...props }: FavouriteRowPro
   const { target, is_available } = props.favourite;
   if (!is_available) return <UnavailableRow {...props} />;
   return (
-    <View style={styles.row}>
+    <View style={sharedStyles.splitRow}>
       <Touchable
         accessibilityLabel={`${target.name}, ${detailLabel}, ${props.subtitle}`}
         onPress={onPress}
-        style={styles.content}
+        style={sharedStyles.splitRowContent}
       >
         <RowContent {...props} />
       </Touchable>
@@ -77,22 +77,7 @@ export function FavouriteRow({ detailLabel, onPress, ...props }: FavouriteRowPro
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
   unavailableRow: { gap: spacing.sm, paddingRight: spacing.lg },
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingVertical: spacing.md,
-    paddingLeft: spacing.lg,
-  },
   faded: { opacity: 0.4 },
   text: { flex: 1, gap: 2 },
   detail: { alignItems: 'flex-start', marginTop: 2 },

@@ -24,7 +24,7 @@ export function SavedItemRow({ savedItem }: { savedItem: SavedItem }) {
   return (
     <FavouriteRow
       favourite={savedItem}
-      picture={<Photo uri={listing.photo_urls[0]} size={photoSize} />}
+      thumbnail={<Photo uri={listing.photo_urls[0]} size={photoSize} />}
       subtitle={`${listing.store.name} · ${listing.city_name}`}
       detailLabel={drop ? describePriceDrop(t, drop) : formatAmount(newMinor, currency)}
       onPress={() => openListing(listing)}

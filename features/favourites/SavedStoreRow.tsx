@@ -14,7 +14,7 @@ export function SavedStoreRow({ savedStore }: { savedStore: SavedStore }) {
   return (
     <FavouriteRow
       favourite={savedStore}
-      picture={<Avatar name={store.name} logoUri={store.logo_url} size={60} />}
+      thumbnail={<Avatar name={store.name} logoUri={store.logo_url} size={60} />}
       subtitle={describeStore(store, store.city_name)}
       detailLabel={itemCount}
       onPress={() => router.push(`/s/${store.slug}`)}

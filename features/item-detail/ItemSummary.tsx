@@ -4,8 +4,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, Avatar, Icon, Text, Touchable } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { Amount, Avatar, Icon, sharedStyles, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { DAY_MS } from '@/domain/duration';
 import { getPriceBeforeRecentDrop, type Listing } from '@/domain/listing';
 import { formatAmount } from '@/domain/money';
@@ -27,7 +27,7 @@ function StoreCard({ listing: { store, city_name } }: { listing: Listing }) {
     <Touchable
       accessibilityLabel={`${store.name}, ${description}`}
       onPress={() => router.push(`/s/${store.slug}`)}
-      style={styles.storeCard}
+      style={[sharedStyles.outlinedCard, styles.storeCard]}
     >
       <Avatar name={store.name} logoUri={store.logo_url} />
       <View style={styles.fill}>
@@ -102,16 +102,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
   heading: { gap: spacing.xs },
   prices: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
-  storeCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.field,
-    backgroundColor: colors.inputBackground,
-  },
+  storeCard: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   fill: { flex: 1 },
   safety: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
 });

@@ -3,7 +3,6 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
 import { SyncBanner } from '@/components/seller/SyncStatus';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import {
@@ -11,6 +10,7 @@ import {
   Footer,
   Header,
   IconButton,
+  RecordList,
   Screen,
   SearchField,
   StateMessage,

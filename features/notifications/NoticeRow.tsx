@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { describePriceDrop, PriceDropBadge } from '@/components/PriceDropBadge';
-import { Badge, Photo, Text, Touchable } from '@/components/ui';
+import { Badge, Photo, sharedStyles, Text, Touchable } from '@/components/ui';
 import { useSaveFeedback } from '@/components/useSaveFeedback';
 import { colors, spacing } from '@/constants/theme';
+import { MINUTE_MS } from '@/domain/duration';
 import type { Notice } from '@/domain/engagement';
 import { useMountTime } from '@/hooks/useMountTime';
 import { useServices } from '@/hooks/useServices';
 
 function describeAge(t: TFunction, ageMs: number): string {
-  const minuteCount = Math.floor(ageMs / 60_000);
+  const minuteCount = Math.floor(ageMs / MINUTE_MS);
   const hourCount = Math.floor(minuteCount / 60);
   if (minuteCount < 1) return t('favourites.notices.justNow');
   if (hourCount < 1) return t('favourites.notices.minutesAgo', { count: minuteCount });
@@ -43,7 +44,7 @@ export function NoticeRow({ notice }: { notice: Notice }) {
         .filter(Boolean)
         .join(', ')}
       onPress={openItem}
-      style={[styles.row, !notice.read && styles.unreadRow]}
+      style={[sharedStyles.listRow, !notice.read && styles.unreadRow]}
     >
       <Photo uri={notice.photo_url} size={64} />
       <View style={styles.text}>
@@ -63,15 +64,6 @@ export function NoticeRow({ notice }: { notice: Notice }) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
   unreadRow: { backgroundColor: colors.inputBackground },
   text: { flex: 1, gap: spacing.xs },
   status: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -1,12 +1,18 @@
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { FailureMessage, SavedResultsBanner } from '@/components/DataState';
-import { Banner, Button, Header, ListSkeleton, Screen, StateMessage } from '@/components/ui';
+import {
+  Banner,
+  Button,
+  Header,
+  ListSkeleton,
+  RecordList,
+  Screen,
+  StateMessage,
+} from '@/components/ui';
 import { useAlertSwitch } from '@/components/useAlertSwitch';
 import { useBuyerState, useNoticesRefresh } from '@/hooks/useBuyer';
 import { useServices } from '@/hooks/useServices';
@@ -32,7 +38,6 @@ function AlertsOffBanner() {
 
 function NoticeList() {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const { error, isPending, isRefreshing, refresh } = useNoticesRefresh();
   const notices = useNotices();
 
@@ -40,14 +45,12 @@ function NoticeList() {
     return (
       <>
         {error && <SavedResultsBanner />}
-        <FlashList
+        <RecordList
           data={notices}
           keyExtractor={(notice) => notice.id}
           renderItem={({ item }) => <NoticeRow notice={item} />}
-          maintainVisibleContentPosition={{ disabled: true }}
           refreshing={isRefreshing}
           onRefresh={refresh}
-          contentContainerStyle={{ paddingBottom: insets.bottom }}
         />
       </>
     );

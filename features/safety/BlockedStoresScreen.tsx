@@ -2,8 +2,17 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Avatar, Button, Header, Note, Screen, StateMessage, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import {
+  Avatar,
+  Button,
+  Header,
+  Note,
+  Screen,
+  sharedStyles,
+  StateMessage,
+  Text,
+} from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { useStoreBlocking } from '@/hooks/useStoreBlocking';
 
 export function BlockedStoresScreen() {
@@ -15,7 +24,7 @@ export function BlockedStoresScreen() {
     <Screen header={<Header title={t('favourites.block.listTitle')} />}>
       <ScrollView contentContainerStyle={[styles.content, { paddingBottom: insets.bottom }]}>
         {blockedStores.map(({ id, name }) => (
-          <View key={id} style={styles.row}>
+          <View key={id} style={sharedStyles.listRow}>
             <Avatar name={name} />
             <Text numberOfLines={2} style={styles.name}>
               {name}
@@ -44,15 +53,6 @@ export function BlockedStoresScreen() {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1 },
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
   name: { flex: 1 },
   note: { margin: spacing.lg },
 });

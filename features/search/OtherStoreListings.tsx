@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ListingCard } from '@/components/listings/ListingCard';
-import { Banner, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { Banner, SectionTitle, Skeleton, SkeletonBlock, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
-import { SectionTitle } from './SectionTitle';
 import { useSimilarListings } from './useSearchQueries';
 
 const CARD_WIDTH = 140;

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { Icon, IconButton, SectionTitle, sharedStyles, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { createTypeaheadFilter } from '@/domain/search';
 import type { SearchCriteria } from '@/domain/searchRequest';
 
 import { describePriceRange } from './criteria';
 import { removeRecentSearch, type RecentSearchStore } from './recentSearches';
-import { SectionTitle } from './SectionTitle';
 
 interface RecentSearchListProps {
   store: RecentSearchStore;
@@ -38,11 +37,11 @@ export function RecentSearchList({ store, text, currency, onSelect }: RecentSear
           describePriceRange(t, criteria, currency),
         ].filter(Boolean);
         return (
-          <View key={name} style={styles.row}>
+          <View key={name} style={sharedStyles.splitRow}>
             <Touchable
               accessibilityLabel={[name, ...details].join(', ')}
               onPress={() => onSelect(criteria)}
-              style={styles.search}
+              style={[sharedStyles.splitRowContent, styles.search]}
             >
               <Icon name="time-outline" color="textSecondary" />
               <View style={styles.text}>
@@ -69,20 +68,6 @@ export function RecentSearchList({ store, text, currency, onSelect }: RecentSear
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  search: {
-    flex: 1,
-    minHeight: 56,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
-  },
+  search: { minHeight: 56, paddingVertical: spacing.xs },
   text: { flex: 1 },
 });

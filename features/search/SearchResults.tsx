@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DataState } from '@/components/DataState';
 import { ListingGrid, ListingGridSkeleton } from '@/components/listings/ListingGrid';
-import { Button, StateMessage, Text } from '@/components/ui';
+import { Button, SectionTitle, StateMessage, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { City } from '@/domain/city';
 import type { Listing } from '@/domain/listing';
@@ -15,7 +15,6 @@ import { useUnblockedListings, useUnblockedStores } from '@/hooks/useStoreBlocki
 import { NO_FILTERS, hasFilters } from './criteria';
 import { PriceSummaryPanel } from './PriceSummaryPanel';
 import { addRecentSearch, useRecentSearchStore } from './recentSearches';
-import { SectionTitle } from './SectionTitle';
 import { StoreResults } from './StoreResults';
 import { useSearchPages } from './useSearchQueries';
 

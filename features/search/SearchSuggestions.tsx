@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip, ListRow } from '@/components/ui';
+import { Chip, ListRow, SectionTitle } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { City } from '@/domain/city';
 import type { SearchCriteria } from '@/domain/searchRequest';
@@ -11,7 +11,6 @@ import { CATEGORIES } from '@/domain/taxonomy';
 
 import { useRecentSearchStore } from './recentSearches';
 import { RecentSearchList } from './RecentSearchList';
-import { SectionTitle } from './SectionTitle';
 
 interface SearchSuggestionsProps {
   city: City;

@@ -2,12 +2,11 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Avatar, Banner, Button, ListRow } from '@/components/ui';
+import { Avatar, Banner, Button, ListRow, SectionTitle } from '@/components/ui';
 import type { PublicStore } from '@/domain/listing';
 import { useLabels } from '@/hooks/useLabels';
 import { useUnblockedStores } from '@/hooks/useStoreBlocking';
 
-import { SectionTitle } from './SectionTitle';
 import { useFurtherStorePages, type StoreQuery } from './useSearchQueries';
 
 const COLLAPSED_STORE_COUNT = 2;

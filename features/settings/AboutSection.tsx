@@ -1,10 +1,8 @@
-import Clipboard from '@react-native-clipboard/clipboard';
-import * as Linking from 'expo-linking';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListRow, Sheet, useToast } from '@/components/ui';
-import { useLanguage } from '@/hooks/usePreferences';
+import { ListRow, Sheet } from '@/components/ui';
+import { useExternalLinks } from '@/components/useExternalLinks';
 import { useServices } from '@/hooks/useServices';
 
 import { Section } from './Section';
@@ -18,18 +16,9 @@ const CREDITS = [
 
 export function AboutSection() {
   const { t } = useTranslation();
-  const { publicBaseUrl, supportEmail } = useServices().config;
-  const language = useLanguage();
-  const showToast = useToast();
+  const { supportEmail } = useServices().config;
+  const { openUrl, openLegalPage, contactSupport } = useExternalLinks();
   const [areCreditsOpen, setAreCreditsOpen] = useState(false);
-
-  /** `address` is copied when the phone has no app that opens `url`. */
-  function openUrl(url: string, address = url) {
-    Linking.openURL(url).catch(() => {
-      Clipboard.setString(address);
-      showToast(t('settings.addressCopied'));
-    });
-  }
 
   return (
     <Section title={t('settings.sections.about')}>
@@ -37,17 +26,17 @@ export function AboutSection() {
         title={t('settings.support')}
         subtitle={supportEmail}
         icon="mail-outline"
-        onPress={() => openUrl(`mailto:${supportEmail}`, supportEmail)}
+        onPress={contactSupport}
       />
       <ListRow
         title={t('settings.terms')}
         icon="document-text-outline"
-        onPress={() => openUrl(`${publicBaseUrl}/terms?lang=${language}`)}
+        onPress={() => openLegalPage('terms')}
       />
       <ListRow
         title={t('settings.privacy')}
         icon="shield-checkmark-outline"
-        onPress={() => openUrl(`${publicBaseUrl}/privacy?lang=${language}`)}
+        onPress={() => openLegalPage('privacy')}
       />
       <ListRow
         title={t('settings.credits.title')}

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
 import {
   Avatar,
   Header,
   ListRow,
   ListSkeleton,
+  RecordList,
   Screen,
   SearchField,
   StateMessage,

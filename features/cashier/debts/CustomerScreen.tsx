@@ -2,14 +2,21 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '@/components/seller/RecordList';
-import { Button, Footer, Header, IconButton, ListSkeleton, Screen } from '@/components/ui';
+import {
+  Button,
+  Footer,
+  Header,
+  IconButton,
+  ListSkeleton,
+  RecordList,
+  Screen,
+  SectionTitle,
+} from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
 import type { Store } from '@/domain/store';
 import { useCustomerStatement } from '@/hooks/seller/useCashierHistory';
 
 import { ReadFailure } from '../shared/ReadFailure';
-import { SectionTitle } from '../shared/SectionTitle';
 import { CustomerSummary } from './CustomerSummary';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
 import { EditCustomerSheet } from './EditCustomerSheet';

@@ -3,13 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
 import {
   Amount,
   Button,
   Footer,
   Header,
   IconButton,
+  RecordList,
   Screen,
   StateMessage,
   Text,

@@ -1,8 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '@/components/seller/RecordList';
-import { Button, Header, ListSkeleton, Screen, StateMessage } from '@/components/ui';
+import { Button, Header, ListSkeleton, RecordList, Screen, StateMessage } from '@/components/ui';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import type { DayTotal } from '@/domain/salesFigures';

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SectionTitle } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/money';
 import { useBestSellers } from '@/hooks/seller/useCashierFigures';
@@ -8,7 +9,6 @@ import { useSellerState } from '@/hooks/seller/useSellerState';
 
 import { AmountRow } from '../shared/AmountRow';
 import { ItemPhoto } from '../shared/ItemPhoto';
-import { SectionTitle } from '../shared/SectionTitle';
 
 const BEST_SELLER_COUNT = 5;
 

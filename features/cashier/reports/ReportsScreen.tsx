@@ -3,10 +3,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
 import { SyncBadge, SyncBanner } from '@/components/seller/SyncStatus';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
-import { Button, Header, Screen } from '@/components/ui';
+import { Button, Header, RecordList, Screen, SectionTitle } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Item } from '@/domain/item';
 import { formatCount } from '@/domain/money';
@@ -14,7 +13,6 @@ import { isLowStock } from '@/domain/stock';
 import type { Store } from '@/domain/store';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
-import { SectionTitle } from '../shared/SectionTitle';
 import { BestSellers } from './BestSellers';
 import { KeyFigures } from './KeyFigures';
 import { LowStockRow } from './LowStockRow';

@@ -3,8 +3,14 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { RecordList } from '@/components/seller/RecordList';
-import { Header, ListSkeleton, Screen, SearchField, StateMessage } from '@/components/ui';
+import {
+  Header,
+  ListSkeleton,
+  RecordList,
+  Screen,
+  SearchField,
+  StateMessage,
+} from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
 import type { Item } from '@/domain/item';

@@ -37,8 +37,8 @@ jest.mock('@/features/cashier/sale/FreeAmountRows', () =>
     'FreeAmountRows',
   ),
 );
-jest.mock('@/components/seller/RecordList', () =>
-  mockRenderRecording(jest.requireActual('@/components/seller/RecordList'), 'RecordList'),
+jest.mock('@/components/ui/RecordList', () =>
+  mockRenderRecording(jest.requireActual('@/components/ui/RecordList'), 'RecordList'),
 );
 
 test('tapping a quantity re-renders only its row and the total', async () => {

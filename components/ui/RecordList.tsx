@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
 
-/** A recycling list with the settings that every list of the seller's records needs. */
+/** A recycling list with the settings that every list of the app needs. */
 export function RecordList<Row>(props: FlashListProps<Row> & { ref?: Ref<FlashListRef<Row>> }) {
   const insets = useSafeAreaInsets();
   return (

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
+
+import { Text } from './Text';
 
 export function SectionTitle({ title, caption }: { title: string; caption?: string }) {
   return (
