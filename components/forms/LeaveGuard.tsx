@@ -1,6 +1,11 @@
 import { useNavigation } from 'expo-router';
-import { usePreventRemove, type NavigationAction } from 'expo-router/react-navigation';
-import { useState, type RefObject } from 'react';
+import {
+  StackActions,
+  usePreventRemove,
+  useRoute,
+  type NavigationAction,
+} from 'expo-router/react-navigation';
+import { useRef, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ConfirmDialog } from '../ui';
@@ -11,23 +16,34 @@ interface LeaveGuardProps {
   isSavedRef: RefObject<boolean>;
   onDiscard?: () => void;
   /** Adds a button that leaves without calling `onDiscard`. */
-  keepLabel?: string;
+  canFinishLater?: boolean;
 }
 
 /** Asks before the back button or gesture leaves a form that has unsaved changes. */
-export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, keepLabel }: LeaveGuardProps) {
+export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, canFinishLater }: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
+  const isLeavingRef = useRef(false);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
 
+  // A covered screen cannot show a dialog, so the screens that a link opened over it close first.
+  function uncoverForm() {
+    const routes = navigation.getState()?.routes ?? [];
+    const coveringCount = routes.length - 1 - routes.findIndex(({ key }) => key === route.key);
+    if (coveringCount > 0) navigation.dispatch(StackActions.pop(coveringCount));
+  }
+
   usePreventRemove(hasChanges, ({ data }) => {
-    if (isSavedRef.current) navigation.dispatch(data.action);
-    else setBlockedAction(data.action);
+    if (isSavedRef.current || isLeavingRef.current) return navigation.dispatch(data.action);
+    setBlockedAction(data.action);
+    uncoverForm();
   });
 
   if (!blockedAction) return null;
 
   const leave = () => {
+    isLeavingRef.current = true;
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   };
@@ -35,7 +51,7 @@ export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, keepLabel }: Lea
   return (
     <ConfirmDialog
       title={t('seller.form.discardTitle')}
-      message={t(keepLabel ? 'seller.form.keepMessage' : 'seller.form.discardMessage')}
+      message={t(canFinishLater ? 'seller.form.keepMessage' : 'seller.form.discardMessage')}
       confirmLabel={t('seller.form.discard')}
       cancelLabel={t('seller.form.keepEditing')}
       onConfirm={() => {
@@ -44,7 +60,7 @@ export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, keepLabel }: Lea
       }}
       onCancel={() => setBlockedAction(null)}
     >
-      {keepLabel ? <Button label={keepLabel} onPress={leave} /> : null}
+      {canFinishLater && <Button label={t('seller.form.finishLater')} onPress={leave} />}
     </ConfirmDialog>
   );
 }

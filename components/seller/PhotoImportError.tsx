@@ -1,11 +1,11 @@
 import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 
-import type { PhotoImportErrorCode } from '@/hooks/seller/usePhotoImport';
+import type { PhotoErrorCode } from '@/services/device/photoErrors';
 
 import { Button, ErrorMessage } from '../ui';
 
-export function PhotoImportError({ errorCode }: { errorCode: PhotoImportErrorCode }) {
+export function PhotoImportError({ errorCode }: { errorCode: PhotoErrorCode }) {
   const { t } = useTranslation();
   if (errorCode === 'storage_failed') return <ErrorMessage message={t('common.saveFailed')} />;
   return (

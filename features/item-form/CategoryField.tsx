@@ -1,8 +1,7 @@
-import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { OptionSheet, SelectField } from '@/components/ui';
+import { OptionField } from '@/components/forms/OptionField';
 import { getDefaultCategory, inferCategory } from '@/domain/category';
 import { CATEGORIES, type BusinessType } from '@/domain/taxonomy';
 
@@ -18,25 +17,16 @@ export function CategoryField({ control, businessType }: CategoryFieldProps) {
   const { t } = useTranslation();
   const { value: chosenCategory, onChange } = useController({ control, name: 'category' }).field;
   const name = useWatch({ control, name: 'name' });
-  const [isOpen, setIsOpen] = useState(false);
   const category = chosenCategory ?? inferCategory(name) ?? getDefaultCategory(businessType);
 
   return (
-    <>
-      <SelectField
-        label={t(chosenCategory ? 'items.form.category' : 'items.form.guessedCategory')}
-        value={t(`categories.${category}`)}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <OptionSheet
-          title={t('items.form.category')}
-          options={CATEGORIES.map((value) => ({ value, label: t(`categories.${value}`) }))}
-          selectedValue={category}
-          onSelect={onChange}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
+    <OptionField
+      label={t(chosenCategory ? 'items.form.category' : 'items.form.guessedCategory')}
+      sheetTitle={t('items.form.category')}
+      values={CATEGORIES}
+      value={category}
+      getLabel={(value) => t(`categories.${value}`)}
+      onChange={onChange}
+    />
   );
 }

@@ -29,7 +29,7 @@ export function EditItemScreen({ store, itemId }: { store: Store; itemId: string
       header={<Header title={t('items.form.editTitle')} />}
       store={store}
       formKey={itemId}
-      createInitialState={() => ({
+      createBlankState={() => ({
         itemId,
         original,
         values: formatItemForm(original, store.currency),

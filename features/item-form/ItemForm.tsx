@@ -1,9 +1,8 @@
 import { useState, type ReactNode } from 'react';
-import { useController, useFormState, type FieldErrors } from 'react-hook-form';
+import { useFormState, type FieldErrors } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AmountField } from '@/components/AmountField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { LeaveGuard } from '@/components/forms/LeaveGuard';
 import { PriceChangeDialog } from '@/components/seller/PriceChangeDialog';
@@ -11,52 +10,23 @@ import { Button, ErrorMessage, FormScreen, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ItemInput } from '@/domain/item';
 import { isLargePriceChange, type ItemFormValues } from '@/domain/itemForm';
-import { formatAmountInput, parseAmount } from '@/domain/money';
 
 import { CategoryField } from './CategoryField';
 import { DetailFields } from './DetailFields';
-import type { ItemFormControl } from './itemResolver';
 import { PhotosField } from './PhotosField';
+import { PriceField } from './PriceField';
 import { useItemForm, type ItemFormOptions } from './useItemForm';
-
-function PriceField({ control, currency }: { control: ItemFormControl; currency: string }) {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange },
-    fieldState: { error },
-  } = useController({ control, name: 'price' });
-
-  function groupDigits() {
-    const result = parseAmount(value, currency);
-    if ('value' in result) onChange(formatAmountInput(result.value, currency));
-  }
-
-  return (
-    <AmountField
-      ref={ref}
-      label={t('items.form.price')}
-      variant="figureLarge"
-      currency={currency}
-      value={value}
-      onChangeText={onChange}
-      onBlur={groupDigits}
-      error={error?.message}
-    />
-  );
-}
 
 interface ItemFormProps extends ItemFormOptions {
   header: ReactNode;
-  /** Shown above the fields. */
-  notice: ReactNode;
 }
 
-export function ItemForm({ header, notice, ...options }: ItemFormProps) {
-  const { store, initialState, unfinishedForm } = options;
-  const { original, values } = initialState;
+export function ItemForm({ header, ...options }: ItemFormProps) {
+  const { store, session } = options;
+  const { original, values } = session.initialState;
   const { t } = useTranslation();
   const showToast = useToast();
-  const { form, hasChanges, photoImport, saveItem, saveError, isSavedRef } = useItemForm(options);
+  const { form, photoImport, saveItem, saveError, leaveGuardProps } = useItemForm(options);
   const { control, handleSubmit, setValue } = form;
   const { isSubmitting } = useFormState({ control });
   const [areDetailsOpen, setAreDetailsOpen] = useState(
@@ -79,7 +49,7 @@ export function ItemForm({ header, notice, ...options }: ItemFormProps) {
     if (Object.keys(detailErrors).length > 0) setAreDetailsOpen(true);
   }
 
-  function submit(isDraft: boolean) {
+  function submitForm(isDraft: boolean) {
     setValue('is_draft', isDraft);
     void handleSubmit(handleValid, handleInvalid)();
   }
@@ -91,13 +61,13 @@ export function ItemForm({ header, notice, ...options }: ItemFormProps) {
         <Button
           label={t(original && !original.is_draft ? 'common.save' : 'items.form.publish')}
           isLoading={isBusy}
-          onPress={() => submit(false)}
+          onPress={() => submitForm(false)}
         />
         <Button
           label={t('items.form.keepAsDraft')}
           variant="link"
           isDisabled={isBusy}
-          onPress={() => submit(true)}
+          onPress={() => submitForm(true)}
         />
       </View>
     </>
@@ -105,7 +75,7 @@ export function ItemForm({ header, notice, ...options }: ItemFormProps) {
 
   return (
     <FormScreen header={header} actions={actions}>
-      {notice}
+      {session.restoredBanner}
       <PhotosField control={control} photoImport={photoImport} />
       <PriceField control={control} currency={store.currency} />
       <FormTextField control={control} name="name" label={t('items.form.name')} />
@@ -116,12 +86,7 @@ export function ItemForm({ header, notice, ...options }: ItemFormProps) {
         onToggle={() => setAreDetailsOpen(!areDetailsOpen)}
         onScan={(barcode) => setValue('barcode', barcode, { shouldValidate: true })}
       />
-      <LeaveGuard
-        hasChanges={hasChanges}
-        isSavedRef={isSavedRef}
-        onDiscard={unfinishedForm.clear}
-        keepLabel={original ? undefined : t('items.form.finishLater')}
-      />
+      <LeaveGuard {...leaveGuardProps} canFinishLater={original === null} />
       {original && unconfirmedInput && (
         <PriceChangeDialog
           oldPriceMinor={original.price_minor}

@@ -28,7 +28,7 @@ export function NewItemScreen({ store, barcode }: NewItemScreenProps) {
       header={<Header title={t('items.form.newTitle')} />}
       store={store}
       formKey={`new/${barcode ?? ''}`}
-      createInitialState={() => ({
+      createBlankState={() => ({
         itemId: generateUuid(),
         original: null,
         values: { ...EMPTY_ITEM_FORM, barcode: barcode ?? '' },

@@ -32,7 +32,7 @@ function Viewfinder({ onCapture, onOpenGallery, onError }: ViewfinderProps) {
   const cameraRef = useRef<CameraView>(null);
   const [canCapture, setCanCapture] = useState(false);
 
-  function capture() {
+  function takePhoto() {
     setCanCapture(false);
     // Android's processing decodes the full bitmap. `compressPhoto` applies the orientation.
     cameraRef.current
@@ -61,7 +61,7 @@ function Viewfinder({ onCapture, onOpenGallery, onError }: ViewfinderProps) {
           <Touchable
             accessibilityLabel={t('items.camera.shutter')}
             disabled={!canCapture}
-            onPress={capture}
+            onPress={takePhoto}
             style={[styles.shutterRing, !canCapture && styles.disabled]}
           >
             <View style={styles.shutter} />
@@ -93,7 +93,7 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
         {(isDenied || hasFailed) && (
           <StateMessage
             icon="camera-outline"
-            title={t('common.scanner.deniedTitle')}
+            title={t(isDenied ? 'common.scanner.deniedTitle' : 'items.camera.failedTitle')}
             message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
           >
             <Button

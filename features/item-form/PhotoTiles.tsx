@@ -43,7 +43,7 @@ export function PendingPhotoTile() {
 }
 
 /** By photo count, in a grid of three columns. */
-const SOURCE_LAYOUTS = ['tall', 'tall', 'stacked', 'low', 'tall'] as const;
+const SOURCE_LAYOUTS = ['columns', 'columns', 'stacked', 'fullRow', 'columns'] as const;
 
 interface SourceTilesProps {
   /** The number of tiles before these. */
@@ -53,7 +53,7 @@ interface SourceTilesProps {
   onOpenGallery: () => void;
 }
 
-/** Camera and Gallery: they fill the rest of the grid's last row, or a low row of their own. */
+/** Camera and Gallery: they fill the rest of the grid's last row, or a row of their own. */
 export function SourceTiles({
   photoCount,
   hasError,
@@ -61,8 +61,8 @@ export function SourceTiles({
   onOpenGallery,
 }: SourceTilesProps) {
   const { t } = useTranslation();
-  const layout = SOURCE_LAYOUTS[photoCount] ?? 'tall';
-  const isCompact = layout !== 'tall';
+  const layout = SOURCE_LAYOUTS[photoCount] ?? 'columns';
+  const isCompact = layout !== 'columns';
   const sources = [
     { icon: 'camera-outline', label: t('items.photos.camera'), onPress: onOpenCamera },
     { icon: 'images-outline', label: t('items.photos.gallery'), onPress: onOpenGallery },
@@ -78,9 +78,7 @@ export function SourceTiles({
           style={[styles.source, isCompact && styles.compactSource, hasError && styles.invalid]}
         >
           <Icon name={icon} size={isCompact ? 18 : 26} />
-          <Text variant="small" numberOfLines={1} adjustsFontSizeToFit style={styles.sourceLabel}>
-            {label}
-          </Text>
+          <Text variant="small">{label}</Text>
         </Touchable>
       ))}
     </View>
@@ -91,9 +89,9 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%', alignSelf: 'flex-start', padding: spacing.xs },
   pending: { aspectRatio: 1, justifyContent: 'center', backgroundColor: colors.panelBackground },
   sources: { flexDirection: 'row', gap: spacing.sm, padding: spacing.xs },
-  tall: { flex: 1, minHeight: 104 },
+  columns: { flex: 1, minHeight: 104 },
   stacked: { flex: 1, flexDirection: 'column', gap: spacing.xs },
-  low: { width: '100%' },
+  fullRow: { width: '100%' },
   source: {
     flex: 1,
     minHeight: sizes.touchTarget,
@@ -105,8 +103,15 @@ const styles = StyleSheet.create({
     borderColor: colors.inputBorder,
     borderRadius: radius.field,
   },
-  compactSource: { flexDirection: 'row' },
-  sourceLabel: { flexShrink: 1 },
+  // The icon moves above a label that large text makes too wide.
+  compactSource: {
+    flexBasis: 'auto',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    rowGap: 0,
+    paddingVertical: 2,
+  },
   invalid: { borderColor: colors.errorText, backgroundColor: colors.errorTint },
   coverBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
 });

@@ -31,7 +31,7 @@ export function PhotosField({ control, photoImport }: PhotosFieldProps) {
   } = useController({ control, name: 'photos' });
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [selectedPhoto, setSelectedPhoto] = useState<string | null>(null);
-  const freeCount = MAX_PHOTO_COUNT - photos.length - photoImport.pendingCount;
+  const remainingPhotoCount = MAX_PHOTO_COUNT - photos.length - photoImport.pendingCount;
   const otherPhotos = photos.filter((photo) => photo !== selectedPhoto);
   const getLabel = (photo: string) =>
     t('items.photos.photo', { position: photos.indexOf(photo) + 1 });
@@ -43,7 +43,7 @@ export function PhotosField({ control, photoImport }: PhotosFieldProps) {
 
   // iOS cannot present the picker while the camera's modal is closing, so that closes afterwards.
   async function pickPhotos() {
-    await photoImport.pickPhotos(freeCount);
+    await photoImport.pickPhotos(remainingPhotoCount);
     setIsCameraOpen(false);
   }
 
@@ -62,9 +62,9 @@ export function PhotosField({ control, photoImport }: PhotosFieldProps) {
         {Array.from({ length: photoImport.pendingCount }, (_value, index) => (
           <PendingPhotoTile key={index} />
         ))}
-        {freeCount > 0 && (
+        {remainingPhotoCount > 0 && (
           <SourceTiles
-            photoCount={MAX_PHOTO_COUNT - freeCount}
+            photoCount={MAX_PHOTO_COUNT - remainingPhotoCount}
             hasError={Boolean(error)}
             onOpenCamera={() => setIsCameraOpen(true)}
             onOpenGallery={() => void pickPhotos()}

@@ -23,13 +23,13 @@ export function CityField({ control, showsCurrency, onChanged }: CityFieldProps)
     fieldState: { error },
   } = useController({ control, name: 'city' });
   const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
+  const closePicker = () => setIsOpen(false);
   const currency = showsCurrency && city ? getCurrency(city.currency).label : null;
 
   function selectCity(selectedCity: City) {
     onChange(selectedCity);
     onChanged();
-    close();
+    closePicker();
   }
 
   return (
@@ -42,11 +42,11 @@ export function CityField({ control, showsCurrency, onChanged }: CityFieldProps)
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <ScreenModal onClose={close}>
+        <ScreenModal onClose={closePicker}>
           <CityPicker
             title={t('seller.storeForm.cityTitle')}
             initialCountryCode={city?.country_code}
-            onBack={close}
+            onBack={closePicker}
             onSelect={selectCity}
           />
         </ScreenModal>

@@ -1,62 +1,18 @@
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
-import { Button, ErrorMessage, FormScreen, Text } from '@/components/ui';
+import { Button, ErrorMessage, FormScreen, Text, useBackButton } from '@/components/ui';
 import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { formatPhoneNumber } from '@/domain/phone';
 import { useServices } from '@/hooks/useServices';
 
+import { ResendControl } from './ResendControl';
 import { StepIntro } from './StepIntro';
 import type { CodeRequest, SentCode } from './useCodeRequest';
 import { useSignInErrorText } from './useSignInErrorText';
-
-/** Counts from the clock, because timers pause while the seller reads the SMS in another app. */
-function useRemainingSeconds(endTimeMs: number): number {
-  const [nowMs, setNowMs] = useState(Date.now);
-  const remainingSeconds = Math.max(0, Math.ceil((endTimeMs - nowMs) / 1000));
-  const isRunning = remainingSeconds > 0;
-  useEffect(() => {
-    if (!isRunning) return;
-    const timer = setInterval(() => setNowMs(Date.now()), 1000);
-    return () => clearInterval(timer);
-  }, [isRunning]);
-  return remainingSeconds;
-}
-
-function ResendControl({
-  sentCode,
-  codeRequest,
-}: {
-  sentCode: SentCode;
-  codeRequest: CodeRequest;
-}) {
-  const { t } = useTranslation();
-  const seconds = useRemainingSeconds(sentCode.resendTimeMs);
-
-  if (seconds > 0) {
-    const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-    return (
-      <Text variant="small" color="textSecondary">
-        {t('seller.signIn.resendIn', { time })}
-      </Text>
-    );
-  }
-  return (
-    <>
-      <Button
-        label={t('seller.signIn.resend')}
-        icon="refresh"
-        variant="outline"
-        isLoading={codeRequest.isSending}
-        onPress={() => void codeRequest.sendCode(sentCode.phone)}
-      />
-      {codeRequest.error && <ErrorMessage message={codeRequest.error} />}
-    </>
-  );
-}
 
 interface CodeStepProps {
   header: ReactNode;
@@ -84,6 +40,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
     setFailure({ message: describeError(result), retryCode: isRetryable ? code : undefined });
   }
 
+  useBackButton(codeRequest.reset);
   const retryCode = failure?.retryCode;
 
   return (

@@ -34,7 +34,7 @@ export function OpenStoreScreen({ opensItemForm }: OpenStoreScreenProps) {
   if (status === 'no_store') {
     return (
       <StoreSetup
-        signInNumber={account.phone}
+        account={account}
         onSubmit={() => setIsNewStore(true)}
         onSaved={() =>
           showToast(t(`seller.storeForm.${opensItemForm ? 'openedAddItem' : 'opened'}`))

@@ -1,56 +1,61 @@
-import { useRef, useState, type PropsWithChildren, type ReactNode } from 'react';
-import { useForm, useFormState, useWatch } from 'react-hook-form';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { describeSaveError } from '@/components/forms/formErrors';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { LeaveGuard } from '@/components/forms/LeaveGuard';
+import type { FormSession } from '@/components/forms/ResumableForm';
+import { useFormSession } from '@/components/forms/useFormSession';
 import { useWhatsAppTest } from '@/components/seller/useWhatsAppTest';
 import { Button, ErrorMessage, FormScreen } from '@/components/ui';
 import { hasChangedFields } from '@/domain/formFields';
 import type { ParseResult } from '@/domain/parseResult';
 import type { StoreInput } from '@/domain/store';
 import { getLinkedNumber, type StoreFormValues } from '@/domain/storeForm';
-import { usePhotoImport } from '@/hooks/seller/usePhotoImport';
 
 import { BusinessTypeField } from './BusinessTypeField';
 import { CityField } from './CityField';
 import { LogoField } from './LogoField';
+import type { StoreFormState } from './storeFormState';
 import { createStoreResolver } from './storeResolver';
 
-interface StoreFormProps extends PropsWithChildren {
+interface StoreFormProps<State> extends PropsWithChildren {
   header: ReactNode;
-  initialValues: StoreFormValues;
+  session: FormSession<State>;
+  /** The values before the seller changed anything, in this run of the app or an earlier one. */
+  pristineValues: StoreFormValues;
   /** The currency that the city must have, or null for a new store. */
   currency: string | null;
   /** The WhatsApp number that is accepted without a test. */
   savedNumber: string;
   submitLabel: string;
   /** Shown above the submit button. */
-  notice?: ReactNode;
+  termsNotice?: ReactNode;
   onSave: (input: StoreInput) => Promise<ParseResult<unknown>>;
   onSaved: () => void;
 }
 
-export function StoreForm(props: StoreFormProps) {
-  const { header, initialValues, currency, savedNumber, submitLabel, notice, children } = props;
+export function StoreForm<State extends StoreFormState>(props: StoreFormProps<State>) {
+  const { header, session, pristineValues, currency, savedNumber, submitLabel, termsNotice } =
+    props;
   const { t } = useTranslation();
   const testWhatsApp = useWhatsAppTest();
   const [trustedNumbers, setTrustedNumbers] = useState([savedNumber]);
-  const [saveError, setSaveError] = useState<string | null>(null);
-  const isSavedRef = useRef(false);
-  const { control, handleSubmit, getValues, setValue, trigger, clearErrors } = useForm({
-    defaultValues: initialValues,
+  const form = useForm<StoreFormValues, unknown, StoreInput>({
+    defaultValues: session.initialState.values,
     resolver: createStoreResolver(t, { currency, trustedNumbers }),
   });
+  const { control, handleSubmit, getValues, setValue, trigger, clearErrors } = form;
   const { isSubmitting } = useFormState({ control });
-  const hasChanges = useWatch({
-    control,
-    compute: (values) => hasChangedFields(initialValues, values),
+  const { photoImport, handleSaveResult, saveError, leaveGuardProps } = useFormSession({
+    form,
+    session,
+    isEdited: (values) => hasChangedFields(pristineValues, values),
+    onPhotoImport: (reference) => setValue('logo', reference),
+    onSaved: props.onSaved,
   });
-  const logoImport = usePhotoImport((reference) => setValue('logo', reference));
 
-  async function testNumber() {
+  async function testWhatsAppNumber() {
     const phoneNumber = getLinkedNumber(getValues());
     if (!phoneNumber) {
       await trigger('whatsapp');
@@ -60,27 +65,25 @@ export function StoreForm(props: StoreFormProps) {
     }
   }
 
-  async function save(input: StoreInput) {
-    const result = await props.onSave(input);
-    if ('errorCode' in result) return setSaveError(describeSaveError(t, result.errorCode));
-    isSavedRef.current = true;
-    props.onSaved();
+  async function saveStore(input: StoreInput) {
+    handleSaveResult(await props.onSave(input));
   }
 
   const actions = (
     <>
-      {saveError ? <ErrorMessage message={saveError} /> : notice}
+      {saveError ? <ErrorMessage message={saveError} /> : termsNotice}
       <Button
         label={submitLabel}
-        isLoading={isSubmitting || logoImport.pendingCount > 0}
-        onPress={() => void handleSubmit(save)()}
+        isLoading={isSubmitting || photoImport.pendingCount > 0}
+        onPress={() => void handleSubmit(saveStore)()}
       />
     </>
   );
 
   return (
     <FormScreen header={header} actions={actions}>
-      <LogoField control={control} logoImport={logoImport} />
+      {session.restoredBanner}
+      <LogoField control={control} logoImport={photoImport} />
       <FormTextField
         control={control}
         name="name"
@@ -110,7 +113,7 @@ export function StoreForm(props: StoreFormProps) {
         label={t('seller.whatsappTest.label')}
         icon="logo-whatsapp"
         variant="outline"
-        onPress={() => void testNumber()}
+        onPress={() => void testWhatsAppNumber()}
       />
       <FormTextField
         control={control}
@@ -118,8 +121,8 @@ export function StoreForm(props: StoreFormProps) {
         label={t('seller.storeForm.description')}
         multiline
       />
-      {children}
-      <LeaveGuard hasChanges={hasChanges} isSavedRef={isSavedRef} />
+      {props.children}
+      <LeaveGuard {...leaveGuardProps} canFinishLater={currency === null} />
     </FormScreen>
   );
 }

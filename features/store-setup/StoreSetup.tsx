@@ -1,83 +1,71 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { Button, Header, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { ResumableForm } from '@/components/forms/ResumableForm';
+import { Button, Header, useToast } from '@/components/ui';
 import type { StoreInput } from '@/domain/store';
 import { createStoreForm } from '@/domain/storeForm';
-import { useLanguage, usePreferences } from '@/hooks/usePreferences';
+import { usePreferences } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
+import type { SellerAccount } from '@/services/seller/sellerState';
 
 import { StoreForm } from './StoreForm';
-
-const LEGAL_PAGES = ['terms', 'privacy'] as const;
-
-function TermsNotice() {
-  const { t } = useTranslation();
-  const { config } = useServices();
-  const language = useLanguage();
-  return (
-    <View>
-      <Text variant="caption" color="textSecondary" align="center">
-        {t('seller.storeForm.acceptance')}
-      </Text>
-      <View style={styles.links}>
-        {LEGAL_PAGES.map((page) => (
-          <Button
-            key={page}
-            label={t(`seller.storeForm.${page}`)}
-            variant="link"
-            onPress={() => void Linking.openURL(`${config.publicBaseUrl}/${page}?lang=${language}`)}
-          />
-        ))}
-      </View>
-    </View>
-  );
-}
+import { getStoreFormsKey, newStoreStateSchema } from './storeFormState';
+import { TermsNotice } from './TermsNotice';
 
 interface StoreSetupProps {
-  signInNumber: string;
+  account: SellerAccount;
   /** Called just before the store is created, which unmounts this component. */
   onSubmit: () => void;
   onSaved: () => void;
 }
 
-export function StoreSetup({ signInNumber, onSubmit, onSaved }: StoreSetupProps) {
+export function StoreSetup({ account, onSubmit, onSaved }: StoreSetupProps) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const city = usePreferences((state) => state.city);
+  const showToast = useToast();
+  const header = <Header title={t('seller.signIn.header')} />;
 
   function createStore(input: StoreInput) {
     onSubmit();
     return sellerSession.createStore(input);
   }
 
+  async function signOut() {
+    const result = await sellerSession.signOut({ discardUnsentChanges: false });
+    if ('errorCode' in result) showToast(t('common.saveFailed'));
+  }
+
   return (
-    <StoreForm
-      header={<Header title={t('seller.signIn.header')} />}
-      initialValues={createStoreForm(signInNumber, city)}
-      currency={null}
-      savedNumber={signInNumber}
-      submitLabel={t('seller.storeForm.submit')}
-      notice={<TermsNotice />}
-      onSave={createStore}
-      onSaved={onSaved}
+    <ResumableForm
+      header={header}
+      storageKey={getStoreFormsKey(account.id, 'new')}
+      formKey={account.id}
+      schema={newStoreStateSchema}
+      createBlankState={() => ({
+        values: createStoreForm(account.phone, city),
+        isGalleryOpen: false,
+      })}
     >
-      <Button
-        label={t('seller.storeForm.otherNumber')}
-        variant="link"
-        onPress={() => void sellerSession.signOut({ discardUnsentChanges: false })}
-      />
-    </StoreForm>
+      {(session) => (
+        <StoreForm
+          header={header}
+          session={session}
+          pristineValues={session.blankState.values}
+          currency={null}
+          savedNumber={account.phone}
+          submitLabel={t('seller.storeForm.submit')}
+          termsNotice={<TermsNotice />}
+          onSave={createStore}
+          onSaved={onSaved}
+        >
+          <Button
+            label={t('seller.storeForm.otherNumber')}
+            variant="link"
+            onPress={() => void signOut()}
+          />
+        </StoreForm>
+      )}
+    </ResumableForm>
   );
 }
-
-const styles = StyleSheet.create({
-  links: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: spacing.xl,
-    marginVertical: -spacing.sm,
-  },
-});

@@ -1,22 +1,25 @@
 import { useState } from 'react';
 
-import { pickGalleryPhotos } from '@/services/device/gallery';
+import {
+  pickGalleryPhotos,
+  recoverGalleryPhotos,
+  type GalleryResult,
+} from '@/services/device/gallery';
 import { compressPhoto } from '@/services/device/photoCompression';
+import type { PhotoErrorCode } from '@/services/device/photoErrors';
 
 import { useServices } from '../useServices';
-
-export type PhotoImportErrorCode = 'gallery_denied' | 'unreadable' | 'storage_failed';
 
 /** Compresses photos and stores them on the phone. `onImport` receives each photo reference. */
 export function usePhotoImport(onImport: (reference: string) => void) {
   const { fileStore, sellerSession } = useServices();
   const [pendingCount, setPendingCount] = useState(0);
-  const [errorCode, setErrorCode] = useState<PhotoImportErrorCode | null>(null);
+  const [errorCode, setErrorCode] = useState<PhotoErrorCode | null>(null);
 
   async function importPhoto(sourceUri: string) {
-    const uri = await compressPhoto(fileStore, sourceUri).catch(() => null);
-    if (uri === null) return setErrorCode('unreadable');
-    const result = await sellerSession.importPhoto(uri);
+    const compressed = await compressPhoto(fileStore, sourceUri);
+    if ('errorCode' in compressed) return setErrorCode(compressed.errorCode);
+    const result = await sellerSession.importPhoto(compressed.value);
     if ('value' in result) onImport(result.value);
     else setErrorCode('storage_failed');
   }
@@ -31,12 +34,17 @@ export function usePhotoImport(onImport: (reference: string) => void) {
     }
   }
 
-  /** Resolves when the picker closes. The import continues afterwards. */
-  async function pickPhotos(maxCount: number) {
-    const result = await pickGalleryPhotos(maxCount);
+  function handleGalleryResult(result: GalleryResult) {
     if ('value' in result) void importPhotos(result.value);
     else setErrorCode(result.errorCode);
   }
 
-  return { importPhotos, pickPhotos, pendingCount, errorCode };
+  return {
+    importPhotos,
+    /** Resolves when the picker closes. The import continues afterwards. */
+    pickPhotos: (maxCount: number) => pickGalleryPhotos(maxCount).then(handleGalleryResult),
+    recoverPhotos: () => recoverGalleryPhotos().then(handleGalleryResult),
+    pendingCount,
+    errorCode,
+  };
 }

@@ -138,6 +138,10 @@ export const seller = {
     keepMessage: 'You can finish later, or discard what you entered.',
     discard: 'Discard',
     keepEditing: 'Keep editing',
+    finishLater: 'Finish later',
+    restored: 'We kept what you had entered.',
+    startOver: 'Start over',
+    startOverTitle: 'Start over?',
     invalid: 'This could not be saved. Check each field and try again.',
   },
   myStore: {

@@ -143,6 +143,10 @@ export const seller = {
     keepMessage: 'Vous pouvez finir plus tard, ou abandonner ce que vous avez saisi.',
     discard: 'Abandonner',
     keepEditing: 'Continuer la saisie',
+    finishLater: 'Finir plus tard',
+    restored: 'On a gardé ce que vous aviez saisi.',
+    startOver: 'Recommencer',
+    startOverTitle: 'Recommencer ?',
     invalid: 'Impossible d’enregistrer. Vérifiez chaque champ et réessayez.',
   },
   myStore: {

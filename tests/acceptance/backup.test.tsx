@@ -52,3 +52,15 @@ test('discarding the rejected change leaves nothing to send', async () => {
   await screen.findByText('Everything is backed up');
   expect(mediaStore.files.size).toBe(0);
 });
+
+test('unreadable data on the phone leads from My store to the way to recover it', async () => {
+  const { phone } = await launchSeller('/my-store', { items: [{}] });
+  await screen.findByRole('button', { name: 'My items, 1' });
+  const itemsKey = [...phone.storage.values.keys()].find((key) => /\/items\/\d+$/.test(key));
+  phone.storage.values.set(itemsKey, '{');
+  await phone.launch('/my-store');
+
+  await press(/^Some data on this phone cannot be read/);
+
+  expect(await screen.findByText(/sign out in Settings, then sign in/)).toBeOnTheScreen();
+});

@@ -115,3 +115,13 @@ test('a photo picked while Android killed the app joins the restored form', asyn
   expect(await screen.findByText('1 of 5 photos')).toBeOnTheScreen();
   expect(screen.getByDisplayValue('Robe fleurie')).toBeOnTheScreen();
 });
+
+test('a camera that fails is not described as refused', async () => {
+  const { phone } = await launchSeller('/items/new');
+  phone.device.nextPhotos = [];
+
+  await press('Camera');
+  await press('Take the photo');
+
+  expect(await screen.findByText('The camera did not respond')).toBeOnTheScreen();
+});

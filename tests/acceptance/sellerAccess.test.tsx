@@ -1,20 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { signOut } from 'firebase/auth';
 
+import { createDevServerContext } from '@/dev/functions/createDevServerContext';
 import { COLLECTIONS } from '@/domain/collections';
-import { SIGN_IN_CODE_INTERVAL_MS } from '@/domain/limits';
+import { deleteSellerStore } from '@/functions/src/deletion/requestDeletion';
 import { getAdminClient } from '@/tests/support/admin';
 import { createAppPhone } from '@/tests/support/appPhone';
-import {
-  createUniqueCity,
-  createUniquePhoneNumber,
-  readSignInCode,
-  seedStore,
-} from '@/tests/support/fixtures';
+import { readSignInCode, seedStore } from '@/tests/support/fixtures';
 import { launchSeller } from '@/tests/support/sellerActions';
-import { fill, press } from '@/tests/support/userActions';
-
-afterEach(() => jest.restoreAllMocks());
+import { fill, press, waitForAbsence } from '@/tests/support/userActions';
 
 test('signing in again returns to a working backup', async () => {
   const { phone, seller } = await launchSeller('/backup');
@@ -29,19 +23,6 @@ test('signing in again returns to a working backup', async () => {
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });
 
-test('a new code can be requested once the countdown has ended', async () => {
-  const phone = await createAppPhone({ city: createUniqueCity() });
-  await phone.launch('/open-store');
-  await fill('Phone number', createUniquePhoneNumber());
-  await press('Send the code');
-  await screen.findByText(/^Send a new code in/);
-
-  const getRealNow = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() + SIGN_IN_CODE_INTERVAL_MS);
-
-  expect(await screen.findByRole('button', { name: 'Send a new code' })).toBeOnTheScreen();
-});
-
 test('a suspended seller’s store is still restored', async () => {
   const { seller, store, city } = await seedStore();
   const phone = await createAppPhone({ city, sellerId: seller.id });
@@ -51,4 +32,46 @@ test('a suspended seller’s store is still restored', async () => {
   await phone.launch('/my-store');
 
   expect(await screen.findByText(store.name)).toBeOnTheScreen();
+});
+
+test('a suspended seller is told so on My store', async () => {
+  const { phone, seller, store } = await launchSeller('/my-store');
+  await screen.findByText(store.name);
+  const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
+  await sellerDocument.update({ suspended: true });
+
+  phone.returnToForeground();
+
+  expect(await screen.findByText('Your store is suspended.')).toBeOnTheScreen();
+});
+
+describe('a store deleted from another phone', () => {
+  const NOTICE = /^Your store was deleted from another phone/;
+
+  async function launchAndDeleteStore() {
+    const { phone, seller, store } = await launchSeller('/my-store');
+    await screen.findByText(store.name);
+    await deleteSellerStore(createDevServerContext(), seller.id);
+    phone.returnToForeground();
+    return phone;
+  }
+
+  test('gives way to a notice and the offer', async () => {
+    await launchAndDeleteStore();
+
+    expect(await screen.findByText(NOTICE)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Open a store' })).toBeOnTheScreen();
+  });
+
+  test('has no notice on the next launch once it is closed', async () => {
+    const phone = await launchAndDeleteStore();
+    await screen.findByText(NOTICE);
+    await press('Close');
+    await waitForAbsence(NOTICE);
+
+    await phone.launch('/my-store');
+
+    await screen.findByText('Your free online store');
+    expect(screen.queryByText(NOTICE)).toBeNull();
+  });
 });

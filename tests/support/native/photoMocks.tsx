@@ -25,14 +25,14 @@ async function createPickerResult(photos: Buffer[]) {
   return { canceled: false, assets: await Promise.all(photos.map(createAsset)) };
 }
 
-async function launchPicker(permissionName: 'camera' | 'gallery') {
+async function launchPicker(permissionName: 'camera' | 'gallery', selectionLimit?: number) {
   if (!(await getPermission(permissionName)).granted) {
     const error = new Error(`the ${permissionName} permission is not granted`);
     throw Object.assign(error, { code: 'ERR_USER_REJECTED_PERMISSIONS' });
   }
   // The picker stays open until the test kills the app.
   if (getDevice().pendingPhotos) return new Promise(() => undefined);
-  return createPickerResult(await takeNextPhotos());
+  return createPickerResult((await takeNextPhotos()).slice(0, selectionLimit));
 }
 
 const cameraPermissionMethods = {
@@ -45,7 +45,8 @@ export const imagePickerMock = {
   getMediaLibraryPermissionsAsync: () => getPermission('gallery'),
   requestMediaLibraryPermissionsAsync: () => requestPermission('gallery'),
   launchCameraAsync: () => launchPicker('camera'),
-  launchImageLibraryAsync: () => launchPicker('gallery'),
+  launchImageLibraryAsync: ({ selectionLimit }: { selectionLimit?: number }) =>
+    launchPicker('gallery', selectionLimit),
   async getPendingResultAsync() {
     const { pendingPhotos } = getDevice();
     getDevice().pendingPhotos = null;
@@ -80,9 +81,14 @@ export const cameraMock = {
 
 type ImageSize = { width?: number | null; height?: number | null };
 
+async function readImage(uri: string): Promise<Uint8Array> {
+  const base64 = /^data:.*?;base64,(.*)$/.exec(uri)?.[1];
+  return base64 ? Buffer.from(base64, 'base64') : getDevice().fileStore.readBytes(uri);
+}
+
 async function renderImage(source: string | { bytes: Buffer }, size: ImageSize | null) {
   const { fileStore } = getDevice();
-  const input = typeof source === 'string' ? await fileStore.readBytes(source) : source.bytes;
+  const input = typeof source === 'string' ? await readImage(source) : source.bytes;
   // With one dimension given, the native module keeps the aspect ratio.
   const fit = size?.width && size.height ? 'fill' : 'inside';
   const { data: bytes, info } = await sharp(Buffer.from(input))
