@@ -5,7 +5,7 @@ import { Banner } from '@/components/ui';
 import { getItemStatus } from '@/domain/item';
 import { useSellerItem } from '@/hooks/seller/useSellerItems';
 
-const OUTCOMES = {
+const MESSAGE_KEYS = {
   active: 'online',
   pending_upload: 'waiting',
   draft: 'private',
@@ -23,7 +23,7 @@ export function AddedItemBanner({ itemId }: { itemId: string }) {
     <Banner
       tone="success"
       icon="checkmark-circle-outline"
-      message={t(`items.list.added.${OUTCOMES[getItemStatus(item)]}`, { name: item.name })}
+      message={t(`items.list.added.${MESSAGE_KEYS[getItemStatus(item)]}`, { name: item.name })}
     />
   );
 }

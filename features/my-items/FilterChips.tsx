@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -6,7 +7,7 @@ import { spacing } from '@/constants/theme';
 import type { Item } from '@/domain/item';
 import { formatCount } from '@/domain/money';
 
-import { ITEM_FILTERS, matchesFilter, type ItemFilter } from './itemFilters';
+import { countItemsByFilter, type ItemFilter } from './itemFilters';
 
 interface FilterChipsProps {
   items: readonly Item[];
@@ -17,6 +18,7 @@ interface FilterChipsProps {
 /** One chip, with its count, for each filter that has items or is selected. */
 export function FilterChips({ items, selectedFilter, onSelect }: FilterChipsProps) {
   const { t } = useTranslation();
+  const counts = useMemo(() => countItemsByFilter(items), [items]);
 
   function getName(filter: ItemFilter): string {
     if (filter === 'all') return t('common.all');
@@ -26,8 +28,7 @@ export function FilterChips({ items, selectedFilter, onSelect }: FilterChipsProp
   return (
     <View style={styles.row}>
       <ChipRow>
-        {ITEM_FILTERS.map((filter) => {
-          const itemCount = items.filter((item) => matchesFilter(item, filter)).length;
+        {counts.map(({ filter, itemCount }) => {
           if (itemCount === 0 && filter !== selectedFilter) return null;
           return (
             <Chip

@@ -1,10 +1,9 @@
 import { router } from 'expo-router';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SyncBanner } from '@/components/seller/SyncStatus';
-import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import {
   Button,
   Footer,
@@ -17,14 +16,13 @@ import {
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
-import { createTypeaheadFilter } from '@/domain/search';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
 import { AddedItemBanner } from './AddedItemBanner';
 import { FilterChips } from './FilterChips';
 import { ItemAction, type ItemActionRequest } from './ItemAction';
-import { matchesFilter, type ItemFilter } from './itemFilters';
-import { ItemRow } from './ItemRow';
+import type { ItemFilter } from './itemFilters';
+import { ItemList } from './ItemList';
 
 interface MyItemsScreenProps {
   /** The item that the seller has just created. */
@@ -34,14 +32,10 @@ interface MyItemsScreenProps {
 export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
   const { t } = useTranslation();
   const items = useSellerItems();
-  const refresh = useSyncRefresh();
   const [filter, setFilter] = useState<ItemFilter>('all');
   /** Null while the search field is closed. */
   const [searchText, setSearchText] = useState<string | null>(null);
   const [action, setAction] = useState<ItemActionRequest | null>(null);
-  // The filter splits the names on its first call, so it must outlive a keystroke.
-  const searchItems = useMemo(() => createTypeaheadFilter(items), [items]);
-  const visibleItems = searchItems(searchText ?? '').filter((item) => matchesFilter(item, filter));
   const isSearching = searchText !== null;
   const hasItems = items.length > 0;
 
@@ -86,16 +80,6 @@ export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
     </Footer>
   );
 
-  const noMatchState = (
-    <StateMessage
-      icon="search-outline"
-      title={t('items.list.noMatchTitle')}
-      message={t('items.list.noMatchMessage')}
-    >
-      <Button label={t('items.list.showAll')} variant="outline" onPress={showAllItems} />
-    </StateMessage>
-  );
-
   if (!hasItems) {
     return (
       <Screen header={header} footer={footer}>
@@ -110,13 +94,12 @@ export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
       <SyncBanner />
       {addedItemId && <AddedItemBanner itemId={addedItemId} />}
       <FilterChips items={items} selectedFilter={filter} onSelect={setFilter} />
-      <RecordList
-        key={filter}
-        data={visibleItems}
-        keyExtractor={(item) => item.id}
-        renderItem={({ item }) => <ItemRow item={item} onAction={setAction} />}
-        ListEmptyComponent={noMatchState}
-        {...refresh}
+      <ItemList
+        items={items}
+        filter={filter}
+        searchText={searchText ?? ''}
+        onAction={setAction}
+        onShowAll={showAllItems}
       />
       {action && <ItemAction request={action} onChange={setAction} />}
     </Screen>

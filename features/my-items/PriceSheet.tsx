@@ -22,7 +22,7 @@ function PriceEditor({ item, onClose }: PriceSheetProps) {
   const [text, setText] = useState(formatAmountInput(oldPriceMinor, currency));
   const [unconfirmedPriceMinor, setUnconfirmedPriceMinor] = useState<number | null>(null);
 
-  function submit() {
+  function submitPrice() {
     const result = parseAmount(text, currency);
     if ('errorCode' in result) setError(t(`inputErrors.amount.${result.errorCode}`));
     else if (result.value === oldPriceMinor) onClose();
@@ -43,11 +43,11 @@ function PriceEditor({ item, onClose }: PriceSheetProps) {
           setText(newText);
           setError(null);
         }}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitPrice}
         hint={t('items.actions.currentPrice', { price: formatAmount(oldPriceMinor, currency) })}
         error={error}
       />
-      <Button label={t('common.save')} onPress={submit} />
+      <Button label={t('common.save')} onPress={submitPrice} />
       {unconfirmedPriceMinor !== null && (
         <PriceChangeDialog
           oldPriceMinor={oldPriceMinor}

@@ -29,7 +29,7 @@ function StockEditor({ item, onClose }: StockSheetProps) {
     if ('value' in parsed) changeText(String(Math.max(0, (parsed.value ?? 0) + unitCount)));
   }
 
-  function submit() {
+  function submitStock() {
     if ('errorCode' in parsed) setError(t(`inputErrors.count.${parsed.errorCode}`));
     else void updateItem({ stock: parsed.value });
   }
@@ -59,12 +59,12 @@ function StockEditor({ item, onClose }: StockSheetProps) {
         inputMode="numeric"
         value={text}
         onChangeText={changeText}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitStock}
         trailing={stepper}
         hint={t('items.actions.stockHint')}
         error={error}
       />
-      <Button label={t('common.save')} onPress={submit} />
+      <Button label={t('common.save')} onPress={submitStock} />
     </>
   );
 }

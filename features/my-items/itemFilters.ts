@@ -2,7 +2,7 @@ import { getItemStatus, type Item } from '@/domain/item';
 import { isLowStock } from '@/domain/stock';
 
 /** In the order of the chips: what needs the seller's attention is visible without scrolling. */
-export const ITEM_FILTERS = [
+const ITEM_FILTERS = [
   'all',
   'low_stock',
   'hidden',
@@ -16,4 +16,11 @@ export type ItemFilter = (typeof ITEM_FILTERS)[number];
 export function matchesFilter(item: Item, filter: ItemFilter): boolean {
   if (filter === 'all') return true;
   return filter === 'low_stock' ? isLowStock(item) : getItemStatus(item) === filter;
+}
+
+export function countItemsByFilter(items: readonly Item[]) {
+  return ITEM_FILTERS.map((filter) => ({
+    filter,
+    itemCount: items.filter((item) => matchesFilter(item, filter)).length,
+  }));
 }

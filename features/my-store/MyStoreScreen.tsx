@@ -8,6 +8,7 @@ import { Avatar, Header, IconButton, Screen, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { getStoreLogo, type Store } from '@/domain/store';
 import { usePhotoUri } from '@/hooks/seller/usePhotoUri';
+import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useLabels } from '@/hooks/useLabels';
 
 import { NextStepCard } from './NextStepCard';
@@ -34,6 +35,7 @@ export function MyStoreScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const { describeStore } = useLabels();
   const refresh = useSyncRefresh();
+  const items = Object.values(useSellerState((state) => state.items));
   const logoUri = usePhotoUri(getStoreLogo(store));
 
   return (
@@ -59,8 +61,8 @@ export function MyStoreScreen({ store }: { store: Store }) {
             onPress={() => router.push('/edit-store')}
           />
         </View>
-        <NextStepCard />
-        <StoreMenu store={store} />
+        <NextStepCard isEmpty={items.length === 0} />
+        <StoreMenu store={store} items={items} />
       </ScrollView>
     </Screen>
   );

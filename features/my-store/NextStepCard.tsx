@@ -4,12 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { Awning, Button, Text } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
-import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
 /** Invites the seller to share the catalogue, and to add a first item while it is empty. */
-export function NextStepCard() {
+export function NextStepCard({ isEmpty }: { isEmpty: boolean }) {
   const { t } = useTranslation();
-  const isEmpty = useSellerItems().length === 0;
 
   return (
     <View style={styles.card}>

@@ -4,15 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useSyncSummary } from '@/components/seller/useSyncSummary';
 import { useWhatsAppTest } from '@/components/seller/useWhatsAppTest';
 import { Badge, ListRow, useToast } from '@/components/ui';
-import { getItemStatus, type ItemStatus } from '@/domain/item';
+import { getItemStatus, type Item, type ItemStatus } from '@/domain/item';
 import { formatCount } from '@/domain/money';
 import type { Store } from '@/domain/store';
-import { useSellerItems } from '@/hooks/seller/useSellerItems';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 
-function MyItemsRow() {
+function MyItemsRow({ items }: { items: readonly Item[] }) {
   const { t } = useTranslation();
-  const items = useSellerItems();
   const countItems = (status: ItemStatus) =>
     items.filter((item) => getItemStatus(item) === status).length;
   const badge = (
@@ -37,13 +35,12 @@ function MyItemsRow() {
   );
 }
 
-export function StoreMenu({ store }: { store: Store }) {
+export function StoreMenu({ store, items }: { store: Store; items: readonly Item[] }) {
   const { t } = useTranslation();
   const showToast = useToast();
   const testWhatsApp = useWhatsAppTest();
   const sync = useSyncSummary();
   const isStoreSynced = useSellerState((state) => state.isStoreSynced);
-  const isEmpty = useSellerItems().length === 0;
 
   function viewAsBuyer() {
     if (isStoreSynced) router.push(`/s/${store.slug}`);
@@ -52,8 +49,8 @@ export function StoreMenu({ store }: { store: Store }) {
 
   return (
     <>
-      <MyItemsRow />
-      {isEmpty && (
+      <MyItemsRow items={items} />
+      {items.length === 0 && (
         <ListRow
           icon="share-social-outline"
           title={t('seller.myStore.share')}

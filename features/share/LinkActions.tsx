@@ -24,7 +24,7 @@ function ShareTarget({ label, icon, shareLink }: ShareTargetProps) {
       style={styles.target}
     >
       <Icon name={icon} />
-      <Text variant="captionMedium" numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="captionMedium" align="center" style={styles.targetLabel}>
         {label}
       </Text>
     </Touchable>
@@ -94,9 +94,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inputBackground,
   },
   link: { flex: 1 },
-  targets: { flexDirection: 'row', gap: spacing.sm },
+  targets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  // The common minimum keeps the targets equally wide, until large text wraps the row.
+  targetLabel: { minWidth: 88 },
   target: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
