@@ -8,11 +8,11 @@ import { sizes, spacing } from '@/constants/theme';
 import { Badge, Banner, Touchable } from '../ui';
 import { useSyncSummary } from './useSyncSummary';
 
-function BackupLink({ sentence, children }: PropsWithChildren<{ sentence: string }>) {
+function BackupLink({ description, children }: PropsWithChildren<{ description: string }>) {
   const { t } = useTranslation();
   return (
     <Touchable
-      accessibilityLabel={t('seller.sync.open', { status: sentence })}
+      accessibilityLabel={t('seller.sync.open', { status: description })}
       onPress={() => router.push('/backup')}
       style={styles.link}
     >
@@ -23,14 +23,14 @@ function BackupLink({ sentence, children }: PropsWithChildren<{ sentence: string
 
 /** Says why changes are not reaching the server. It is absent while they are. */
 export function SyncBanner() {
-  const { status, needsAttention, tone, icon, sentence } = useSyncSummary();
+  const { status, needsAttention, tone, icon, description } = useSyncSummary();
   if (!needsAttention) return null;
   return (
-    <BackupLink sentence={sentence}>
+    <BackupLink description={description}>
       <Banner
         icon={icon}
         tone={status === 'offline' ? 'dark' : tone}
-        message={sentence}
+        message={description}
         hasChevron
         style={styles.banner}
       />
@@ -40,9 +40,9 @@ export function SyncBanner() {
 
 /** The state of the backup in a word or two, for a header. */
 export function SyncBadge() {
-  const { tone, icon, label, sentence } = useSyncSummary();
+  const { tone, icon, label, description } = useSyncSummary();
   return (
-    <BackupLink sentence={sentence}>
+    <BackupLink description={description}>
       <Badge icon={icon} tone={tone} label={label} style={styles.badge} />
     </BackupLink>
   );

@@ -34,7 +34,7 @@ function getSyncStatus(state: SellerState, isOnline: boolean): SyncStatus {
   return state.hasSyncFailed ? 'failed' : 'waiting';
 }
 
-/** The state of the backup, with its colour, icon, short label and full sentence. */
+/** The state of the backup, with its colour, icon, short label and full description. */
 export function useSyncSummary() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
@@ -47,6 +47,6 @@ export function useSyncSummary() {
     needsAttention: status !== 'backed_up' && status !== 'waiting',
     ...APPEARANCES[status],
     label: t(`seller.sync.short.${status}`, { count }),
-    sentence: t(`seller.sync.long.${status}`, { count }),
+    description: t(`seller.sync.long.${status}`, { count }),
   };
 }

@@ -2,14 +2,13 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { RecordList } from '@/components/seller/RecordList';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
-import { Button, StateMessage } from '@/components/ui';
+import { Button, RecordList, StateMessage } from '@/components/ui';
 import type { Item } from '@/domain/item';
 import { createTypeaheadFilter } from '@/domain/search';
 
 import type { ItemActionRequest } from './ItemAction';
-import { matchesFilter, type ItemFilter } from './itemFilters';
+import { matchesItemFilter, type ItemFilter } from './itemFilters';
 import { ItemRow } from './ItemRow';
 
 function NoMatchMessage({ onShowAll }: { onShowAll: () => void }) {
@@ -40,7 +39,7 @@ export function ItemList({ items, filter, searchText, onAction, onShowAll }: Ite
   const queryText = useDeferredValue(searchText);
   // The filter splits the names on its first call, so it must outlive a keystroke.
   const searchItems = useMemo(() => createTypeaheadFilter(items), [items]);
-  const visibleItems = searchItems(queryText).filter((item) => matchesFilter(item, filter));
+  const visibleItems = searchItems(queryText).filter((item) => matchesItemFilter(item, filter));
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -9,7 +9,6 @@ import {
   Footer,
   Header,
   IconButton,
-  RecordList,
   Screen,
   SearchField,
   StateMessage,

@@ -13,7 +13,7 @@ const ITEM_FILTERS = [
 ] as const;
 export type ItemFilter = (typeof ITEM_FILTERS)[number];
 
-export function matchesFilter(item: Item, filter: ItemFilter): boolean {
+export function matchesItemFilter(item: Item, filter: ItemFilter): boolean {
   if (filter === 'all') return true;
   return filter === 'low_stock' ? isLowStock(item) : getItemStatus(item) === filter;
 }
@@ -21,6 +21,6 @@ export function matchesFilter(item: Item, filter: ItemFilter): boolean {
 export function countItemsByFilter(items: readonly Item[]) {
   return ITEM_FILTERS.map((filter) => ({
     filter,
-    itemCount: items.filter((item) => matchesFilter(item, filter)).length,
+    itemCount: items.filter((item) => matchesItemFilter(item, filter)).length,
   }));
 }
