@@ -1,4 +1,3 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack, type ErrorBoundaryProps } from 'expo-router';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
@@ -7,7 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { FailureMessage } from '@/components/DataState';
-import { Screen, ToastProvider } from '@/components/ui';
+import { Screen, SheetProvider, ToastProvider } from '@/components/ui';
 import { PushPermissionPrompt, usePushHandling } from '@/features/notifications';
 
 // A screen opened by a link has the tabs beneath it, so Back leads to Home.
@@ -29,11 +28,11 @@ export default function RootLayout() {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ToastProvider>
-          <BottomSheetModalProvider>
+          <SheetProvider>
             <StatusBar style="dark" />
             <Stack screenOptions={{ headerShown: false }} />
             <PushPermissionPrompt />
-          </BottomSheetModalProvider>
+          </SheetProvider>
         </ToastProvider>
       </KeyboardProvider>
     </GestureHandlerRootView>

@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radius, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { useHiddenScreens } from './SheetProvider';
 import { Text } from './Text';
 import { useBackButton } from './useBackButton';
 
@@ -55,6 +56,7 @@ function PresentedSheet({ title, onClose, isPadded = true, children }: SheetProp
   }, []);
 
   useBackButton(onClose);
+  useHiddenScreens(hasOpened);
 
   // The library keeps the content of an unmounted sheet on screen during the closing animation.
   const isUnmounted = () => modalRef.current === null;

@@ -24,6 +24,7 @@ export { SectionTitle } from './SectionTitle';
 export { SelectField } from './SelectField';
 export { sharedStyles } from './sharedStyles';
 export { Sheet } from './Sheet';
+export { SheetProvider } from './SheetProvider';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 export { StateMessage } from './StateMessage';
 export { Text } from './Text';

@@ -1,3 +1,4 @@
+import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 
@@ -98,6 +99,18 @@ describe('a sheet', () => {
     await screen.findByText(CONTACT_SHEET_TITLE);
 
     expect(dismissKeyboard).toHaveBeenCalled();
+  });
+
+  test('hides the screen behind it from screen readers until it closes', async () => {
+    const phone = await launchAtItem();
+    await press('Message on WhatsApp');
+    await screen.findByText(CONTACT_SHEET_TITLE);
+
+    fireEvent(screen.UNSAFE_getByType(BottomSheetModal), 'change', 0);
+    await waitForAbsence(DESCRIPTION);
+    phone.pressBackButton();
+
+    expect(await screen.findByText(DESCRIPTION)).toBeOnTheScreen();
   });
 
   test("closes on the system's back button, and the screen stays", async () => {
