@@ -22,7 +22,7 @@ interface PriceRangeSheetProps {
   onClose: () => void;
 }
 
-export function PriceRangeSheet({ range, currency, onApply, onClose }: PriceRangeSheetProps) {
+function PriceRangeForm({ range, currency, onApply, onClose }: PriceRangeSheetProps) {
   const { t } = useTranslation();
   const formatBound = (amountMinor: number | null) =>
     amountMinor === null ? '' : formatAmountInput(amountMinor, currency);
@@ -48,7 +48,7 @@ export function PriceRangeSheet({ range, currency, onApply, onClose }: PriceRang
   }
 
   return (
-    <Sheet title={t('search.price.title')} onClose={onClose}>
+    <>
       <AmountField
         label={t('search.price.minimum')}
         variant="price"
@@ -74,6 +74,15 @@ export function PriceRangeSheet({ range, currency, onApply, onClose }: PriceRang
           onPress={() => applyRange(NO_PRICE_RANGE)}
         />
       )}
+    </>
+  );
+}
+
+export function PriceRangeSheet(props: PriceRangeSheetProps) {
+  const { t } = useTranslation();
+  return (
+    <Sheet title={t('search.price.title')} onClose={props.onClose}>
+      <PriceRangeForm {...props} />
     </Sheet>
   );
 }
