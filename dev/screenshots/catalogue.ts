@@ -1,4 +1,5 @@
 import { getDemoItemId } from '../demo/demoIds';
+import { LONG_ITEM_NAME, seedEditableStore } from './support/editableStore';
 import type { Scenario } from './support/scenario';
 
 const DRESS_PATH = `/i/${getDemoItemId('chez-awa', 'Robe wax manches courtes')}`;
@@ -13,19 +14,44 @@ export default [
       await capture('cities');
       await fill(t('catalogue.city.searchCity'), 'Assinie');
       await capture('typed');
+      await fill(t('catalogue.city.searchCity'), '???');
+      await capture('invalid');
     },
   },
   {
+    name: 'city-picker-offline',
+    path: '/city',
+    network: 'offline',
+  },
+  {
     name: 'home',
-    async run({ t, press, capture }) {
+    async run({ t, press, capture, scrollDown }) {
       await capture('all');
       await press(new RegExp(`^${t('categories.real_estate')}$`));
       await capture('large-prices');
-      await press(/2.500.000.000/);
-      await capture('large-price-item');
+      await scrollDown(400);
+      await capture('large-prices-end');
     },
   },
-  { name: 'home-empty', city: 'korhogo' },
+  {
+    name: 'home-next-page-failed',
+    async run({ setNetwork, scrollDown, waitForIdle }) {
+      await setNetwork('offline');
+      await scrollDown(10_000);
+      await waitForIdle();
+      await scrollDown(10_000);
+    },
+  },
+  {
+    name: 'home-empty',
+    city: 'korhogo',
+    async run({ t, press, capture }) {
+      await capture('city');
+      await press(new RegExp(`^${t('categories.phones')}$`));
+      await capture('category');
+    },
+  },
+  { name: 'home-error', network: 'failing' },
   { name: 'home-loading', network: 'stalled' },
   { name: 'home-offline', network: 'offline' },
   {
@@ -47,10 +73,43 @@ export default [
       await capture('photo');
     },
   },
+  {
+    name: 'item-without-whatsapp',
+    path: DRESS_PATH,
+    async run({ page, t, press }) {
+      // The preview opens a link by parsing its URL first.
+      await page.evaluate(`URL = new Proxy(URL, {
+        construct(target, args) {
+          if (String(args[0]).includes('wa.me')) throw new Error('no app opens the link');
+          return new target(...args);
+        },
+      })`);
+      await press(t('catalogue.item.messageSeller'));
+    },
+  },
+  {
+    name: 'long-text',
+    async run({ capture, openPath, setNetwork }) {
+      const { store, addItem, editItem } = await seedEditableStore();
+      await openPath(`/s/${store.slug}`);
+      await capture('empty-shop');
+      const item = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'hotel');
+      await editItem(item, { price_minor: 2_500_000_000 });
+      await openPath(`/i/${item.id}`);
+      await capture('item');
+      await setNetwork('offline');
+      await openPath(`/i/${item.id}`);
+      await capture('saved-item');
+    },
+  },
+  { name: 'item-error', path: DRESS_PATH, network: 'failing' },
   { name: 'item-loading', path: DRESS_PATH, network: 'stalled' },
   { name: 'item-offline', path: DRESS_PATH, network: 'offline' },
   { name: 'item-unavailable', path: '/i/removed' },
   { name: 'store', path: '/s/chez-awa' },
+  { name: 'shop-loading', path: '/s/chez-awa', network: 'stalled' },
+  { name: 'shop-offline', path: '/s/chez-awa', network: 'offline' },
+  { name: 'shop-error', path: '/s/chez-awa', network: 'failing' },
   { name: 'shop-unavailable', path: '/s/closed' },
   {
     name: 'startup-failure',

@@ -58,6 +58,7 @@ export default [
     },
   },
   { name: 'loading', path: '/search?q=robe', network: 'stalled' },
+  { name: 'error', path: '/search?q=robe', network: 'failing' },
   { name: 'offline', path: '/search?q=robe', network: 'offline' },
   {
     name: 'other-stores',

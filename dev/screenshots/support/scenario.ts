@@ -3,7 +3,8 @@ import type { Locator, Page } from 'playwright-core';
 
 import type { DEMO_CITIES } from '../../demo/demoCities';
 
-export type NetworkMode = 'online' | 'offline' | 'stalled';
+/** In `failing`, the server answers every request with an internal error. */
+export type NetworkMode = 'online' | 'offline' | 'stalled' | 'failing';
 
 export interface ScenarioContext {
   page: Page;
