@@ -1,5 +1,3 @@
-import path from 'node:path';
-
 import { createInstance } from 'i18next';
 import type { Browser, Page } from 'playwright-core';
 
@@ -13,38 +11,17 @@ import { takeSignInCode } from '../../fakes/fakeSenders';
 import { buildInitialStorage } from './initialStorage';
 import { controlPageNetwork } from './pageNetwork';
 import type { Scenario, ScenarioContext } from './scenario';
+import { DEFAULT_SCREEN, type ScreenSettings } from './screens';
+import { createStateCapture, type Picture } from './stateCapture';
 
 const ACTION_TIMEOUT_MS = 20_000;
 const BUNDLE_TIMEOUT_MS = 600_000;
 const CONTROL_ROLES = ['button', 'link', 'tab', 'radio', 'checkbox', 'switch', 'menuitem'] as const;
 
-// Hides Expo's error toast (errors are printed instead), and the browser's own decorations.
-const CAPTURE_STYLE = `#error-toast, .__expo_fast_refresh { display: none !important }
-  * { outline: none !important; scrollbar-width: none !important }`;
-
 export interface CaptureOptions {
   previewUrl: string;
-  outputDirectory: string;
-  viewport: { width: number; height: number };
   language: Language;
-  textScale: number;
-}
-
-/** Imitates the system's font size setting, which the browser lacks. Icons keep their size. */
-function scaleText(page: Page, textScale: number): Promise<void> {
-  return page.evaluate((scale) => {
-    const selector = ':is([dir="auto"], [dir="auto"] *, input, textarea):not([data-scaled])';
-    const originalStyles = [...document.querySelectorAll<HTMLElement>(selector)].map((element) => {
-      const { fontSize, lineHeight, fontFamily } = getComputedStyle(element);
-      return { element, fontSize, lineHeight, fontFamily };
-    });
-    for (const { element, fontSize, lineHeight, fontFamily } of originalStyles) {
-      if (/ionicons/i.test(fontFamily)) continue;
-      element.dataset.scaled = '';
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
-      if (lineHeight !== 'normal') element.style.lineHeight = `${parseFloat(lineHeight) * scale}px`;
-    }
-  }, textScale);
+  screens: ScreenSettings[];
 }
 
 function printPageErrors(page: Page, scenarioName: string): void {
@@ -65,16 +42,20 @@ function findControl(page: Page, name: string | RegExp) {
     .last();
 }
 
-/** Runs `scenario` on a fresh phone. Resolves to its pictures, with a last one if it failed. */
+/**
+ * Runs `scenario` on a fresh phone of the default size, which is resized for each picture.
+ * Resolves to its pictures, with those of a last state if it failed.
+ */
 export async function runScenario(browser: Browser, scenario: Scenario, options: CaptureOptions) {
-  const { previewUrl, language, textScale } = options;
+  const { previewUrl, language, screens } = options;
+  const { viewport } = DEFAULT_SCREEN;
   const localStorage = await buildInitialStorage(scenario);
   const browserContext = await browser.newContext({
-    viewport: options.viewport,
-    deviceScaleFactor: 2,
+    viewport,
+    deviceScaleFactor: screens.length === 1 ? 2 : 1,
     locale: `${language}-CI`,
     reducedMotion: 'reduce',
-    // The public web pages' policy would refuse CAPTURE_STYLE.
+    // The public web pages' policy would refuse the style that a capture adds.
     bypassCSP: true,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });
@@ -82,18 +63,12 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
   page.setDefaultTimeout(ACTION_TIMEOUT_MS);
   printPageErrors(page, scenario.name);
   const network = await controlPageNetwork(page, scenario.network ?? 'online');
-  const picturePaths: string[] = [];
+  const captureState = await createStateCapture(page, language, screens);
+  const pictures: Picture[] = [];
 
-  async function savePicture(name: string): Promise<void> {
-    const picturePath = path.join(options.outputDirectory, `${name}.png`);
-    await page.screenshot({ path: picturePath, style: CAPTURE_STYLE });
-    picturePaths.push(picturePath);
-  }
-
-  async function capturePage(name: string): Promise<void> {
+  async function capturePage(stateName: string): Promise<void> {
     await network.waitForIdle();
-    if (textScale !== 1) await scaleText(page, textScale).then(network.waitForIdle);
-    await savePicture(name);
+    pictures.push(...(await captureState(stateName)));
   }
 
   const context: ScenarioContext = {
@@ -119,7 +94,7 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
       await fileChooser.setFiles({ name: 'photo.jpg', mimeType: 'image/jpeg', buffer });
     },
     async scrollDown(distancePx) {
-      await page.mouse.move(options.viewport.width / 2, options.viewport.height / 2);
+      await page.mouse.move(viewport.width / 2, viewport.height / 2);
       await page.mouse.wheel(0, distancePx);
     },
     async openPath(routePath) {
@@ -134,12 +109,12 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
   try {
     await context.openPath(scenario.path ?? '/');
     await scenario.run?.(context);
-    if (picturePaths.length === 0) await capturePage(scenario.name);
-    return { picturePaths, hasFailed: false };
+    if (pictures.length === 0) await capturePage(scenario.name);
+    return { pictures, hasFailed: false };
   } catch (error) {
     console.error(`${scenario.name} failed:`, error instanceof Error ? error.message : error);
-    await savePicture(`${scenario.name}-failed`);
-    return { picturePaths, hasFailed: true };
+    pictures.push(...(await captureState(`${scenario.name}-failed`)));
+    return { pictures, hasFailed: true };
   } finally {
     await browserContext.close();
   }
