@@ -10,6 +10,7 @@ import { getProfile } from '@/dev/emulators/profiles';
 import { createDevServerContext } from '@/dev/functions/createDevServerContext';
 import { launchChromium } from '@/dev/screenshots/support/launchChromium';
 import { runScenario } from '@/dev/screenshots/support/runScenario';
+import { DEFAULT_SCREEN } from '@/dev/screenshots/support/screens';
 import { getPreviewUrl, startMetro } from '@/dev/scripts/startMetro';
 import { buildStoreUrl } from '@/domain/links';
 import { createUniqueCity, createUniquePhoneNumber } from '@/tests/support/fixtures';
@@ -65,14 +66,12 @@ beforeAll(async () => {
       posterBytes = await readFile(posterPath);
     },
   };
-  const { hasFailed, picturePaths } = await runScenario(browser, scenario, {
+  const { hasFailed, pictures } = await runScenario(browser, scenario, {
     previewUrl: getPreviewUrl(profile),
-    outputDirectory: profile.outputDirectory,
-    viewport: { width: 360, height: 740 },
     language: 'en',
-    textScale: 1,
+    screens: [DEFAULT_SCREEN],
   });
-  if (hasFailed) throw new Error(`the poster was not saved; see ${picturePaths.at(-1)}`);
+  if (hasFailed) throw new Error(`the poster was not saved; see ${pictures.at(-1).path}`);
 }, BUNDLE_TIMEOUT_MS);
 
 test("acceptance 10: the captured poster's pixels decode to the store link", async () => {
