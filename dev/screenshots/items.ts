@@ -1,15 +1,20 @@
 import { getDemoItemId } from '../demo/demoIds';
-import type { Scenario } from './support/scenario';
+import type { Scenario, ScenarioContext } from './support/scenario';
+import { LARGE_PRICE_MINOR, LONG_ITEM_NAME, openLongNamedStore } from './support/sellerFixtures';
 
-const LONG_ITEM_NAME =
-  'Ensemble trois pièces en bazin riche brodé à la main avec foulard assorti, XXL';
+function openFirstMenu({ page, t }: ScenarioContext): Promise<void> {
+  const name = t('items.list.actionsFor', { name: '' }).trim();
+  return page.getByRole('button', { name }).first().click();
+}
 
 export default [
   {
     name: 'form',
-    path: '/items/new',
-    seller: 'chez-awa',
-    async run({ t, press, fill, choosePhoto, capture, scrollDown, openPath, setNetwork }) {
+    path: '/my-store',
+    seller: 'new',
+    async run(context) {
+      const { t, press, fill, choosePhoto, capture, scrollDown, openPath, setNetwork } = context;
+      await openLongNamedStore(context, '/items/new');
       await press(t('items.form.publish'));
       await capture('1-errors');
       await choosePhoto(t('items.photos.gallery'), 'dress');
@@ -20,7 +25,7 @@ export default [
       await capture('3-leave');
       await openPath('/items/new');
       await choosePhoto(t('items.photos.gallery'), 'kimono');
-      await fill(t('items.form.price'), '2500000000');
+      await fill(t('items.form.price'), String(LARGE_PRICE_MINOR));
       await fill(t('items.form.name'), LONG_ITEM_NAME);
       await capture('4-restored');
       await press(t('items.form.moreDetails'));
@@ -39,9 +44,11 @@ export default [
   },
   {
     name: 'rejected',
-    path: '/items/new',
-    seller: 'chez-awa',
-    async run({ page, t, press, fill, choosePhoto, capture }) {
+    path: '/my-store',
+    seller: 'new',
+    async run(context) {
+      const { page, t, press, fill, choosePhoto, capture } = context;
+      await openLongNamedStore(context, '/items/new');
       await page.route('**/media/**', (route) =>
         route.fulfill({
           status: 429,
@@ -51,17 +58,30 @@ export default [
       );
       await choosePhoto(t('items.photos.gallery'), 'kimono');
       await fill(t('items.form.price'), '18000');
-      await fill(t('items.form.name'), 'Kimono en pagne');
+      await fill(t('items.form.name'), LONG_ITEM_NAME);
       await press(t('items.form.publish'));
       await capture('1-banner');
       await press(t('seller.sync.long.rejected', { count: 1 }));
       await capture('2-backup');
+      await press(t('seller.backup.discard'));
+      await capture('3-discard');
     },
   },
   {
     name: 'edit',
     path: `/items/${getDemoItemId('chez-awa', 'Robe wax manches courtes')}`,
     seller: 'chez-awa',
+    async run({ page, t, press, choosePhoto, capture, openPath }) {
+      await capture('1-three-photos');
+      for (const position of [4, 5]) {
+        await choosePhoto(t('items.photos.gallery'), 'kimono');
+        await page.getByLabel(t('items.photos.photo', { position })).waitFor();
+      }
+      await press(t('items.photos.photo', { position: 2 }));
+      await capture('2-five-photos-menu');
+      await openPath('/items/deleted-item');
+      await capture('3-missing');
+    },
   },
   {
     name: 'camera',
@@ -73,30 +93,46 @@ export default [
     name: 'list',
     path: '/items',
     seller: 'chez-awa',
-    async run({ page, t, press, fill, capture }) {
-      const openMenu = () =>
-        page
-          .getByRole('button', { name: t('items.list.actionsFor', { name: '' }).trim() })
-          .first()
-          .click();
+    async run(context) {
+      const { t, press, fill, capture } = context;
       await capture('1-all');
       await press(new RegExp(`^${t('items.status.hidden')} \\d`));
-      await openMenu();
+      await openFirstMenu(context);
       await capture('2-hidden');
+      await press(t('common.close'));
+      await press(t('items.list.search'));
+      await fill(t('items.list.search'), 'tabouret');
+      await capture('3-no-match');
+    },
+  },
+  {
+    name: 'long-list',
+    path: '/my-store',
+    seller: 'new',
+    async run(context) {
+      const { t, press, fill, capture } = context;
+      await openLongNamedStore(context, '/items', [
+        { moderation_status: 'hidden', moderation_reason: 'wrong_price' },
+        { status: 'sold_out', stock: 0 },
+        { stock: 1_000_000 },
+      ]);
+      await capture('1-rows');
+      await openFirstMenu(context);
+      await capture('2-menu');
       await press(t('items.actions.editStock'));
       await capture('3-stock');
       await press(t('common.close'));
-      await openMenu();
+      await openFirstMenu(context);
       await press(new RegExp(`^${t('items.actions.editPrice')}$`));
-      await fill(t('items.actions.newPrice'), '500');
       await capture('4-price');
+      await fill(t('items.actions.newPrice'), String(LARGE_PRICE_MINOR / 10));
       await press(t('common.save'));
       await capture('5-price-confirmation');
       await press(t('items.priceChange.correct'));
       await press(t('common.close'));
-      await press(t('items.list.search'));
-      await fill(t('items.list.search'), 'tabouret');
-      await capture('6-no-match');
+      await openFirstMenu(context);
+      await press(t('items.actions.delete'));
+      await capture('6-delete');
     },
   },
 ] satisfies Scenario[];

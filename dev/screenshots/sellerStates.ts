@@ -1,23 +1,16 @@
-import { randomUUID } from 'node:crypto';
-
-import { COLLECTIONS } from '@/domain/collections';
 import { deleteSellerStore } from '@/functions/src/deletion/requestDeletion';
 
 import { createDevServerContext } from '../functions/createDevServerContext';
 import type { Scenario, ScenarioContext } from './support/scenario';
+import {
+  createPhoneNumber,
+  openLongNamedStore,
+  readSellerId,
+  suspendSeller,
+} from './support/sellerFixtures';
 
 const CORS_HEADERS = { 'Access-Control-Allow-Origin': '*' };
-const SIGN_IN_ERROR_CODES = ['too_many_codes', 'country_not_supported', 'account_suspended'];
-
-/** Opens a store that no other scenario uses, and resolves to its seller's id. */
-async function openStore({ t, fill, press, waitForIdle }: ScenarioContext): Promise<string> {
-  const name = `Atelier ${randomUUID().slice(0, 4)}`;
-  await fill(t('seller.storeForm.name'), name);
-  await press(t('seller.storeForm.submit'));
-  await waitForIdle();
-  const { docs } = await createDevServerContext().firestore.collection(COLLECTIONS.stores).get();
-  return docs.find((store) => store.get('name') === name)?.get('owner_id');
-}
+const SIGN_IN_ERROR_CODES = ['too_many_codes', 'account_suspended'];
 
 function removeStorageKeys({ page }: ScenarioContext, keyPrefix: string) {
   return page.evaluate((prefix) => {
@@ -31,8 +24,8 @@ export default [
   {
     name: 'sign-in',
     path: '/open-store',
-    async run({ page, t, press, fill, capture }) {
-      await fill(t('seller.signIn.phoneNumber'), '+2250799887755');
+    async run({ page, t, press, fill, capture, setNetwork }) {
+      await fill(t('seller.signIn.phoneNumber'), createPhoneNumber());
       for (const errorCode of SIGN_IN_ERROR_CODES) {
         const error = { status: 'FAILED_PRECONDITION', message: errorCode, details: { errorCode } };
         await page.route('**/requestCode', (route) =>
@@ -46,7 +39,9 @@ export default [
       await page.getByText(t('seller.signIn.codeTitle')).waitFor();
       await page.clock.setSystemTime(Date.now() + 61_000);
       await page.getByText(t('seller.signIn.resend'), { exact: true }).waitFor();
-      await capture('resend');
+      await setNetwork('offline');
+      await fill(t('seller.signIn.codeLabel'), '481516');
+      await capture('offline-code');
     },
   },
   {
@@ -95,25 +90,27 @@ export default [
   },
   {
     name: 'suspended',
-    path: '/open-store',
+    path: '/my-store',
     seller: 'new',
     async run(context) {
       const { capture, openPath } = context;
-      const sellerId = await openStore(context);
-      const sellers = createDevServerContext().firestore.collection(COLLECTIONS.sellers);
-      await sellers.doc(sellerId).update({ suspended: true });
+      await openLongNamedStore(context, '/my-store');
+      await suspendSeller(context.page);
       await openPath('/my-store');
       await capture('banner');
       await openPath('/backup');
       await capture('backup');
+      await openPath('/share-catalogue');
+      await capture('share');
     },
   },
   {
     name: 'store-deleted',
-    path: '/open-store',
+    path: '/my-store',
     seller: 'new',
     async run(context) {
-      await deleteSellerStore(createDevServerContext(), await openStore(context));
+      await openLongNamedStore(context, '/my-store');
+      await deleteSellerStore(createDevServerContext(), await readSellerId(context.page));
       await context.openPath('/my-store');
     },
   },

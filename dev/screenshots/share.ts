@@ -1,9 +1,7 @@
-import { getAdminClient } from '../emulators/adminClient';
 import type { Scenario, ScenarioContext } from './support/scenario';
+import { LONG_STORE_NAME } from './support/sellerFixtures';
 
 const SHARE_PATH = '/share-catalogue';
-const LONG_STORE_NAME =
-  'Établissements Kouassi & Fils, quincaillerie générale et matériaux du Plateau';
 
 async function openStoreOffline({
   t,
@@ -18,14 +16,6 @@ async function openStoreOffline({
   await press(t('seller.storeForm.submit'));
   await waitForIdle();
   await openPath(SHARE_PATH);
-}
-
-async function suspendSignedInSeller({ page }: ScenarioContext): Promise<void> {
-  const sellerId = await page.evaluate(() => {
-    const userKey = Object.keys(localStorage).find((key) => key.endsWith(':seller')) ?? '';
-    return (JSON.parse(localStorage.getItem(userKey) ?? '') as { uid: string }).uid;
-  });
-  await getAdminClient().firestore.doc(`sellers/${sellerId}`).update({ suspended: true });
 }
 
 export default [
@@ -70,10 +60,6 @@ export default [
       await page.unroute(/:commit/);
       await openPath(SHARE_PATH);
       await capture('3-empty-catalogue');
-
-      await suspendSignedInSeller(context);
-      await openPath(SHARE_PATH);
-      await capture('4-suspended');
     },
   },
 ] satisfies Scenario[];

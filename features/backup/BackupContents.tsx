@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSyncSummary } from '@/components/seller/useSyncSummary';
-import { Icon, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { Icon, sharedStyles, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 const CONTENTS = [
   { key: 'store', icon: 'storefront-outline' },
@@ -18,7 +18,7 @@ export function BackupContents() {
   const { status } = useSyncSummary();
   if (status !== 'backed_up') return null;
   return CONTENTS.map(({ key, icon }) => (
-    <View key={key} style={styles.row}>
+    <View key={key} style={[sharedStyles.listRow, styles.row]}>
       <Icon name={icon} />
       <Text style={styles.label}>{t(`seller.backup.contents.${key}`)}</Text>
       <Icon name="checkmark" size={20} color="successText" />
@@ -27,13 +27,6 @@ export function BackupContents() {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    padding: spacing.lg,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { paddingVertical: spacing.lg },
   label: { flex: 1 },
 });

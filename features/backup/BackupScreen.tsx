@@ -1,10 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
-import { ConfirmDialog, Header, RecordList, Screen, Text, useToast } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { ConfirmDialog, Header, RecordList, Screen, SectionTitle, useToast } from '@/components/ui';
 import type { Store } from '@/domain/store';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
@@ -47,9 +45,7 @@ export function BackupScreen({ store }: { store: Store }) {
         getItemType={(row) => typeof row}
         renderItem={({ item: row }) =>
           typeof row === 'string' ? (
-            <Text variant="subheading" role="heading" style={styles.sectionTitle}>
-              {t(`seller.backup.${row}`)}
-            </Text>
+            <SectionTitle title={t(`seller.backup.${row}`)} />
           ) : (
             <ChangeRow change={row} store={store} onDiscard={setChangeToDiscard} />
           )
@@ -72,7 +68,3 @@ export function BackupScreen({ store }: { store: Store }) {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  sectionTitle: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-});

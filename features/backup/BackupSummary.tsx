@@ -1,11 +1,11 @@
-import * as Linking from 'expo-linking';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { useSyncSummary, type SyncStatus } from '@/components/seller/useSyncSummary';
-import { Button, Icon, Panel, Text, useToast } from '@/components/ui';
+import { Button, Icon, Panel, Text } from '@/components/ui';
+import { useExternalLinks } from '@/components/useExternalLinks';
 import { spacing, tones } from '@/constants/theme';
 import { formatTimestamp } from '@/domain/dayFormat';
 import { useSellerState } from '@/hooks/seller/useSellerState';
@@ -14,13 +14,8 @@ import { useServices } from '@/hooks/useServices';
 
 function BackupActions({ status }: { status: SyncStatus }) {
   const { t } = useTranslation();
-  const { supportEmail } = useServices().config;
-  const showToast = useToast();
+  const { contactSupport } = useExternalLinks();
   const { refreshing, onRefresh } = useSyncRefresh();
-
-  function contactSupport() {
-    Linking.openURL(`mailto:${supportEmail}`).catch(() => showToast(supportEmail));
-  }
 
   if (status === 'rejected') return null;
   if (status === 'sign_in_required') {

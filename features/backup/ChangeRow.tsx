@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
-import { Amount, Button, ErrorMessage, Text } from '@/components/ui';
-import { colors, spacing } from '@/constants/theme';
+import { Amount, Button, ErrorMessage, sharedStyles, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import { formatTimestamp } from '@/domain/dayFormat';
 import type { Store } from '@/domain/store';
 import { useLanguage } from '@/hooks/usePreferences';
@@ -28,9 +28,9 @@ export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
   const description = describeChange(t, change);
 
   return (
-    <View style={styles.row}>
+    <View style={[sharedStyles.listRow, styles.row]}>
       <View style={styles.line}>
-        <View style={styles.fill}>
+        <View style={styles.description}>
           <Text numberOfLines={2}>{description}</Text>
           <Text variant="caption" color="textSecondary">
             {formatTimestamp(change.createdAt, store.time_zone, language)}
@@ -49,14 +49,14 @@ export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
               accessibilityLabel={t('seller.backup.discardLabel', { change: description })}
               variant="outline"
               onPress={() => onDiscard(change)}
-              style={styles.fill}
+              style={styles.button}
             />
             <Button
               label={t('common.retry')}
               accessibilityLabel={t('seller.backup.retryLabel', { change: description })}
               isLoading={refreshing}
               onPress={onRefresh}
-              style={styles.fill}
+              style={styles.button}
             />
           </View>
         </>
@@ -66,13 +66,9 @@ export function ChangeRow({ change, store, onDiscard }: ChangeRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  line: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  fill: { flex: 1 },
+  row: { flexDirection: 'column', alignItems: 'stretch', gap: spacing.sm },
+  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  // A long amount moves under the description instead of narrowing it further.
+  description: { flexGrow: 1, flexBasis: '60%' },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

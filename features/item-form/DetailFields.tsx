@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { BarcodeScanner } from '@/components/BarcodeScanner';
 import { FormTextField } from '@/components/forms/FormTextField';
-import { Icon, IconButton, Text, Touchable } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { Icon, IconButton, sharedStyles, Text, Touchable } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 
 import type { ItemFormControl } from './itemResolver';
 
@@ -29,7 +29,7 @@ export function DetailFields({ control, isOpen, onToggle, onScan }: DetailFields
         accessibilityLabel={t('items.form.moreDetails')}
         aria-expanded={isOpen}
         onPress={onToggle}
-        style={styles.toggle}
+        style={[sharedStyles.outlinedCard, styles.toggle]}
       >
         <View style={styles.toggleText}>
           <Text variant="bodyMedium">{t('items.form.moreDetails')}</Text>
@@ -97,10 +97,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.field,
-    backgroundColor: colors.inputBackground,
   },
   toggleText: { flex: 1, gap: 2 },
   scanButton: { marginRight: spacing.xs },

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { Share } from 'react-native';
 
-import { ListRow, Sheet, useToast } from '@/components/ui';
+import { ListRow, Sheet } from '@/components/ui';
+import { useShareMessage } from '@/components/useShareMessage';
 import { getItemStatus, type Item } from '@/domain/item';
 import { buildItemUrl } from '@/domain/links';
 import { formatAmount, formatCount } from '@/domain/money';
@@ -20,7 +20,7 @@ interface ItemMenuProps {
 export function ItemMenu({ item, onSelect, onClose }: ItemMenuProps) {
   const { t } = useTranslation();
   const { config } = useServices();
-  const showToast = useToast();
+  const { openShareSheet } = useShareMessage();
   const storeName = useSellerState((state) => state.store?.name);
   const status = getItemStatus(item);
   const price = formatAmount(item.price_minor, item.currency);
@@ -39,7 +39,7 @@ export function ItemMenu({ item, onSelect, onClose }: ItemMenuProps) {
       store: storeName,
       url,
     });
-    Share.share({ message }).catch(() => showToast(t('common.failure.title')));
+    openShareSheet(message);
   }
 
   return (

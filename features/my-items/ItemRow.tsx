@@ -2,7 +2,16 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Amount, Badge, Icon, IconButton, Photo, Text, Touchable } from '@/components/ui';
+import {
+  Amount,
+  Badge,
+  Icon,
+  IconButton,
+  Photo,
+  sharedStyles,
+  Text,
+  Touchable,
+} from '@/components/ui';
 import type { IconName } from '@/components/ui';
 import { colors, sizes, spacing, typography, type Tone } from '@/constants/theme';
 import { getItemPhotos, getItemStatus, type Item, type ItemStatus } from '@/domain/item';
@@ -45,7 +54,7 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
   }
 
   return (
-    <View style={styles.row}>
+    <View style={[sharedStyles.listRow, styles.row]}>
       <Touchable
         accessibilityLabel={[name, statusLabel, stockLabel, hiddenReason]
           .filter(Boolean)
@@ -58,10 +67,10 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
         uri={photoUri}
         size={PHOTO_SIZE}
         placeholderIcon="pricetag-outline"
-        style={styles.inert}
+        style={styles.ignoresTouches}
       />
       <View style={styles.details}>
-        <View aria-hidden style={styles.inert}>
+        <View aria-hidden style={styles.ignoresTouches}>
           <Text numberOfLines={2}>{name}</Text>
         </View>
         <Touchable
@@ -75,7 +84,7 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
           <Amount amountMinor={price_minor} currency={currency} color="accentText" />
           <Icon name="pencil" size={14} color="textSecondary" />
         </Touchable>
-        <View aria-hidden style={[styles.statusLine, styles.inert]}>
+        <View aria-hidden style={[styles.statusLine, styles.ignoresTouches]}>
           <Badge label={statusLabel} {...STATUS_BADGES[status]} />
           {stockLabel && (
             <Text
@@ -103,16 +112,9 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { gap: 0, paddingRight: 0 },
   pressed: { backgroundColor: colors.panelBackground },
-  inert: { pointerEvents: 'none' },
+  ignoresTouches: { pointerEvents: 'none' },
   details: { flex: 1, gap: 2, marginLeft: spacing.md, pointerEvents: 'box-none' },
   // The touch target extends over the lines above and below the price.
   price: {

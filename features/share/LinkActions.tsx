@@ -1,28 +1,24 @@
 import Clipboard from '@react-native-clipboard/clipboard';
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
-import { Share, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Icon, type IconName, Text, Touchable, useToast } from '@/components/ui';
+import { Icon, type IconName, sharedStyles, Text, Touchable, useToast } from '@/components/ui';
+import { useExternalLinks } from '@/components/useExternalLinks';
+import { useShareMessage } from '@/components/useShareMessage';
 import { colors, radius, sizes, spacing } from '@/constants/theme';
 import { removeUrlScheme } from '@/domain/links';
-import { openWhatsApp } from '@/services/device/whatsapp';
+
+const FACEBOOK_SHARE_URL = 'https://www.facebook.com/sharer/sharer.php?u=';
 
 interface ShareTargetProps {
   label: string;
   icon: IconName;
-  shareLink: () => Promise<unknown>;
+  onPress: () => void;
 }
 
-function ShareTarget({ label, icon, shareLink }: ShareTargetProps) {
-  const { t } = useTranslation();
-  const showToast = useToast();
+function ShareTarget({ label, icon, onPress }: ShareTargetProps) {
   return (
-    <Touchable
-      accessibilityLabel={label}
-      onPress={() => void shareLink().catch(() => showToast(t('share.failed')))}
-      style={styles.target}
-    >
+    <Touchable accessibilityLabel={label} onPress={onPress} style={styles.target}>
       <Icon name={icon} />
       <Text variant="captionMedium" align="center" style={styles.targetLabel}>
         {label}
@@ -34,6 +30,8 @@ function ShareTarget({ label, icon, shareLink }: ShareTargetProps) {
 export function LinkActions({ storeName, storeUrl }: { storeName: string; storeUrl: string }) {
   const { t } = useTranslation();
   const showToast = useToast();
+  const { openUrl } = useExternalLinks();
+  const { openShareSheet, shareOnWhatsApp } = useShareMessage();
   const displayedLink = removeUrlScheme(storeUrl);
   const message = t('share.message', { store: storeName, url: storeUrl });
 
@@ -42,25 +40,12 @@ export function LinkActions({ storeName, storeUrl }: { storeName: string; storeU
     showToast(t('share.linkCopied'));
   }
 
-  function openShareSheet() {
-    return Share.share({ message });
-  }
-
-  async function shareOnWhatsApp() {
-    if (!(await openWhatsApp(null, message))) await openShareSheet();
-  }
-
-  function shareOnFacebook() {
-    const encodedUrl = encodeURIComponent(storeUrl);
-    return Linking.openURL(`https://www.facebook.com/sharer/sharer.php?u=${encodedUrl}`);
-  }
-
   return (
     <View style={styles.container}>
       <Touchable
         accessibilityLabel={t('share.copyLink', { link: displayedLink })}
         onPress={copyLink}
-        style={styles.linkField}
+        style={[sharedStyles.outlinedCard, styles.linkField]}
       >
         <Text numberOfLines={1} ellipsizeMode="middle" style={styles.link}>
           {displayedLink}
@@ -68,12 +53,20 @@ export function LinkActions({ storeName, storeUrl }: { storeName: string; storeU
         <Icon name="copy-outline" />
       </Touchable>
       <View style={styles.targets}>
-        <ShareTarget label={t('share.whatsapp')} icon="logo-whatsapp" shareLink={shareOnWhatsApp} />
-        <ShareTarget label={t('share.facebook')} icon="logo-facebook" shareLink={shareOnFacebook} />
+        <ShareTarget
+          label={t('share.whatsapp')}
+          icon="logo-whatsapp"
+          onPress={() => shareOnWhatsApp(null, message)}
+        />
+        <ShareTarget
+          label={t('share.facebook')}
+          icon="logo-facebook"
+          onPress={() => openUrl(FACEBOOK_SHARE_URL + encodeURIComponent(storeUrl), storeUrl)}
+        />
         <ShareTarget
           label={t('share.other')}
           icon="share-social-outline"
-          shareLink={openShareSheet}
+          onPress={() => openShareSheet(message)}
         />
       </View>
     </View>
@@ -88,10 +81,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.field,
-    backgroundColor: colors.inputBackground,
   },
   link: { flex: 1 },
   targets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },

@@ -40,7 +40,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
     setFailure({ message: describeError(result), retryCode: isRetryable ? code : undefined });
   }
 
-  useBackButton(codeRequest.reset);
+  useBackButton(codeRequest.resetRequest);
   const retryCode = failure?.retryCode;
 
   return (
@@ -53,7 +53,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
             <Button
               label={t('seller.signIn.changeNumber')}
               variant="link"
-              onPress={codeRequest.reset}
+              onPress={codeRequest.resetRequest}
             />
           )}
         </View>

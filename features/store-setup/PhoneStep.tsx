@@ -1,61 +1,20 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CountryList } from '@/components/city-picker/CountryList';
-import {
-  Button,
-  ErrorMessage,
-  FormScreen,
-  ScreenModal,
-  SelectField,
-  TextField,
-} from '@/components/ui';
-import { findCountry } from '@/domain/country';
+import { Button, ErrorMessage, FormScreen, TextField } from '@/components/ui';
 import {
   formatNoBreakPhoneNumber,
-  getCallingCode,
   normalizePhoneNumber,
   type PhoneErrorCode,
 } from '@/domain/phone';
-import { useLanguage } from '@/hooks/usePreferences';
 
+import { CountryField } from './CountryField';
 import { StepIntro } from './StepIntro';
 import type { CodeRequest } from './useCodeRequest';
 
 interface PhoneEntry {
   countryCode: string;
   text: string;
-}
-
-function CountryField({ value, onChange }: { value: string; onChange: (code: string) => void }) {
-  const { t } = useTranslation();
-  const language = useLanguage();
-  const [isOpen, setIsOpen] = useState(false);
-  const close = () => setIsOpen(false);
-  const countryName = findCountry(value)?.names[language] ?? t('seller.signIn.countryTitle');
-
-  return (
-    <>
-      <SelectField
-        label={t('seller.signIn.country')}
-        value={[countryName, getCallingCode(value)].filter(Boolean).join(' · ')}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <ScreenModal onClose={close}>
-          <CountryList
-            title={t('seller.signIn.countryTitle')}
-            describeCountry={({ code }) => getCallingCode(code) ?? undefined}
-            onBack={close}
-            onSelect={({ code }) => {
-              onChange(code);
-              close();
-            }}
-          />
-        </ScreenModal>
-      )}
-    </>
-  );
 }
 
 interface PhoneStepProps {
@@ -79,11 +38,11 @@ export function PhoneStep({
 
   function changeEntry(changes: Partial<PhoneEntry>) {
     setErrorCode(null);
-    codeRequest.reset();
+    codeRequest.resetRequest();
     onEntryChange({ ...entry, ...changes });
   }
 
-  function submit() {
+  function submitNumber() {
     const result = normalizePhoneNumber(accountPhone ?? entry.text, entry.countryCode);
     if ('value' in result) void codeRequest.sendCode(result.value);
     else setErrorCode(result.errorCode);
@@ -93,7 +52,7 @@ export function PhoneStep({
     <Button
       label={t('seller.signIn.sendCode')}
       isLoading={codeRequest.isSending}
-      onPress={submit}
+      onPress={submitNumber}
     />
   );
 
@@ -124,7 +83,7 @@ export function PhoneStep({
         autoFocus
         value={entry.text}
         onChangeText={(text) => changeEntry({ text })}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitNumber}
         error={errorCode ? t(`inputErrors.phone.${errorCode}`) : codeRequest.error}
       />
     </FormScreen>

@@ -24,7 +24,7 @@ export function SignIn({ accountPhone }: { accountPhone: string | null }) {
     return (
       <CodeStep
         key={codeRequest.sentCode.resendTimeMs}
-        header={<Header title={title} onBack={codeRequest.reset} />}
+        header={<Header title={title} onBack={codeRequest.resetRequest} />}
         sentCode={codeRequest.sentCode}
         codeRequest={codeRequest}
         canChangeNumber={accountPhone === null}

@@ -1,24 +1,15 @@
-import * as Linking from 'expo-linking';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Text, useToast } from '@/components/ui';
+import { Button, Text } from '@/components/ui';
+import { useExternalLinks } from '@/components/useExternalLinks';
 import { spacing } from '@/constants/theme';
-import { useLanguage } from '@/hooks/usePreferences';
-import { useServices } from '@/hooks/useServices';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
 export function TermsNotice() {
   const { t } = useTranslation();
-  const { config } = useServices();
-  const language = useLanguage();
-  const showToast = useToast();
-
-  function openPage(page: string) {
-    const url = `${config.publicBaseUrl}/${page}?lang=${language}`;
-    Linking.openURL(url).catch(() => showToast(url));
-  }
+  const { openLegalPage } = useExternalLinks();
 
   return (
     <View>
@@ -31,7 +22,7 @@ export function TermsNotice() {
             key={page}
             label={t(`seller.storeForm.${page}`)}
             variant="link"
-            onPress={() => openPage(page)}
+            onPress={() => openLegalPage(page)}
           />
         ))}
       </View>

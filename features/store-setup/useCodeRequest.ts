@@ -37,10 +37,10 @@ export function useCodeRequest() {
     }
   }
 
-  function reset() {
+  function resetRequest() {
     setSentCode(null);
     setError(null);
   }
 
-  return { sentCode, isSending, error, sendCode, reset };
+  return { sentCode, isSending, error, sendCode, resetRequest };
 }

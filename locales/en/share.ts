@@ -6,7 +6,6 @@ export const share = {
   facebook: 'Facebook',
   other: 'Other',
   message: 'See our catalogue and our prices: {{store}}\n{{url}}',
-  failed: 'Sharing did not open. Copy the link instead.',
   emptyCatalogue: 'No item is online yet. Customers will see an empty catalogue.',
   addItem: 'Add an item',
   poster: {

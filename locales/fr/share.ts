@@ -6,7 +6,6 @@ export const share = {
   facebook: 'Facebook',
   other: 'Autre',
   message: 'Voici notre catalogue et nos prix : {{store}}\n{{url}}',
-  failed: 'Le partage ne s’est pas ouvert. Copiez plutôt le lien.',
   emptyCatalogue: 'Aucun article en ligne. Vos clients verront un catalogue vide.',
   addItem: 'Ajouter',
   poster: {
