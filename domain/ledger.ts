@@ -14,6 +14,8 @@ export const ledgerEntrySchema = z.object({
   total_minor: z.number(),
   paid_minor: z.number(),
   is_cancelled: z.boolean(),
+  /** A sale's first line and its number of lines, so that a statement reads no sale. */
+  line_summary: z.object({ label: z.string(), qty: z.number(), line_count: z.number() }).optional(),
 });
 export type LedgerEntry = z.infer<typeof ledgerEntrySchema>;
 
@@ -36,13 +38,20 @@ export interface SaleSummary {
 
 export type CashierEntry = ({ type: 'sale' } & SaleSummary) | { type: 'payment'; payment: Payment };
 
+function summarizeLines(record: Sale | Payment): Pick<LedgerEntry, 'line_summary'> {
+  if (!('lines' in record) || !record.lines[0]) return {};
+  const { label, qty } = record.lines[0];
+  return { line_summary: { label, qty, line_count: record.lines.length } };
+}
+
 export function toLedgerEntry(record: Sale | Payment): LedgerEntry {
   const { id, created_at, business_day } = record;
   const amounts =
     'lines' in record
       ? { kind: record.kind, total_minor: record.total_minor, paid_minor: record.paid_minor }
       : { kind: 'payment' as const, total_minor: 0, paid_minor: record.amount_minor };
-  return { id, created_at, business_day, ...amounts, is_cancelled: record.cancelled_at !== null };
+  const is_cancelled = record.cancelled_at !== null;
+  return { id, created_at, business_day, ...amounts, is_cancelled, ...summarizeLines(record) };
 }
 
 function getBalanceChange(entry: LedgerEntry): number {
