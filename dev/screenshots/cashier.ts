@@ -1,8 +1,6 @@
 import type { Scenario, ScenarioContext } from './support/scenario';
 
-const LONG_NAME = 'Adjoua Marie-Christelle Kouassi épouse N’Guessan du grand marché de Treichville';
-const LONG_LABEL =
-  'Terrain viabilisé de 2 500 m² avec titre foncier, route de Bingerville, lot n° 4';
+// A scenario goes offline before it records anything, so that the demo data stays the same.
 
 async function pressInOrder({ press }: ScenarioContext, labels: (string | RegExp)[]) {
   for (const label of labels) await press(label);
@@ -20,7 +18,7 @@ export default [
     seller: 'chez-awa',
     async run({ t, press, fill, capture, scrollDown }) {
       await capture('today');
-      await press(/^\p{L}+,? \d+ \p{L}+, /u);
+      await press(t('cashier.reports.previousDay'));
       await capture('past-day');
       await scrollDown(2000);
       await capture('lists');
@@ -34,10 +32,13 @@ export default [
     path: '/sales/new',
     seller: 'chez-awa',
     async run(context) {
-      const { t, press, fill, capture } = context;
+      const { t, press, fill, capture, setNetwork } = context;
       await capture('empty-cart');
+      await setNetwork('offline');
       for (const name of ['Pagne', 'Pagne', 'Foulard']) await addItem(context, name);
       await capture('cart');
+      await fill(t('cashier.sale.findItem'), 'chem');
+      await capture('search');
       await fill(t('cashier.sale.findItem'), 'moto');
       await capture('no-match');
       await press(t('cashier.sale.creditOrEdit'));
@@ -55,8 +56,11 @@ export default [
       await press(t('cashier.payment.save'));
       await capture('receipt');
       await press(t('cashier.sale.title'));
-      await addItem(context, 'Chapeau');
-      await press(`${t('cashier.sale.paid')},`);
+      for (const name of ['Chapeau', 'Pagne', 'Foulard', 'Robe', 'Retouche'])
+        await addItem(context, name);
+      await press(t('cashier.sale.creditOrEdit'));
+      await capture('long-cart');
+      await press(t('cashier.payment.save'));
       await capture('shortage');
     },
   },
@@ -75,8 +79,9 @@ export default [
     name: 'history',
     path: '/sales',
     seller: 'chez-awa',
-    async run({ t, press, capture, scrollDown }) {
+    async run({ t, press, capture, scrollDown, setNetwork }) {
       await capture('list');
+      await setNetwork('offline');
       await press(t('cashier.export.title'));
       await capture('export');
       await press(t('common.close'));
@@ -97,8 +102,9 @@ export default [
     path: '/debts',
     seller: 'chez-awa',
     async run(context) {
-      const { t, press, fill, capture, openPath } = context;
+      const { t, press, fill, capture, openPath, setNetwork } = context;
       await capture('list');
+      await setNetwork('offline');
       await press('Yao');
       await fill(t('cashier.debts.payment'), '120 000');
       await press(t('cashier.debts.recordPayment'));
@@ -107,7 +113,7 @@ export default [
       await capture('statement');
       await press(t('cashier.customer.edit'));
       await capture('edit-customer');
-      await pressInOrder(context, [t('common.close'), `${t('cashier.kinds.sale')},`]);
+      await pressInOrder(context, [t('common.close'), 'Boubou']);
       await press(t('cashier.receipt.cancel.sale.action'));
       await pressInOrder(context, [t('cashier.receipt.cancel.sale.confirm'), t('common.back')]);
       await capture('overpaid');
@@ -116,11 +122,15 @@ export default [
       await capture('payment-recorded');
       await openPath('/customers');
       await capture('customers');
+      await press('Ibrahim');
+      await capture('settled');
       await openPath('/debts/new');
-      await capture('old-debt');
+      await press(t('cashier.debts.saveOpeningBalance'));
+      await capture('old-debt-errors');
       await fill(t('cashier.customer.name'), 'Tantie Rose');
-      await fill(t('cashier.debts.oldAmount'), '18 500');
-      await fill(t('cashier.debts.oldDay'), '15.12');
+      await fill(t('cashier.debts.openingBalanceAmount'), '18 500');
+      await fill(t('cashier.debts.openingBalanceDay'), '15.12');
+      await capture('old-debt');
       await press(t('common.back'));
       await capture('old-debt-leave');
     },
@@ -131,7 +141,14 @@ export default [
     seller: 'yop-style',
     async run({ capture, openPath }) {
       await capture('reports');
-      for (const path of ['sales', 'debts', 'customers', 'sales/payment', 'receipts/unknown']) {
+      for (const path of [
+        'sales',
+        'debts',
+        'customers',
+        'customers/unknown',
+        'sales/payment',
+        'receipts/unknown',
+      ]) {
         await openPath(`/${path}`);
         await capture(path.replace('/', '-'));
       }
@@ -160,37 +177,4 @@ export default [
       await capture('cart');
     },
   },
-  {
-    name: 'extremes-offline',
-    path: '/sales/new',
-    seller: 'lagune-immobilier',
-    async run(context) {
-      const { t, press, fill, capture, setNetwork, waitForIdle } = context;
-      await waitForIdle();
-      await setNetwork('offline');
-      await addItem(context, 'Immeuble');
-      await press(t('cashier.otherAmount'));
-      await fill(t('cashier.sale.amount'), '2500000000');
-      await fill(t('cashier.sale.label'), LONG_LABEL);
-      await capture('free-amount');
-      await press(t('cashier.sale.addToSale'));
-      await capture('cart');
-      await pressInOrder(context, [t('cashier.sale.creditOrEdit'), t('cashier.statuses.partial')]);
-      await fill(t('cashier.payment.paidNow'), '2 500 000 000');
-      await fill(t('cashier.customer.name'), LONG_NAME);
-      await capture('payment');
-      await press(t('cashier.payment.save'));
-      await capture('receipt');
-      await press(t('common.close'));
-      await capture('reports');
-      await press(t('cashier.history.title'));
-      await capture('history');
-      await pressInOrder(context, [t('common.back'), t('cashier.reports.stillOwed')]);
-      await capture('debts');
-      await press('Adjoua');
-      await capture('debt-payment');
-      await press(t('cashier.debts.seeStatement'));
-      await capture('statement');
-    },
-  },
-] satisfies Scenario[];
+];

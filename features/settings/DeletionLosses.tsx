@@ -5,7 +5,7 @@ import { Amount, Icon, Panel, Text, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/money';
 import type { Store } from '@/domain/store';
-import { useDebts } from '@/hooks/seller/useCashierFigures';
+import { useDebtTotals } from '@/hooks/seller/useCashierFigures';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 
 export function LossLine({ icon, text }: { icon: IconName; text: string }) {
@@ -20,7 +20,7 @@ export function LossLine({ icon, text }: { icon: IconName; text: string }) {
 export function StoreLosses({ store }: { store: Store }) {
   const { t } = useTranslation();
   const itemCount = useSellerState((state) => Object.keys(state.items).length);
-  const { debtorCount, outstandingBalanceMinor } = useDebts();
+  const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
 
   return (
     <>

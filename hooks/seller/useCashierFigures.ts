@@ -58,7 +58,8 @@ function useRecentRecords() {
 /** Returns the last 7 days, with today last. */
 export function useDailyTotals(): DayTotal[] {
   const records = useRecentRecords();
-  return getReportDays(useToday()).map((day) => calculateDayTotal(day, records));
+  const today = useToday();
+  return getReportDays(today).map((day) => calculateDayTotal(day, records));
 }
 
 export function useBestSellers(): BestSeller[] {
@@ -71,21 +72,27 @@ export function useBestSellers(): BestSeller[] {
 export function useDebts() {
   const debtsById = useSellerState((state) => state.debts);
   const today = useToday();
-  const debts = Object.values(debtsById)
+  return Object.values(debtsById)
     .map((debt) => {
       const oldestDay = getOldestUnpaidDay(debt) ?? today;
       return { ...debt, ageDays: Math.max(0, countDaysBetween(oldestDay, today)) };
     })
     .sort((first, second) => second.balanceMinor - first.balanceMinor);
+}
+
+export function useDebtTotals() {
+  const debtsById = useSellerState((state) => state.debts);
+  const debts = Object.values(debtsById);
   const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
-  return { debts, debtorCount, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
+  return { debtorCount, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
 }
 
 export function useRecentCustomers(): Customer[] {
   const records = useRecentRecords();
   const debts = useSellerState((state) => state.debts);
+  const { data: customers } = useCustomers();
   // A sale holds its customer's details as they were then.
-  const currentCustomers = new Map(useCustomers().data?.map((known) => [known.id, known]));
+  const currentCustomers = new Map(customers?.map((known) => [known.id, known]));
   return listRecentCustomers(records, debts).map(
     (customer) => currentCustomers.get(customer.id) ?? customer,
   );

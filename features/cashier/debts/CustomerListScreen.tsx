@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -18,11 +18,13 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Store } from '@/domain/store';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
 
-import { createCustomerFilter } from '../shared/customerFilter';
 import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCashierLabels } from '../shared/useCashierLabels';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
+import { useCustomerMatches } from '../shared/useCustomerMatches';
+
+const NO_CUSTOMERS: Customer[] = [];
 
 function CustomerRow({ customer, currency }: { customer: Customer; currency: string }) {
   const { describeBalance } = useCashierLabels();
@@ -40,13 +42,13 @@ function CustomerRow({ customer, currency }: { customer: Customer; currency: str
 function MatchingCustomers({ queryText, currency }: { queryText: string; currency: string }) {
   const { t } = useTranslation();
   const { data: customers, isError, refetch } = useCustomers();
-  const filterCustomers = useMemo(() => createCustomerFilter(customers ?? []), [customers]);
+  const matches = useCustomerMatches(customers ?? NO_CUSTOMERS, queryText);
 
   if (isError) return <ReadFailure onRetry={() => void refetch()} />;
   if (!customers) return <ListSkeleton photoSize={44} />;
   return (
     <RecordList
-      data={filterCustomers(queryText)}
+      data={matches}
       keyExtractor={(customer) => customer.id}
       renderItem={({ item }) => <CustomerRow customer={item} currency={currency} />}
       ListEmptyComponent={
@@ -64,6 +66,7 @@ function MatchingCustomers({ queryText, currency }: { queryText: string; currenc
 export function CustomerListScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState('');
+  const deferredQueryText = useDeferredValue(queryText);
   return (
     <Screen header={<Header title={t('cashier.customer.listTitle')} />}>
       <SearchField
@@ -73,7 +76,7 @@ export function CustomerListScreen({ store }: { store: Store }) {
         maxLength={MAX_NAME_LENGTH}
         style={styles.searchField}
       />
-      <MatchingCustomers queryText={queryText} currency={store.currency} />
+      <MatchingCustomers queryText={deferredQueryText} currency={store.currency} />
     </Screen>
   );
 }

@@ -90,7 +90,7 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
         }
         ListFooterComponent={
           <Button
-            label={t('cashier.debts.addOld')}
+            label={t('cashier.debts.addOpeningBalance')}
             variant="link"
             onPress={() => router.navigate({ pathname: '/debts/new', params: { customerId } })}
           />

@@ -16,7 +16,7 @@ export function CustomerSummary({ customer, balanceMinor, currency }: CustomerSu
   const { t } = useTranslation();
   const isOwing = balanceMinor > 0;
   const isOverpaid = balanceMinor < 0;
-  const settledKey = isOverpaid ? 'overpaid' : 'owesNothing';
+  const noDebtKey = isOverpaid ? 'overpaid' : 'owesNothing';
 
   return (
     <View style={styles.summary}>
@@ -34,7 +34,7 @@ export function CustomerSummary({ customer, balanceMinor, currency }: CustomerSu
       <Panel background={isOwing ? 'textPrimary' : 'successTint'}>
         <View accessible>
           <Text variant="small" color={isOwing ? 'textOnDark' : 'successText'}>
-            {t(`cashier.customer.${isOwing ? 'owesYou' : settledKey}`)}
+            {t(`cashier.customer.${isOwing ? 'owesYou' : noDebtKey}`)}
           </Text>
           <Amount
             amountMinor={Math.abs(balanceMinor)}

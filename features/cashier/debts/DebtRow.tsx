@@ -1,11 +1,10 @@
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
-import { Amount, Avatar, ListRow } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { Avatar } from '@/components/ui';
 import type { Debt } from '@/domain/ledger';
-import { formatAmount } from '@/domain/money';
+
+import { RecordRow } from '../shared/RecordRow';
 
 interface DebtRowProps {
   debt: Debt & { ageDays: number };
@@ -18,7 +17,8 @@ function describeDebt(t: TFunction, { unpaidSales, ageDays }: DebtRowProps['debt
   const saleCount = unpaidSales.filter(({ kind }) => kind === 'sale').length;
   const openingBalanceCount = unpaidSales.length - saleCount;
   const counts = [
-    openingBalanceCount > 0 && t('cashier.debts.oldCount', { count: openingBalanceCount }),
+    openingBalanceCount > 0 &&
+      t('cashier.debts.openingBalanceCount', { count: openingBalanceCount }),
     saleCount > 0 && t('cashier.saleCount', { count: saleCount }),
   ]
     .filter(Boolean)
@@ -32,28 +32,16 @@ export function DebtRow({ debt, currency, onPress }: DebtRowProps) {
   const { t } = useTranslation();
   const { customer, balanceMinor } = debt;
   const isOverpaid = balanceMinor < 0;
-  const amountMinor = Math.abs(balanceMinor);
-  const subtitle = isOverpaid ? t('cashier.customer.overpaid') : describeDebt(t, debt);
 
   return (
-    <ListRow
-      title={customer.name}
-      subtitle={subtitle}
-      accessibilityLabel={[customer.name, formatAmount(amountMinor, currency), subtitle].join(', ')}
+    <RecordRow
       leading={<Avatar name={customer.name} />}
-      trailing={
-        <Amount
-          amountMinor={amountMinor}
-          currency={currency}
-          variant="bodyBold"
-          color={isOverpaid ? 'successText' : 'textPrimary'}
-          style={styles.amount}
-        />
-      }
-      hasChevron={false}
+      title={customer.name}
+      subtitle={isOverpaid ? t('cashier.customer.overpaid') : describeDebt(t, debt)}
+      amountMinor={Math.abs(balanceMinor)}
+      currency={currency}
+      amountColor={isOverpaid ? 'successText' : 'textPrimary'}
       onPress={onPress}
     />
   );
 }
-
-const styles = StyleSheet.create({ amount: { maxWidth: '45%', marginVertical: spacing.md } });

@@ -18,7 +18,7 @@ import { spacing } from '@/constants/theme';
 import type { Customer } from '@/domain/customer';
 import type { Debt } from '@/domain/ledger';
 import type { Store } from '@/domain/store';
-import { useDebts } from '@/hooks/seller/useCashierFigures';
+import { useDebts, useDebtTotals } from '@/hooks/seller/useCashierFigures';
 
 import { ExportButton } from '../shared/ExportButton';
 import { openCustomer } from '../shared/openCustomer';
@@ -29,17 +29,18 @@ import { ReminderButton } from './ReminderButton';
 
 export function DebtsScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
-  const { debts, debtorCount, outstandingBalanceMinor } = useDebts();
-  const [payer, setPayer] = useState<Customer | null>(null);
+  const debts = useDebts();
+  const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
+  const [selectedCustomer, setSelectedCustomer] = useState<Customer | null>(null);
   const [paymentId, setPaymentId] = useState<string | null>(null);
 
   function selectDebt({ customer, balanceMinor }: Debt) {
-    if (balanceMinor > 0) setPayer(customer);
+    if (balanceMinor > 0) setSelectedCustomer(customer);
     else openCustomer(customer.id);
   }
 
   function openStatement(customerId: string) {
-    setPayer(null);
+    setSelectedCustomer(null);
     openCustomer(customerId);
   }
 
@@ -56,7 +57,7 @@ export function DebtsScreen({ store }: { store: Store }) {
   const footer = (
     <Footer>
       <Button
-        label={t('cashier.debts.addOld')}
+        label={t('cashier.debts.addOpeningBalance')}
         icon="add"
         variant="outline"
         onPress={() => router.navigate('/debts/new')}
@@ -100,18 +101,18 @@ export function DebtsScreen({ store }: { store: Store }) {
           ListHeaderComponent={total}
         />
       )}
-      {payer && (
+      {selectedCustomer && (
         <DebtPaymentSheet
           store={store}
-          customer={payer}
+          customer={selectedCustomer}
           onRecorded={({ id }) => setPaymentId(id)}
-          onClose={() => setPayer(null)}
+          onClose={() => setSelectedCustomer(null)}
         >
-          <ReminderButton store={store} customer={payer} />
+          <ReminderButton store={store} customer={selectedCustomer} />
           <Button
             label={t('cashier.debts.seeStatement')}
             variant="link"
-            onPress={() => openStatement(payer.id)}
+            onPress={() => openStatement(selectedCustomer.id)}
           />
         </DebtPaymentSheet>
       )}

@@ -76,7 +76,7 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
       () => sellerSession.addOpeningBalance(balance),
       () => {
         isSavedRef.current = true;
-        showToast(t('cashier.debts.oldSaved', details));
+        showToast(t('cashier.debts.openingBalanceSaved', details));
         onSaved();
       },
     );
@@ -86,7 +86,7 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
     <>
       {saveError && <ErrorMessage message={saveError} />}
       <Button
-        label={t('cashier.debts.saveOld')}
+        label={t('cashier.debts.saveOpeningBalance')}
         variant="accent"
         isLoading={isSaving}
         onPress={() => submitBalance(navigateBack)}
@@ -96,7 +96,7 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
 
   return (
     <FormScreen header={<Header title={t('cashier.kinds.opening_balance')} />} actions={actions}>
-      <Note icon="book-outline" message={t('cashier.debts.oldNote')} />
+      <Note icon="book-outline" message={t('cashier.debts.openingBalanceNote')} />
       <CustomerPicker
         store={store}
         draft={customerDraft}
@@ -104,21 +104,21 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
         errors={hasSubmitted && 'errors' in customer ? customer.errors : null}
       />
       <AmountField
-        label={t('cashier.debts.oldAmount')}
+        label={t('cashier.debts.openingBalanceAmount')}
         currency={currency}
         value={amountText}
         onChangeText={setAmountText}
         error={hasSubmitted && 'errorCode' in amount ? getErrorText(amount.errorCode) : null}
       />
       <TextField
-        label={t('cashier.debts.oldDay')}
+        label={t('cashier.debts.openingBalanceDay')}
         value={dayText}
         onChangeText={setDayText}
         inputMode="decimal"
         hint={
           dayText !== '' && 'value' in day
             ? `= ${formatBusinessDay(day.value, language, 'full')}`
-            : t('cashier.debts.oldDayHint')
+            : t('cashier.debts.openingBalanceDayHint')
         }
         error={hasSubmitted && 'errorCode' in day ? getErrorText(day.errorCode) : null}
       />

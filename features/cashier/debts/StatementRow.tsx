@@ -5,14 +5,15 @@ import type { StatementEntry } from '@/domain/ledger';
 import { formatAmount } from '@/domain/money';
 import { useLanguage } from '@/hooks/usePreferences';
 
-import { EntryRow } from '../shared/EntryRow';
+import { openReceipt } from '../shared/openReceipt';
+import { RecordRow } from '../shared/RecordRow';
 import { useCashierLabels } from '../shared/useCashierLabels';
 
 export function StatementRow({ entry, currency }: { entry: StatementEntry; currency: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
-  const { describeBalance } = useCashierLabels();
-  const { kind, total_minor, paid_minor, is_cancelled } = entry;
+  const { describeBalance, describeLines } = useCashierLabels();
+  const { kind, total_minor, paid_minor, is_cancelled, line_summary } = entry;
   const isPayment = kind === 'payment';
 
   const day = formatBusinessDay(entry.business_day, language, 'full');
@@ -21,12 +22,17 @@ export function StatementRow({ entry, currency }: { entry: StatementEntry; curre
   });
 
   return (
-    <EntryRow
-      record={entry}
-      title={t(`cashier.kinds.${kind}`)}
+    <RecordRow
+      onPress={() => openReceipt(entry)}
+      title={
+        line_summary
+          ? describeLines(line_summary, line_summary.line_count)
+          : t(`cashier.kinds.${kind}`)
+      }
       subtitle={!isPayment && paid_minor > 0 ? `${day}\n${paidAtSale}` : day}
       amountMinor={isPayment ? -paid_minor : total_minor}
       currency={currency}
+      amountColor={isPayment ? 'successText' : 'textPrimary'}
       isCancelled={is_cancelled}
       note={
         is_cancelled

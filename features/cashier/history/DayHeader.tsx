@@ -33,7 +33,7 @@ export function DayHeader({ dayTotal, today, currency }: DayHeaderProps) {
       )}
       <View style={styles.total}>
         <Text variant="caption" color="textSecondary">
-          {t('cashier.history.takings')}
+          {t('cashier.history.amountReceived')}
         </Text>
         <Amount amountMinor={amountReceivedMinor} currency={currency} variant="smallBold" />
       </View>

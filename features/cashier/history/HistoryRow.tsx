@@ -6,7 +6,8 @@ import { getEntryOverview, type EntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import type { Store } from '@/domain/store';
 
-import { EntryRow } from '../shared/EntryRow';
+import { openReceipt } from '../shared/openReceipt';
+import { RecordRow } from '../shared/RecordRow';
 import { useCashierLabels } from '../shared/useCashierLabels';
 
 const STATUS_TONES: Record<EntryOverview['status'], Tone> = {
@@ -19,25 +20,23 @@ const STATUS_TONES: Record<EntryOverview['status'], Tone> = {
 
 export function HistoryRow({ entry, store }: { entry: CashierEntry; store: Store }) {
   const { t } = useTranslation();
-  const { describeLine, getLineName } = useCashierLabels();
+  const { describeLines } = useCashierLabels();
   const { record, kind, status, amountMinor } = getEntryOverview(entry);
   const time = getLocalTime(record.created_at, store.time_zone);
   const customerName = kind === 'payment' ? null : record.customer?.name;
 
-  function getTitle(): string {
+  function describeEntry(): string {
     if (entry.type === 'payment') {
       return t('cashier.history.paymentFrom', { name: entry.payment.customer.name });
     }
-    const [firstLine, ...otherLines] = entry.sale.lines;
-    if (!firstLine) return t('cashier.kinds.opening_balance');
-    const name = firstLine.qty > 1 ? describeLine(firstLine) : getLineName(firstLine);
-    return otherLines.length > 0 ? `${name},\u00a0+${otherLines.length}` : name;
+    const { lines } = entry.sale;
+    return lines[0] ? describeLines(lines[0], lines.length) : t('cashier.kinds.opening_balance');
   }
 
   return (
-    <EntryRow
-      record={record}
-      title={getTitle()}
+    <RecordRow
+      onPress={() => openReceipt(record)}
+      title={describeEntry()}
       subtitle={customerName ? `${time} · ${customerName}` : time}
       amountMinor={amountMinor}
       currency={store.currency}

@@ -1,7 +1,6 @@
-import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, ListSkeleton, RecordList, Screen, StateMessage } from '@/components/ui';
+import { Header, ListSkeleton, RecordList, Screen, StateMessage } from '@/components/ui';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import type { DayTotal } from '@/domain/salesFigures';
@@ -10,17 +9,18 @@ import { useToday } from '@/hooks/seller/useCashierFigures';
 import { useSalesHistory } from '@/hooks/seller/useCashierHistory';
 
 import { ExportButton } from '../shared/ExportButton';
+import { NewSaleButton } from '../shared/NewSaleButton';
 import { ReadFailure } from '../shared/ReadFailure';
 import { DayHeader } from './DayHeader';
 import { HistoryRow } from './HistoryRow';
 
-type Row = CashierEntry | { type: 'day'; dayTotal: DayTotal };
+type HistoryListRow = CashierEntry | { type: 'day'; dayTotal: DayTotal };
 
-function getRowKey(row: Row): string {
+function getRowKey(row: HistoryListRow): string {
   return row.type === 'day' ? row.dayTotal.businessDay : getEntryOverview(row).record.id;
 }
 
-function History({ store }: { store: Store }) {
+function SalesHistoryList({ store }: { store: Store }) {
   const { t } = useTranslation();
   const today = useToday();
   const { data: days, isError, refetch, hasNextPage, fetchNextPage } = useSalesHistory();
@@ -34,17 +34,15 @@ function History({ store }: { store: Store }) {
         title={t('cashier.history.emptyTitle')}
         message={t('cashier.history.emptyMessage')}
       >
-        <Button
-          label={t('cashier.sale.title')}
-          icon="add"
-          variant="accent"
-          onPress={() => router.navigate('/sales/new')}
-        />
+        <NewSaleButton />
       </StateMessage>
     );
   }
 
-  const rows = days.flatMap((day): Row[] => [{ type: 'day', dayTotal: day }, ...day.entries]);
+  const rows = days.flatMap((day): HistoryListRow[] => [
+    { type: 'day', dayTotal: day },
+    ...day.entries,
+  ]);
   return (
     <RecordList
       testID="sales-history"
@@ -70,7 +68,7 @@ export function SalesHistoryScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('cashier.history.title')} actions={<ExportButton />} />}>
-      <History store={store} />
+      <SalesHistoryList store={store} />
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Button, Footer, Header, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
+import { useShareMessage } from '@/components/useShareMessage';
 import { spacing } from '@/constants/theme';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
@@ -18,9 +19,9 @@ import { AmountCallout } from '../shared/AmountCallout';
 import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
-import { useSendMessage } from '../shared/useSendMessage';
 import { CancelEntryButton } from './CancelEntryButton';
-import { buildReceiptContent, formatReceiptMessage } from './receiptContent';
+import { buildReceiptContent } from './receiptContent';
+import { formatReceiptMessage } from './receiptMessage';
 import { ReceiptPaper } from './ReceiptPaper';
 import { SavedHeader } from './SavedHeader';
 
@@ -34,7 +35,7 @@ function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierE
   const { t } = useTranslation();
   const language = useLanguage();
   const { config } = useServices();
-  const sendMessage = useSendMessage();
+  const { shareOnWhatsApp } = useShareMessage();
   const { id, customer } = getEntryOverview(entry).record;
   const customerBalanceMinor = useCustomerBalance(customer?.id ?? null);
   // The slug can still change until the server has accepted the store.
@@ -51,7 +52,7 @@ function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierE
       <Button
         label={t('cashier.receipt.share')}
         icon="logo-whatsapp"
-        onPress={() => sendMessage(customer?.phone ?? null, formatReceiptMessage(content, t))}
+        onPress={() => shareOnWhatsApp(customer?.phone ?? null, formatReceiptMessage(content, t))}
       />
       {isJustRecorded && (
         <Button

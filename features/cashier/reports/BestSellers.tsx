@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SectionTitle } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { SectionTitle, sharedStyles } from '@/components/ui';
 import { formatCount } from '@/domain/money';
 import { useBestSellers } from '@/hooks/seller/useCashierFigures';
 import { useSellerState } from '@/hooks/seller/useSellerState';
@@ -25,7 +24,7 @@ export function BestSellers({ currency }: { currency: string }) {
         caption={t('cashier.reports.lastSevenDays')}
       />
       {bestSellers.map(({ itemId, label, quantity, amountMinor }) => (
-        <View key={itemId} style={styles.row}>
+        <View key={itemId} style={sharedStyles.listRow}>
           <ItemPhoto item={items[itemId]} />
           <AmountRow
             label={items[itemId]?.name ?? label}
@@ -37,6 +36,7 @@ export function BestSellers({ currency }: { currency: string }) {
             currency={currency}
             amountVariant="bodyBold"
             maxLabelLineCount={2}
+            style={styles.body}
           />
         </View>
       ))}
@@ -44,12 +44,4 @@ export function BestSellers({ currency }: { currency: string }) {
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.sm,
-  },
-});
+const styles = StyleSheet.create({ body: { flex: 1 } });

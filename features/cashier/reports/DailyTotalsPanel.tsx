@@ -2,9 +2,10 @@ import { useFocusEffect } from 'expo-router';
 import type { TFunction } from 'i18next';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Amount, Panel, Text } from '@/components/ui';
+import { sizes, spacing } from '@/constants/theme';
 import { formatBusinessDay } from '@/domain/dayFormat';
 import { formatAmount } from '@/domain/money';
 import type { DayTotal } from '@/domain/salesFigures';
@@ -12,6 +13,7 @@ import { useDailyTotals } from '@/hooks/seller/useCashierFigures';
 import { useLanguage } from '@/hooks/usePreferences';
 
 import { DailyChart } from './DailyChart';
+import { DayStepper } from './DayStepper';
 
 function describeDay(t: TFunction, { saleCount }: DayTotal): string {
   return saleCount > 0
@@ -32,7 +34,7 @@ function describeToday(t: TFunction, today: DayTotal, yesterday: DayTotal, curre
   return `${saleCount} · ${t(`cashier.reports.${direction}ThanYesterday`, { amount })}`;
 }
 
-/** The amount received today, or on the day whose bar was tapped. */
+/** The amount received today, or on the day selected in the chart. */
 export function DailyTotalsPanel({ currency }: { currency: string }) {
   const { t } = useTranslation();
   const language = useLanguage();
@@ -47,12 +49,24 @@ export function DailyTotalsPanel({ currency }: { currency: string }) {
   const isToday = selected === today;
   const day = formatBusinessDay(selected.businessDay, language, 'weekdayDayMonth');
 
+  const selectedIndex = dayTotals.indexOf(selected);
+  const title = isToday
+    ? t('cashier.reports.amountReceivedToday')
+    : t('cashier.reports.amountReceivedOn', { day });
+
+  function selectDay(index: number) {
+    const dayTotal = dayTotals[index];
+    if (dayTotal) setPastDay(dayTotal === today ? null : dayTotal.businessDay);
+  }
+
   return (
-    <Panel background="textPrimary">
+    <Panel background="textPrimary" style={styles.panel}>
       <View accessible aria-live="polite">
-        <Text variant="small" color="textOnDark">
-          {isToday ? t('cashier.reports.takingsToday') : t('cashier.reports.takingsOn', { day })}
-        </Text>
+        <View style={styles.title}>
+          <Text variant="small" color="textOnDark">
+            {title}
+          </Text>
+        </View>
         <Amount
           amountMinor={selected.amountReceivedMinor}
           currency={currency}
@@ -63,12 +77,30 @@ export function DailyTotalsPanel({ currency }: { currency: string }) {
           {isToday ? describeToday(t, today, yesterday, currency) : describeDay(t, selected)}
         </Text>
       </View>
+      <DayStepper
+        selectedIndex={selectedIndex}
+        dayCount={dayTotals.length}
+        onSelect={selectDay}
+        style={styles.stepper}
+      />
       <DailyChart
         dayTotals={dayTotals}
         currency={currency}
-        selectedDay={selected.businessDay}
-        onSelectDay={(tappedDay) => setPastDay(tappedDay === today.businessDay ? null : tappedDay)}
+        selectedIndex={selectedIndex}
+        onSelect={selectDay}
       />
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  panel: { paddingTop: spacing.xs },
+  // The title shares its line with the stepper's two buttons, and has room for two lines of text.
+  title: {
+    minHeight: sizes.touchTarget - spacing.sm,
+    justifyContent: 'center',
+    marginTop: spacing.xs,
+    marginRight: 2 * sizes.touchTarget - spacing.lg,
+  },
+  stepper: { position: 'absolute', top: spacing.xs, right: 0 },
+});

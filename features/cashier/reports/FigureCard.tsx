@@ -1,31 +1,34 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
-import { Amount, Icon, Text, Touchable } from '@/components/ui';
+import { Icon, Touchable } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
 import { formatAmount } from '@/domain/money';
 
+import { AmountRow } from '../shared/AmountRow';
+
 interface FigureCardProps {
-  title: string;
+  label: string;
   caption: string;
   amountMinor: number | bigint;
   currency: string;
   onPress: () => void;
 }
 
-export function FigureCard({ title, caption, amountMinor, currency, onPress }: FigureCardProps) {
+export function FigureCard({ onPress, ...figure }: FigureCardProps) {
+  const { label, caption, amountMinor, currency } = figure;
   return (
     <Touchable
-      accessibilityLabel={[title, formatAmount(amountMinor, currency), caption].join(', ')}
+      accessibilityLabel={[label, formatAmount(amountMinor, currency), caption].join(', ')}
       onPress={onPress}
       style={styles.card}
     >
-      <View style={styles.labels}>
-        <Text variant="smallMedium">{title}</Text>
-        <Text variant="caption" color="textSecondary">
-          {caption}
-        </Text>
-      </View>
-      <Amount amountMinor={amountMinor} currency={currency} variant="title" style={styles.amount} />
+      <AmountRow
+        {...figure}
+        variant="smallMedium"
+        amountVariant="title"
+        accessible={false}
+        style={styles.figure}
+      />
       <Icon name="chevron-forward" size={18} color="textSecondary" />
     </Touchable>
   );
@@ -41,6 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.panelBackground,
   },
-  labels: { flex: 1, marginRight: spacing.xs },
-  amount: { maxWidth: '65%' },
+  figure: { flex: 1 },
 });

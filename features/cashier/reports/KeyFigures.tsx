@@ -5,24 +5,27 @@ import { StyleSheet, View } from 'react-native';
 import { Note } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { calculateStockValue } from '@/domain/stock';
-import { useDailyTotals, useDebts } from '@/hooks/seller/useCashierFigures';
-import { useSellerItems } from '@/hooks/seller/useSellerItems';
+import { useDailyTotals, useDebtTotals } from '@/hooks/seller/useCashierFigures';
+import { useSellerState } from '@/hooks/seller/useSellerState';
 
 import { DailyTotalsPanel } from './DailyTotalsPanel';
 import { FigureCard } from './FigureCard';
 
 export function KeyFigures({ currency }: { currency: string }) {
   const { t } = useTranslation();
-  const items = useSellerItems();
-  const { debtorCount, outstandingBalanceMinor } = useDebts();
-  const hasRecentSales = useDailyTotals().some(({ saleCount }) => saleCount > 0);
+  const itemsById = useSellerState((state) => state.items);
+  const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
+  const dayTotals = useDailyTotals();
+
+  const items = Object.values(itemsById);
+  const hasRecentSales = dayTotals.some(({ saleCount }) => saleCount > 0);
   const isStockTracked = items.some(({ stock }) => stock !== null);
 
   return (
     <View style={styles.figures}>
       <DailyTotalsPanel currency={currency} />
       <FigureCard
-        title={t('cashier.reports.stillOwed')}
+        label={t('cashier.reports.outstandingBalance')}
         caption={
           debtorCount > 0
             ? t('cashier.reports.customerCount', { count: debtorCount })
@@ -34,7 +37,7 @@ export function KeyFigures({ currency }: { currency: string }) {
       />
       {items.length > 0 && (
         <FigureCard
-          title={t('cashier.reports.stockValue')}
+          label={t('cashier.reports.stockValue')}
           caption={t(`cashier.reports.${isStockTracked ? 'atSellingPrice' : 'stockUntracked'}`)}
           amountMinor={calculateStockValue(items)}
           currency={currency}

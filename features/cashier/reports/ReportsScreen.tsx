@@ -9,16 +9,28 @@ import { Button, Header, RecordList, Screen, SectionTitle } from '@/components/u
 import { colors, spacing } from '@/constants/theme';
 import type { Item } from '@/domain/item';
 import { formatCount } from '@/domain/money';
+import { compareOldestFirst } from '@/domain/sale';
 import { isLowStock } from '@/domain/stock';
 import type { Store } from '@/domain/store';
-import { useSellerItems } from '@/hooks/seller/useSellerItems';
+import { useSellerState } from '@/hooks/seller/useSellerState';
 
+import { NewSaleButton } from '../shared/NewSaleButton';
 import { BestSellers } from './BestSellers';
 import { KeyFigures } from './KeyFigures';
 import { LowStockRow } from './LowStockRow';
 import { RestockSheet } from './RestockSheet';
 
 const COLLAPSED_LOW_STOCK_COUNT = 5;
+
+/** Lowest stock first, then newest first. */
+function listLowStockItems(items: Record<string, Item>): Item[] {
+  return Object.values(items)
+    .filter(isLowStock)
+    .sort(
+      (first, second) =>
+        (first.stock ?? 0) - (second.stock ?? 0) || compareOldestFirst(second, first),
+    );
+}
 
 function ReportActions() {
   const { t } = useTranslation();
@@ -30,13 +42,7 @@ function ReportActions() {
         variant="outline"
         onPress={() => router.navigate('/sales')}
       />
-      <Button
-        label={t('cashier.sale.title')}
-        icon="add"
-        variant="accent"
-        onPress={() => router.navigate('/sales/new')}
-        style={styles.primaryAction}
-      />
+      <NewSaleButton style={styles.primaryAction} />
     </View>
   );
 }
@@ -44,11 +50,10 @@ function ReportActions() {
 export function ReportsScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const refreshProps = useSyncRefresh();
-  const lowStockItems = useSellerItems()
-    .filter(isLowStock)
-    .sort((first, second) => (first.stock ?? 0) - (second.stock ?? 0));
+  const items = useSellerState((state) => state.items);
   const [isExpanded, setIsExpanded] = useState(false);
   const [restockedItem, setRestockedItem] = useState<Item | null>(null);
+  const lowStockItems = listLowStockItems(items);
   const listedItems = isExpanded
     ? lowStockItems
     : lowStockItems.slice(0, COLLAPSED_LOW_STOCK_COUNT);
@@ -96,6 +101,7 @@ const styles = StyleSheet.create({
   // The bottom padding clears the tab bar's raised Sell button.
   actions: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     gap: spacing.sm,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
@@ -103,5 +109,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.divider,
   },
-  primaryAction: { flex: 1 },
+  primaryAction: { flexGrow: 1, flexBasis: '50%' },
 });

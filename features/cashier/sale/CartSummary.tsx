@@ -3,55 +3,51 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Amount, Icon, Text, Touchable } from '@/components/ui';
-import { colors, radius, sizes, spacing } from '@/constants/theme';
+import { Button, sharedStyles } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
-import { formatAmount } from '@/domain/money';
 import { calculateSaleTotal } from '@/domain/sale';
 
 import { AmountRow } from '../shared/AmountRow';
-import { useCashierLabels } from '../shared/useCashierLabels';
+import { CartLineRow } from './CartLineRow';
 import type { SaleProps } from './cartStore';
 import { LineSheet } from './LineSheet';
 
-/** The cart's lines, each of which opens its price and quantity, and their total. */
+const COLLAPSED_LINE_COUNT = 3;
+
+/** The cart's lines and their total. A long cart is collapsed, to keep the payment fields in view. */
 export function CartSummary({ store, cart }: SaleProps) {
   const { t } = useTranslation();
   const { currency } = store;
-  const { describeLine } = useCashierLabels();
   const lines = useStore(cart, (state) => state.lines);
   const [editedLine, setEditedLine] = useState<CartLine | null>(null);
+  const [isExpanded, setIsExpanded] = useState(false);
+  // The button is as tall as a line, so it never replaces a single one.
+  const isCollapsed = !isExpanded && lines.length > COLLAPSED_LINE_COUNT + 1;
+  const listedLines = isCollapsed ? lines.slice(0, COLLAPSED_LINE_COUNT) : lines;
 
   return (
-    <View style={styles.card}>
-      {lines.map((line) => {
-        const name = describeLine(line);
-        const amountMinor = calculateSaleTotal([line]);
-        const amount = formatAmount(amountMinor, currency);
-        return (
-          <Touchable
-            key={line.id}
-            accessibilityLabel={`${t('cashier.sale.editLine', { name })}, ${amount}`}
-            onPress={() => setEditedLine(line)}
-            style={styles.line}
-          >
-            <Text variant="small" numberOfLines={2} style={styles.name}>
-              {name}
-            </Text>
-            <Amount amountMinor={amountMinor} currency={currency} variant="small" />
-            <Icon name="create-outline" size={18} color="textSecondary" />
-          </Touchable>
-        );
-      })}
-      <View style={styles.total}>
-        <AmountRow
-          label={t('cashier.total')}
-          amountMinor={calculateSaleTotal(lines)}
-          currency={currency}
-          variant="bodyMedium"
-          amountVariant="title"
-        />
-      </View>
+    <View style={[sharedStyles.outlinedCard, styles.card]}>
+      {listedLines.map((line) => (
+        <CartLineRow key={line.id} line={line} currency={currency} onEdit={setEditedLine} />
+      ))}
+      {isCollapsed && (
+        <View style={styles.expander}>
+          <Button
+            label={t('cashier.payment.seeAllLines', { lineCount: lines.length })}
+            variant="link"
+            onPress={() => setIsExpanded(true)}
+          />
+        </View>
+      )}
+      <AmountRow
+        label={t('cashier.total')}
+        amountMinor={calculateSaleTotal(lines)}
+        currency={currency}
+        variant="bodyMedium"
+        amountVariant="title"
+        style={styles.total}
+      />
       {editedLine && (
         <LineSheet
           store={store}
@@ -65,22 +61,7 @@ export function CartSummary({ store, cart }: SaleProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {
-    paddingHorizontal: spacing.md,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.field,
-    backgroundColor: colors.inputBackground,
-  },
-  line: {
-    minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
-    paddingVertical: spacing.xs,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
-  name: { flex: 1 },
+  card: { paddingHorizontal: spacing.md },
+  expander: { borderBottomWidth: 1, borderBottomColor: colors.divider },
   total: { paddingVertical: spacing.md },
 });

@@ -12,7 +12,7 @@ import { useCashierLabels } from '../shared/useCashierLabels';
 import { useErrorText } from '../shared/useErrorText';
 import { useQuantityInput } from '../shared/useQuantityInput';
 import type { SaleProps } from './cartStore';
-import { useCartActions } from './useCart';
+import { useCartActions } from './useCartActions';
 
 interface LineSheetProps extends SaleProps {
   /** A `unit_minor` of 0 stands for a free amount that has not been typed yet. */

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Icon, Text, Touchable, type IconName } from '@/components/ui';
-import { colors, radius, spacing } from '@/constants/theme';
+import { Icon, sharedStyles, Text, Touchable, type IconName } from '@/components/ui';
+import { colors, spacing } from '@/constants/theme';
 import { PAYMENT_MODES, type PaymentMode } from '@/domain/cart';
 
 const MODE_ICONS: Record<PaymentMode, IconName> = {
@@ -31,7 +31,7 @@ export function PaymentModePicker({ selectedMode, onSelect }: PaymentModePickerP
             aria-checked={isSelected}
             accessibilityLabel={label}
             onPress={() => onSelect(mode)}
-            style={[styles.option, isSelected && styles.selected]}
+            style={[sharedStyles.outlinedCard, styles.option, isSelected && styles.selected]}
           >
             <Icon name={MODE_ICONS[mode]} color={color} />
             <Text variant="smallMedium" color={color} align="center">
@@ -52,10 +52,6 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingHorizontal: spacing.xs,
     paddingVertical: 10,
-    borderWidth: 1,
-    borderColor: colors.divider,
-    borderRadius: radius.field,
-    backgroundColor: colors.inputBackground,
   },
   selected: { borderColor: colors.textPrimary, backgroundColor: colors.textPrimary },
 });

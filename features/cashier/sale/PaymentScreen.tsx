@@ -21,6 +21,7 @@ import type { Store } from '@/domain/store';
 import { AmountCallout } from '../shared/AmountCallout';
 import { isCustomerDraftBlank, parseCustomerDraft } from '../shared/customerDraft';
 import { CustomerPicker } from '../shared/CustomerPicker';
+import { NewSaleButton } from '../shared/NewSaleButton';
 import { useErrorText } from '../shared/useErrorText';
 import type { SaleProps } from './cartStore';
 import { CartSummary } from './CartSummary';
@@ -42,12 +43,7 @@ function EmptyCartMessage() {
       title={t('cashier.payment.emptyTitle')}
       message={t('cashier.payment.emptyMessage')}
     >
-      <Button
-        label={t('cashier.sale.title')}
-        icon="add"
-        variant="accent"
-        onPress={() => router.dismissTo('/sales/new')}
-      />
+      <NewSaleButton onPress={() => router.dismissTo('/sales/new')} />
     </StateMessage>
   );
 }
@@ -60,10 +56,13 @@ function PaymentForm({ store, cart }: SaleProps) {
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const [hasSubmitted, setHasSubmitted] = useState(false);
   const [isRecorded, setIsRecorded] = useState(false);
-  const { checkOut, isSaving, saveError, shortagePrompt } = useCheckout({ store, cart }, (href) => {
-    setIsRecorded(true);
-    router.replace(href);
-  });
+  const { checkOutCart, isSaving, saveError, shortagePrompt } = useCheckout(
+    { store, cart },
+    (href) => {
+      setIsRecorded(true);
+      router.replace(href);
+    },
+  );
 
   const totalMinor = calculateSaleTotal(lines);
   const tender = parseTender({ mode, amountText }, totalMinor, currency);
@@ -82,7 +81,7 @@ function PaymentForm({ store, cart }: SaleProps) {
   function submitSale() {
     setHasSubmitted(true);
     if ('value' in tender && 'value' in customer) {
-      checkOut({ ...tender.value, customer: customer.value });
+      checkOutCart({ ...tender.value, customer: customer.value });
     } else {
       // The fields follow the lines, so a long cart would hide their errors.
       scrollRef.current?.scrollToEnd();

@@ -1,8 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
 import { Amount, Button, ErrorMessage, Footer } from '@/components/ui';
@@ -17,41 +15,38 @@ import { useCheckout } from './useCheckout';
 /** The total, on the button that records a cash sale. */
 export function SaleFooter({ store, cart }: SaleProps) {
   const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
   const totalMinor = useStore(cart, (state) => calculateSaleTotal(state.lines));
-  const { checkOut, isSaving, saveError, shortagePrompt } = useCheckout(
+  const { checkOutCart, isSaving, saveError, shortagePrompt } = useCheckout(
     { store, cart },
     router.push,
   );
   const paidLabel = t('cashier.sale.paid');
 
   return (
-    <KeyboardStickyView offset={{ opened: insets.bottom }}>
-      <Footer>
-        {saveError && <ErrorMessage message={saveError} />}
-        <View style={styles.buttons}>
-          <Button
-            label={t('cashier.sale.creditOrEdit')}
-            variant="outline"
-            isDisabled={totalMinor === 0}
-            onPress={() => router.navigate('/sales/payment')}
-            style={styles.secondary}
-          />
-          <Button
-            label={paidLabel}
-            accessibilityLabel={`${paidLabel}, ${formatAmount(totalMinor, store.currency)}`}
-            variant="accent"
-            isDisabled={totalMinor === 0 || isSaving}
-            onPress={() => checkOut({ paidMinor: totalMinor, changeMinor: 0, customer: null })}
-            trailing={
-              <Amount amountMinor={totalMinor} currency={store.currency} color="textOnFill" />
-            }
-            style={styles.primary}
-          />
-        </View>
-      </Footer>
+    <Footer>
+      {saveError && <ErrorMessage message={saveError} />}
+      <View style={styles.buttons}>
+        <Button
+          label={t('cashier.sale.creditOrEdit')}
+          variant="outline"
+          isDisabled={totalMinor === 0}
+          onPress={() => router.navigate('/sales/payment')}
+          style={styles.secondary}
+        />
+        <Button
+          label={paidLabel}
+          accessibilityLabel={`${paidLabel}, ${formatAmount(totalMinor, store.currency)}`}
+          variant="accent"
+          isDisabled={totalMinor === 0 || isSaving}
+          onPress={() => checkOutCart({ paidMinor: totalMinor, changeMinor: 0, customer: null })}
+          trailing={
+            <Amount amountMinor={totalMinor} currency={store.currency} color="textOnFill" />
+          }
+          style={styles.primary}
+        />
+      </View>
       {shortagePrompt && <ShortageDialog {...shortagePrompt} />}
-    </KeyboardStickyView>
+    </Footer>
   );
 }
 

@@ -2,17 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { Amount, Icon, Text, Touchable } from '@/components/ui';
+import { Amount, Icon, sharedStyles, Text, Touchable } from '@/components/ui';
 import { colors, radius, spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
 import type { Item } from '@/domain/item';
 import { formatAmount } from '@/domain/money';
 
-import { ItemPhoto } from '../shared/ItemPhoto';
+import { ITEM_PHOTO_SIZE, ItemPhoto } from '../shared/ItemPhoto';
 import { useCashierLabels } from '../shared/useCashierLabels';
 import type { SaleProps } from './cartStore';
 import { QuantityStepper } from './QuantityStepper';
-import { useCartActions } from './useCart';
+import { useCartActions } from './useCartActions';
+
+/** The average width of a price's character at 130% text size. */
+const PRICE_CHARACTER_WIDTH = 10;
+const TEXT_OFFSET = spacing.lg + ITEM_PHOTO_SIZE + spacing.md;
 
 interface SaleRowProps extends SaleProps {
   /** Shown while the cart has no line with its id. */
@@ -33,20 +37,22 @@ export function SaleRow({ store, cart, defaultLine, item, onEdit }: SaleRowProps
   const name = getLineName(line);
   const stock = item?.stock ?? null;
   const stockText = stock === null ? null : describeStock(stock);
-  const isShort = stock !== null && stock < Math.max(1, line.qty);
+  const hasInsufficientStock = stock !== null && stock < Math.max(1, line.qty);
   const price = formatAmount(line.unit_minor, store.currency);
-  const spokenParts = [t('cashier.sale.addLine', { name }), price, stockText];
+  const accessibilityLabelParts = [t('cashier.sale.addLine', { name }), price, stockText];
+  // The stepper wraps to a line of its own rather than narrow the price.
+  const minTargetWidth = TEXT_OFFSET + price.length * PRICE_CHARACTER_WIDTH;
 
   return (
-    <View style={[styles.row, cartLine && styles.selected]}>
+    <View style={[sharedStyles.splitRow, styles.row, cartLine && styles.selected]}>
       <Touchable
-        accessibilityLabel={spokenParts.filter(Boolean).join(', ')}
+        accessibilityLabel={accessibilityLabelParts.filter(Boolean).join(', ')}
         onPress={() => changeQuantity(line, 1)}
         onLongPress={() => onEdit({ ...line, qty: Math.max(1, line.qty) })}
-        style={styles.target}
+        style={[sharedStyles.splitRowContent, { minWidth: minTargetWidth }]}
       >
         <ItemPhoto item={item} />
-        <View style={styles.text}>
+        <View style={styles.body}>
           <Text numberOfLines={3}>{name}</Text>
           <View style={styles.details}>
             <Amount
@@ -56,7 +62,7 @@ export function SaleRow({ store, cart, defaultLine, item, onEdit }: SaleRowProps
               color="accentText"
             />
             {stockText && (
-              <Text variant="caption" color={isShort ? 'errorText' : 'textSecondary'}>
+              <Text variant="caption" color={hasInsufficientStock ? 'errorText' : 'textSecondary'}>
                 {stockText}
               </Text>
             )}
@@ -80,23 +86,9 @@ export function SaleRow({ store, cart, defaultLine, item, onEdit }: SaleRowProps
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingRight: spacing.md,
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
-  },
+  row: { flexWrap: 'wrap', justifyContent: 'flex-end', paddingRight: spacing.md },
   selected: { backgroundColor: colors.accentTint },
-  target: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingLeft: spacing.lg,
-    paddingVertical: spacing.md,
-  },
-  text: { flex: 1, gap: 2 },
+  body: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   addCircle: {
     width: 40,

@@ -9,8 +9,9 @@ import { colors, radius, sizes } from '@/constants/theme';
 import { findItemByBarcode } from '@/domain/itemForm';
 import { useServices } from '@/hooks/useServices';
 
+import { createEmptyLine } from './cartLines';
 import type { SaleProps } from './cartStore';
-import { createEmptyLine, useCartActions } from './useCart';
+import { useCartActions } from './useCartActions';
 
 /** Adds a scanned item to the cart. For an unknown code it offers to create the item. */
 export function ScanButton({ onAdded, ...saleProps }: SaleProps & { onAdded: () => void }) {
@@ -20,7 +21,7 @@ export function ScanButton({ onAdded, ...saleProps }: SaleProps & { onAdded: () 
   const showToast = useToast();
   const [isScanning, setIsScanning] = useState(false);
   const [unknownBarcode, setUnknownBarcode] = useState<string | null>(null);
-  const barcodeInItemForm = useRef<string | null>(null);
+  const pendingBarcodeRef = useRef<string | null>(null);
 
   /** Returns false when no item has `barcode`. */
   function addItemByBarcode(barcode: string): boolean {
@@ -41,14 +42,14 @@ export function ScanButton({ onAdded, ...saleProps }: SaleProps & { onAdded: () 
 
   function openItemForm(barcode: string) {
     setUnknownBarcode(null);
-    barcodeInItemForm.current = barcode;
+    pendingBarcodeRef.current = barcode;
     router.push({ pathname: '/items/new', params: { barcode } });
   }
 
   const isFocused = useIsFocused();
   const addCreatedItem = useEffectEvent(() => {
-    if (barcodeInItemForm.current) addItemByBarcode(barcodeInItemForm.current);
-    barcodeInItemForm.current = null;
+    if (pendingBarcodeRef.current) addItemByBarcode(pendingBarcodeRef.current);
+    pendingBarcodeRef.current = null;
   });
   useEffect(() => {
     if (isFocused) addCreatedItem();

@@ -1,5 +1,6 @@
 import type { Href } from 'expo-router';
 import { useState } from 'react';
+import { Keyboard } from 'react-native';
 
 import { findStockShortages, type StockShortage } from '@/domain/cart';
 import type { CustomerInput } from '@/domain/customer';
@@ -21,7 +22,7 @@ export interface ShortagePrompt {
 }
 
 /** Records the cart as a sale, after a confirmation when a quantity exceeds the stock. */
-export function useCheckout({ store, cart }: SaleProps, openReceipt: (href: Href) => void) {
+export function useCheckout({ store, cart }: SaleProps, navigateToReceipt: (href: Href) => void) {
   const { sellerSession } = useServices();
   const { save, isSaving, saveError } = useSave(store.currency);
   const [shortagePrompt, setShortagePrompt] = useState<ShortagePrompt | null>(null);
@@ -36,12 +37,13 @@ export function useCheckout({ store, cart }: SaleProps, openReceipt: (href: Href
       (sale) => {
         cart.setState(EMPTY_CART);
         const params = { id: sale.id, day: sale.business_day, change: changeMinor };
-        openReceipt({ pathname: '/receipts/[id]', params });
+        navigateToReceipt({ pathname: '/receipts/[id]', params });
       },
     );
   }
 
-  function checkOut(terms: PaymentTerms) {
+  function checkOutCart(terms: PaymentTerms) {
+    Keyboard.dismiss();
     const { items } = sellerSession.state.getState();
     const shortages = findStockShortages(cart.getState().lines, items);
     if (shortages.length === 0) return recordSale(terms);
@@ -52,5 +54,5 @@ export function useCheckout({ store, cart }: SaleProps, openReceipt: (href: Href
     });
   }
 
-  return { checkOut, isSaving, saveError, shortagePrompt };
+  return { checkOutCart, isSaving, saveError, shortagePrompt };
 }

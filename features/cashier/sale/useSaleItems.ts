@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 
 import { normalizeBarcode } from '@/domain/barcode';
 import { sortRankedItemsFirst } from '@/domain/cart';
@@ -14,7 +14,6 @@ import { useSellerItems } from '@/hooks/seller/useSellerItems';
 export function useSaleItems(queryText: string, pinnedItemIds: readonly string[]): Item[] {
   const items = useSellerItems();
   const bestSellers = useBestSellers();
-  const deferredText = useDeferredValue(queryText);
 
   // The filter indexes every name on first use, so it must outlive each keystroke.
   const filterItems = useMemo(() => {
@@ -22,8 +21,9 @@ export function useSaleItems(queryText: string, pinnedItemIds: readonly string[]
     return createTypeaheadFilter(sortRankedItemsFirst(items, rankedItemIds));
   }, [items, bestSellers]);
 
-  if (deferredText.trim() === '') return sortRankedItemsFirst(filterItems(''), pinnedItemIds);
-  const typedBarcode = normalizeBarcode(deferredText);
+  if (queryText.trim() === '') return sortRankedItemsFirst(filterItems(''), pinnedItemIds);
+  // Two offline phones can give the same barcode to different items.
+  const typedBarcode = normalizeBarcode(queryText);
   const barcodeMatches = items.filter(({ barcode }) => barcode === typedBarcode);
-  return barcodeMatches.length > 0 ? barcodeMatches : filterItems(deferredText);
+  return barcodeMatches.length > 0 ? barcodeMatches : filterItems(queryText);
 }

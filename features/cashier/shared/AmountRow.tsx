@@ -1,11 +1,13 @@
-import { StyleSheet, View } from 'react-native';
+import type { StyleProp, ViewStyle } from 'react-native';
 
 import { Amount, Text } from '@/components/ui';
-import { spacing, type ColorName, type TextVariant } from '@/constants/theme';
+import type { ColorName, TextVariant } from '@/constants/theme';
+
+import { SplitLine } from './SplitLine';
 
 interface AmountRowProps {
   label: string;
-  amountMinor: number;
+  amountMinor: number | bigint;
   currency: string;
   caption?: string;
   maxLabelLineCount?: number;
@@ -13,6 +15,9 @@ interface AmountRowProps {
   amountVariant?: TextVariant;
   color?: ColorName;
   isStruckThrough?: boolean;
+  /** False inside a control, whose own label is announced instead. */
+  accessible?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** A label with its amount at the far end, which a screen reader announces together. */
@@ -23,27 +28,24 @@ export function AmountRow({
   variant = 'body',
   amountVariant = variant,
   color,
+  accessible = true,
+  style,
   ...amountProps
 }: AmountRowProps) {
   return (
-    <View accessible style={styles.row}>
-      <View style={styles.label}>
-        <Text variant={variant} color={color} numberOfLines={maxLabelLineCount}>
-          {label}
+    <SplitLine
+      accessible={accessible}
+      style={style}
+      trailing={<Amount {...amountProps} variant={amountVariant} color={color} />}
+    >
+      <Text variant={variant} color={color} numberOfLines={maxLabelLineCount}>
+        {label}
+      </Text>
+      {caption ? (
+        <Text variant="caption" color="textSecondary">
+          {caption}
         </Text>
-        {caption ? (
-          <Text variant="caption" color="textSecondary">
-            {caption}
-          </Text>
-        ) : null}
-      </View>
-      <Amount {...amountProps} variant={amountVariant} color={color} style={styles.amount} />
-    </View>
+      ) : null}
+    </SplitLine>
   );
 }
-
-const styles = StyleSheet.create({
-  row: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  label: { flex: 1 },
-  amount: { maxWidth: '70%' },
-});

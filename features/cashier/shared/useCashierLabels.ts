@@ -3,19 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { formatAmount, formatCount } from '@/domain/money';
 import type { SaleLine } from '@/domain/sale';
 
+type NamedLine = Pick<SaleLine, 'label' | 'qty'>;
+
 /** Translated phrases that several cashier screens share. */
 export function useCashierLabels() {
   const { t } = useTranslation();
 
-  function getLineName(line: SaleLine): string {
+  function getLineName(line: NamedLine): string {
     return line.label || t('cashier.unnamedLine');
+  }
+
+  /** "2 × Fast charger". */
+  function describeLine(line: NamedLine): string {
+    return `${formatCount(line.qty)} × ${getLineName(line)}`;
   }
 
   return {
     getLineName,
-    /** "2 × Fast charger". */
-    describeLine(line: SaleLine): string {
-      return `${formatCount(line.qty)} × ${getLineName(line)}`;
+    describeLine,
+    /** "Fast charger", or "2 × Fast charger, +3" for a sale with three more lines. */
+    describeLines(firstLine: NamedLine, lineCount: number): string {
+      const name = firstLine.qty > 1 ? describeLine(firstLine) : getLineName(firstLine);
+      return lineCount > 1 ? `${name},\u00a0+${lineCount - 1}` : name;
     },
     describeStock(stock: number): string {
       if (stock === 0) return t('cashier.soldOut');

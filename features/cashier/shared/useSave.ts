@@ -11,15 +11,15 @@ export function useSave(currency: string) {
   const [isSaving, setIsSaving] = useState(false);
   const [errorCode, setErrorCode] = useState<string | null>(null);
   // The second tap of a double tap can arrive before `isSaving` has disabled the button.
-  const isLocked = useRef(false);
+  const isLockedRef = useRef(false);
 
   function save<Value>(write: () => Promise<ParseResult<Value>>, onSaved: (value: Value) => void) {
-    if (isLocked.current) return;
-    isLocked.current = true;
+    if (isLockedRef.current) return;
+    isLockedRef.current = true;
     setIsSaving(true);
     setErrorCode(null);
     void write().then((result) => {
-      isLocked.current = false;
+      isLockedRef.current = false;
       setIsSaving(false);
       if ('errorCode' in result) return setErrorCode(result.errorCode);
       playLightHaptic();

@@ -4,6 +4,7 @@ import { fill, press } from '@/tests/support/userActions';
 
 import {
   buildCreditSale,
+  CHARGER,
   closeReceipt,
   expectFigure,
   findButton,
@@ -115,8 +116,19 @@ test('the statement shows the balance after each sale and payment', async () => 
   await press('Take a payment');
   await recordPayment('4000');
 
-  expect(await findButton(/^Payment, .*-4 000 F, Owes 6 000 F$/)).toBeOnTheScreen();
-  expect(await findButton(/^Sale, .*15 000 F, Owes 10 000 F$/)).toBeOnTheScreen();
+  expect(await findButton(/^Payment, -4 000 F, .*, Owes 6 000 F$/)).toBeOnTheScreen();
+  expect(await findButton(/^Dress, 15 000 F, .*, Owes 10 000 F$/)).toBeOnTheScreen();
+});
+
+test('the statement names what was bought', async () => {
+  await openCashier({ items: [CHARGER, { name: 'Cable' }], network: 'offline' });
+  await startSale(2);
+  await pressInOrder([/^Add Cable/, 'Credit or edit', 'On credit']);
+  await fill('Customer’s name', 'Mariam');
+
+  await pressInOrder(['Save sale', 'See the customer’s account']);
+
+  expect(await findButton(/^2 × Charger,\s\+1, /)).toBeOnTheScreen();
 });
 
 test('a number added to a customer receives their reminders', async () => {
@@ -145,7 +157,7 @@ test('a later payment on a cancelled sale leaves the customer overpaid', async (
   await openDebts([buildCreditSale(MARIAM, 15_000)]);
   await press(/^Mariam/);
   await recordPayment('4000');
-  await pressInOrder([/^Mariam, 11 000 F/, 'See the statement', /^Sale, /]);
+  await pressInOrder([/^Mariam, 11 000 F/, 'See the statement', /^Dress, /]);
 
   await pressInOrder(['Cancel this sale', 'Yes, cancel the sale']);
   await screen.findByText('Cancelled');

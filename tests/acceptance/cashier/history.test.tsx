@@ -1,11 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { FieldValue } from 'firebase-admin/firestore';
 import { parse } from 'papaparse';
 
-import { getBusinessDay } from '@/domain/businessDay';
-import { DAY_MS } from '@/domain/duration';
 import { press } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
@@ -14,35 +9,14 @@ import {
   closeReceipt,
   expectFigure,
   findButton,
-  getBackupCollection,
   launchCashier,
   MARIAM,
   openCashier,
   pressInOrder,
   seedCashier,
+  seedCashSale,
   startSale,
 } from './support';
-
-function seedCashSale(store, label: string, daysAgo: number) {
-  const id = randomUUID();
-  const createdAt = Date.now() - daysAgo * DAY_MS;
-  return getBackupCollection(store, 'sales')
-    .doc(id)
-    .set({
-      id,
-      kind: 'sale',
-      created_at: createdAt,
-      business_day: getBusinessDay(createdAt, store.time_zone),
-      cancelled_at: null,
-      lines: [{ item_id: null, label, qty: 1, unit_minor: 500 }],
-      total_minor: 500,
-      paid_minor: 500,
-      customer: null,
-      stock_removed: {},
-      stock_removed_at: createdAt,
-      synced_at: FieldValue.serverTimestamp(),
-    });
-}
 
 async function sellThenCancel() {
   await openCashier({ network: 'offline' });
@@ -62,7 +36,7 @@ async function readSharedCsv(phone) {
 test('a cancelled sale stays in the history as cancelled', async () => {
   await sellThenCancel();
 
-  expect(await findButton(/^3 × Charger, .*22 500 F, Cancelled$/)).toBeOnTheScreen();
+  expect(await findButton(/^3 × Charger, 22 500 F, .*, Cancelled$/)).toBeOnTheScreen();
 });
 
 test('cancelling a sale reverses its takings and its stock', async () => {

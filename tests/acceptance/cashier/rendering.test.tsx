@@ -1,13 +1,24 @@
 import { screen } from '@testing-library/react-native';
 
+import * as salesFigures from '@/domain/salesFigures';
 import { createIsolatedProject } from '@/tests/support/admin';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { seedItem, seedStore } from '@/tests/support/fixtures';
-import { fill, press } from '@/tests/support/userActions';
+import { fill, press, waitForAbsence } from '@/tests/support/userActions';
 
-import { CHARGER, findButton, openCashier, startSale } from './support';
+import {
+  buildCreditSale,
+  CHARGER,
+  expectFigure,
+  findButton,
+  MARIAM,
+  openCashier,
+  startSale,
+} from './support';
 
 const mockRenderedNames = [];
+
+afterEach(() => jest.restoreAllMocks());
 
 // Returns `componentModule` with one component that records each of its renders.
 function mockRenderRecording(componentModule, componentName, getName = () => componentName) {
@@ -37,6 +48,9 @@ jest.mock('@/features/cashier/sale/FreeAmountRows', () =>
     'FreeAmountRows',
   ),
 );
+jest.mock('@/features/cashier/sale/CartLineRow', () =>
+  mockRenderRecording(jest.requireActual('@/features/cashier/sale/CartLineRow'), 'CartLineRow'),
+);
 jest.mock('@/components/ui/RecordList', () =>
   mockRenderRecording(jest.requireActual('@/components/ui/RecordList'), 'RecordList'),
 );
@@ -53,6 +67,43 @@ test('tapping a quantity re-renders only its row and the total', async () => {
 
   await findButton('Paid, 16 000 F');
   expect(mockRenderedNames).toEqual(['Charger', 'SaleFooter']);
+});
+
+test('typing an amount on Payment re-renders no line of the cart', async () => {
+  await openCashier({ network: 'offline' });
+  await startSale();
+  await press('Credit or edit');
+  await findButton(/^Change 1 × Charger/);
+  mockRenderedNames.length = 0;
+
+  await fill(/^Amount received/, '10 000');
+
+  await expectFigure('Change to give', '2 500 F');
+  expect(mockRenderedNames).toEqual([]);
+});
+
+test("typing a customer's name does not rank the recent customers again", async () => {
+  await openCashier({ sales: [buildCreditSale(MARIAM, 1000)], network: 'offline' });
+  await startSale();
+  await press('Credit or edit');
+  await fill(/^Phone number/, MARIAM.phone);
+  await screen.findByText(/^This is Mariam’s number/);
+  const listRecentCustomers = jest.spyOn(salesFigures, 'listRecentCustomers');
+
+  await fill(/^Customer’s name/, 'Yao');
+
+  await waitForAbsence('Mariam');
+  expect(listRecentCustomers).not.toHaveBeenCalled();
+});
+
+test('selecting a day of the chart does not total the week again', async () => {
+  await openCashier({ network: 'offline' });
+  const calculateDayTotal = jest.spyOn(salesFigures, 'calculateDayTotal');
+
+  await press('Previous day');
+
+  await screen.findByText(/^Takings on/);
+  expect(calculateDayTotal).not.toHaveBeenCalled();
 });
 
 test('with 3 000 items, New sale renders only a window of rows and searches all of them', async () => {

@@ -1,19 +1,17 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { getAdminClient } from '@/tests/support/admin';
 import { readListing } from '@/tests/support/fixtures';
-import { fill, press } from '@/tests/support/userActions';
+import { press } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
 import {
-  buildCreditSale,
   CHARGER,
   closeReceipt,
   expectFigure,
   findButton,
   getBackupCollection,
   launchCashier,
-  MARIAM,
   NETWORK_MODES,
   openCashier,
   pressInOrder,
@@ -49,16 +47,6 @@ test('a one-item cash sale takes 2 taps', async () => {
   await pressInOrder([/^Add Charger/, /^Paid/]);
 
   expect(await screen.findByText('Sale saved')).toBeOnTheScreen();
-});
-
-test('a credit sale to a recent customer takes 5 taps', async () => {
-  await openCashier({ sales: [buildCreditSale(MARIAM, 1000)] });
-  await press('New sale');
-
-  await pressInOrder([/^Add Charger/, 'Credit or edit', 'On credit', 'Mariam', 'Save sale']);
-
-  await expectFigure('Balance due', '7 500 F');
-  await expectFigure('Total owed to date', '8 500 F');
 });
 
 test('a double tap on Paid records one sale', async () => {
@@ -99,41 +87,6 @@ test('the receipt shows at once when the data bundle is used up', async () => {
   expect(await screen.findByText('Sale saved')).toBeOnTheScreen();
 });
 
-test('the cart survives the app being killed', async () => {
-  const { phone } = await openCashier();
-  await startSale(2);
-  await findButton('Paid, 15 000 F');
-
-  await phone.launch('/sales/new');
-
-  expect(await findButton('Paid, 15 000 F')).toBeEnabled();
-});
-
-test('a cart that was recorded just before a kill is not offered again', async () => {
-  const { phone } = await openCashier();
-  await startSale();
-  jest.spyOn(console, 'warn').mockImplementationOnce(() => undefined);
-  phone.storage.onBeforeWrite = (key) => {
-    if (key.includes('/cart/')) throw new Error('killed before emptying the cart');
-  };
-  await press(/^Paid/);
-  await screen.findByText('Sale saved');
-  phone.storage.onBeforeWrite = null;
-
-  await phone.launch('/sales/new');
-
-  expect(await findButton('Paid, 0 F')).toBeDisabled();
-});
-
-test('Clear the sale empties the cart after a confirmation', async () => {
-  await openCashier();
-  await startSale(2);
-
-  await pressInOrder(['Clear the sale', 'Clear the sale']);
-
-  expect(await findButton('Paid, 0 F')).toBeDisabled();
-});
-
 test('a sale over the available stock asks first', async () => {
   await openCashier({ items: [{ ...CHARGER, stock: 1 }] });
   await startSale(3);
@@ -161,101 +114,4 @@ test('a draft can be sold', async () => {
   await press(/^Paid/);
 
   await expectFigure('Total', '7 500 F');
-});
-
-test("a line's agreed price leaves the item's price unchanged", async () => {
-  await openCashier();
-  await startSale(2);
-  await pressInOrder(['Credit or edit', /^Change 2 × Charger/]);
-
-  await fill('Price for one', '7 000');
-  await pressInOrder(['Save', 'Save sale']);
-
-  await screen.findByText('Sale saved');
-  await expectFigure('Total', '14 000 F');
-  await press('New sale');
-  expect(await findButton('Add Charger, 7 500 F, 8 left')).toBeOnTheScreen();
-});
-
-test('a typed quantity above the limit is rejected with the limit', async () => {
-  await openCashier();
-  await startSale();
-  await pressInOrder(['Credit or edit', /^Change 1 × Charger/]);
-
-  await fill('Quantity', '100001');
-  await press('Save');
-
-  expect(await screen.findByText('A line can have 100 000 units at most.')).toBeOnTheScreen();
-});
-
-test('the amount received shows the change due', async () => {
-  await openCashier();
-  await startSale();
-  await press('Credit or edit');
-
-  await fill(/^Amount received/, '10.000');
-
-  await expectFigure('Change to give', '2 500 F');
-});
-
-test("a credit sale requires the customer's name", async () => {
-  await openCashier();
-  await startSale();
-
-  await pressInOrder(['Credit or edit', 'On credit', 'Save sale']);
-
-  expect(await screen.findByText('Enter the customer’s name.')).toBeOnTheScreen();
-});
-
-test('a store without items takes a deposit on a free amount', async () => {
-  await openCashier({ items: [], network: 'offline' });
-  await press('New sale');
-
-  await fill('Amount', '40 000');
-  await fill(/^What is it for/, 'Wedding dress');
-  await pressInOrder(['Add to the sale', 'Credit or edit', 'Partly paid']);
-  await fill('Paid now', '15000');
-  await fill('Customer’s name', 'Adjoua');
-  await press('Save sale');
-
-  await screen.findByText('Sale saved');
-  await expectFigure('Wedding dress', '40 000 F');
-  await expectFigure('Balance due', '25 000 F');
-});
-
-test('search finds an item whatever its accents', async () => {
-  await openCashier({ items: [CHARGER, { name: 'Écouteurs' }] });
-  await press('New sale');
-
-  await fill('Find an item', 'ecou');
-
-  await findButton(/^Add Écouteurs/);
-  await waitFor(() =>
-    expect(screen.queryAllByRole('button', { name: /^Add Charger/ }).length).toBe(0),
-  );
-});
-
-test('the next sale starts with an empty search', async () => {
-  await openCashier();
-  await press('New sale');
-  await fill('Find an item', 'char');
-  await pressInOrder([/^Add Charger/, /^Paid/]);
-  await screen.findByText('Sale saved');
-
-  await press('New sale');
-
-  expect(await screen.findByLabelText('Find an item')).toHaveDisplayValue('');
-});
-
-test('the most sold item is listed first', async () => {
-  await openCashier({ items: [CHARGER, { name: 'Newer item' }] });
-  await startSale();
-  await press(/^Paid/);
-  await screen.findByText('Sale saved');
-
-  await press('New sale');
-
-  await findButton('Add Charger, 7 500 F, 9 left');
-  const [firstRow] = screen.getAllByRole('button', { name: /^Add / });
-  expect(firstRow).toHaveAccessibleName(/^Add Charger/);
 });

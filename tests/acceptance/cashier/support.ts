@@ -1,5 +1,10 @@
-import { screen, waitFor, within } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
+import { screen, waitFor, within } from '@testing-library/react-native';
+import { FieldValue } from 'firebase-admin/firestore';
+
+import { getBusinessDay } from '@/domain/businessDay';
+import { DAY_MS } from '@/domain/duration';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { getAdminClient } from '@/tests/support/admin';
 import { seedItem, seedStore } from '@/tests/support/fixtures';
@@ -84,4 +89,25 @@ export async function readWhatsAppChat(phone) {
 
 export function getBackupCollection(store, name: 'sales' | 'payments') {
   return getAdminClient().firestore.collection(`stores/${store.id}/${name}`);
+}
+
+/** Writes a paid sale of 500 F to the backup. */
+export function seedCashSale(store, label: string, daysAgo: number, id = randomUUID()) {
+  const createdAt = Date.now() - daysAgo * DAY_MS;
+  return getBackupCollection(store, 'sales')
+    .doc(id)
+    .set({
+      id,
+      kind: 'sale',
+      created_at: createdAt,
+      business_day: getBusinessDay(createdAt, store.time_zone),
+      cancelled_at: null,
+      lines: [{ item_id: null, label, qty: 1, unit_minor: 500 }],
+      total_minor: 500,
+      paid_minor: 500,
+      customer: null,
+      stock_removed: {},
+      stock_removed_at: createdAt,
+      synced_at: FieldValue.serverTimestamp(),
+    });
 }
