@@ -23,7 +23,8 @@ const ENCODINGS = [
 type CompressionResult = ParseResult<string, PhotoErrorCode>;
 
 const hasJpegStartMarker = (bytes: Uint8Array) => bytes[0] === 0xff && bytes[1] === 0xd8;
-const hasJpegEndMarker = (bytes: Uint8Array) => bytes.at(-2) === 0xff && bytes.at(-1) === 0xd9;
+const hasJpegEndMarker = (bytes: Uint8Array) =>
+  bytes[bytes.length - 2] === 0xff && bytes[bytes.length - 1] === 0xd9;
 
 async function renderResized(context: ImageManipulatorContext, longEdgePx: number) {
   const image = await context.renderAsync();
