@@ -6,7 +6,7 @@ import { createOutboxLog, type OutboxEntry, type OutboxLogOptions } from './outb
 const RETRY_DELAYS_MS = [5_000, 30_000, 120_000];
 const MAX_RETRY_DELAY_MS = 600_000;
 
-/** The server refused an operation, so it is known not to have been committed. */
+/** The server rejected an operation, so it is known not to have been committed. */
 export class OperationRejectedError<Code extends string = string> extends Error {
   constructor(readonly rejectionCode: Code) {
     super(`operation rejected with code ${rejectionCode}`);

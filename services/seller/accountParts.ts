@@ -6,6 +6,7 @@ import { recordChangesSchema } from '@/domain/operations/records';
 import { createOutbox } from '../outbox/outbox';
 import type { ServiceContext } from '../serviceContext';
 import { createAccountStorage } from './local/accountStorage';
+import { recordUnreadablePages } from './local/pageRepairs';
 import { openPhotoFiles } from './local/photoFiles';
 import { openReplica } from './local/replica';
 import { createAccountAccess } from './remote/accountAccess';
@@ -13,7 +14,7 @@ import { createPhotoUploads } from './remote/photoUploads';
 import { createServerClock } from './remote/serverClock';
 import { createSynchronizer } from './remote/synchronizer';
 import type { DeletionNotice } from './sellerState';
-import { loadLedgersOf, loadRecordsFor } from './view/loadRecords';
+import { loadCustomerLedgers, loadOperationRecords } from './view/loadRecords';
 
 export type AccountParts = Awaited<ReturnType<typeof openAccountParts>>;
 
@@ -23,27 +24,27 @@ export async function openAccountParts(
   accountId: string,
   onDeleted: (notice: DeletionNotice) => void,
 ) {
-  const findings = createStore(() => ({
+  const diagnostics = createStore(() => ({
     hasUnreadableData: false,
     isSignInRequired: false,
     restoreTotalCount: null as number | null,
   }));
-  const reportUnreadableData = () => findings.setState({ hasUnreadableData: true });
+  const reportUnreadableData = () => diagnostics.setState({ hasUnreadableData: true });
 
   const storage = createAccountStorage(context.storage, accountId);
   const [replica, photoFiles] = await Promise.all([
-    openReplica({ storage, reportUnreadableData }),
+    openReplica(storage),
     openPhotoFiles(context, { storage, reportUnreadableData }),
   ]);
-  // Stored, because the next start-up reads neither old pages nor documents behind the cursors.
-  findings.subscribe(({ hasUnreadableData }) => {
+  // Stored, because the next start-up pulls no document behind the cursors.
+  diagnostics.subscribe(({ hasUnreadableData }) => {
     if (!hasUnreadableData || replica.getMetadata().has_unreadable_data) return;
     replica.updateMetadata(() => ({ has_unreadable_data: true })).catch(() => undefined);
   });
   const clock = createServerClock(context, accountId, replica);
   const access = createAccountAccess(context, accountId, replica, {
     onDeleted,
-    onSignInRequired: () => findings.setState({ isSignInRequired: true }),
+    onSignInRequired: () => diagnostics.setState({ isSignInRequired: true }),
   });
   const synchronizer = createSynchronizer({
     context,
@@ -51,7 +52,7 @@ export async function openAccountParts(
     clock,
     access,
     reportUnreadableData,
-    onRestoreCounted: (restoreTotalCount) => findings.setState({ restoreTotalCount }),
+    onRestoreCounted: (restoreTotalCount) => diagnostics.setState({ restoreTotalCount }),
   });
   const uploads = createPhotoUploads(context, storage, photoFiles);
   const outbox = createOutbox({
@@ -64,7 +65,7 @@ export async function openAccountParts(
     pull: synchronizer.pull,
     async send(operation, replaceOperation) {
       const result = await synchronizer.send(operation, replaceOperation);
-      await loadLedgersOf(replica, result);
+      await loadCustomerLedgers(replica, result);
       const isStoreAdopted =
         operation.type === 'create_store' && result.stores?.[0]?.id !== operation.store_id;
       if (isStoreAdopted) requestPull();
@@ -78,7 +79,20 @@ export async function openAccountParts(
 
   await Promise.all([outbox.load(), uploads.load(), replica.loadRecentDays(clock.getNow())]);
   for (const { operation, result } of outbox.state.getState().entries) {
-    await (result ? loadLedgersOf(replica, result) : loadRecordsFor(replica, operation));
+    await (result
+      ? loadCustomerLedgers(replica, result)
+      : loadOperationRecords(replica, operation));
   }
-  return { findings, storage, replica, photoFiles, clock, uploads, outbox };
+
+  /** After a failed write, the next pull records the pages. */
+  function requestRepair() {
+    recordUnreadablePages(replica).then(
+      (hasNewPage) => hasNewPage && requestPull(),
+      () => undefined,
+    );
+  }
+  replica.state.subscribe((state, previous) => {
+    if (state.unreadablePageKeys !== previous.unreadablePageKeys) requestRepair();
+  });
+  return { diagnostics, storage, replica, photoFiles, clock, uploads, outbox };
 }

@@ -7,8 +7,8 @@ import { openAccountParts } from './accountParts';
 import { derivePendingChanges, deriveSyncState } from './deriveState';
 import { reconcilePhotos } from './reconcilePhotos';
 import type { DeletionNotice, SellerAccount, SellerState } from './sellerState';
-import { loadRecordsFor } from './view/loadRecords';
-import { buildView } from './view/sellerView';
+import { createLiveView } from './view/liveView';
+import { loadOperationRecords } from './view/loadRecords';
 
 type WithoutIdentity<Operation> = Operation extends unknown
   ? Omit<Operation, 'id' | 'timestamp'>
@@ -32,51 +32,39 @@ export async function openAccountSession(
   const { replica, outbox, uploads, photoFiles, clock } = parts;
   const getEntries = () => outbox.state.getState().entries;
   const runPhotoTask = createTaskQueue();
-  let view = buildView(replica, getEntries());
+  const { getView, stop: stopView } = createLiveView(replica, outbox, publishRecords);
 
   /** A failure here is a failed local write, which the next change or sync repeats. */
   function schedulePhotoSteps() {
-    return runPhotoTask(() => reconcilePhotos(parts, view)).catch(() => undefined);
+    return runPhotoTask(() => reconcilePhotos(parts, getView())).catch(() => undefined);
   }
 
   function publishSyncState() {
-    listeners.onStateChange(deriveSyncState(parts, view));
+    listeners.onStateChange(deriveSyncState(parts, getView()));
   }
 
   function publishPendingChanges() {
     listeners.onStateChange({
-      ...deriveSyncState(parts, view),
-      pendingChanges: derivePendingChanges(parts, view),
+      ...deriveSyncState(parts, getView()),
+      pendingChanges: derivePendingChanges(parts, getView()),
     });
   }
 
   function publishRecords() {
     listeners.onRecordsChange({
-      ...view.getDisplayedRecords(),
-      ...deriveSyncState(parts, view),
-      pendingChanges: derivePendingChanges(parts, view),
+      ...getView().getDisplayedRecords(),
+      ...deriveSyncState(parts, getView()),
+      pendingChanges: derivePendingChanges(parts, getView()),
       account,
     });
     void schedulePhotoSteps();
   }
 
-  function rebuildView() {
-    view = buildView(replica, getEntries(), view.getDisplayedRecords());
-    publishRecords();
-  }
-
   const unsubscribeFunctions = [
-    parts.findings.subscribe(publishSyncState),
-    replica.state.subscribe((state, previous) => {
-      const isStoreChanged = state.metadata.store !== previous.metadata.store;
-      if (isStoreChanged || state.revision !== previous.revision) rebuildView();
-      else publishPendingChanges();
-    }),
-    outbox.state.subscribe(({ entries, lastChange }, previous) => {
-      if (entries === previous.entries) publishSyncState();
-      else if (lastChange && view.tryEntryChange(lastChange)) publishRecords();
-      else rebuildView();
-    }),
+    stopView,
+    parts.diagnostics.subscribe(publishSyncState),
+    replica.state.subscribe(publishPendingChanges),
+    outbox.state.subscribe(publishSyncState),
     uploads.state.subscribe((state, previous) => {
       publishPendingChanges();
       if (state.entries.length < previous.entries.length) void schedulePhotoSteps();
@@ -87,7 +75,7 @@ export async function openAccountSession(
     ...parts,
     context,
     account,
-    getView: () => view,
+    getView,
     publishRecords,
     publishSyncState,
 
@@ -95,10 +83,10 @@ export async function openAccountSession(
     async submitOperation(draft: WithoutIdentity<SellerOperation>, id = context.generateUuid()) {
       const operation = sellerOperationSchema.safeParse({ ...draft, id, timestamp: 0 }).data;
       if (!operation) return false;
-      await loadRecordsFor(replica, operation);
+      await loadOperationRecords(replica, operation);
       const afterLastEntry = (getEntries().at(-1)?.operation.timestamp ?? 0) + 1;
       const nowMs = Math.max(clock.createTimestamp(), afterLastEntry);
-      const timestamp = getNextTimestamp(view.records, operation, nowMs);
+      const timestamp = getNextTimestamp(getView().records, operation, nowMs);
       await outbox.enqueue(id, { ...operation, timestamp });
       return true;
     },
@@ -111,7 +99,9 @@ export async function openAccountSession(
       await uploads.waitUntilIdle();
       await schedulePhotoSteps();
       await outbox.waitUntilIdle();
-      const usedPhotoIds = view.listPendingPhotos().map(({ photoId }) => photoId);
+      const usedPhotoIds = getView()
+        .listPendingPhotos()
+        .map(({ photoId }) => photoId);
       await photoFiles.deleteUnusedPhotos(usedPhotoIds, clock.getNow()).catch(() => undefined);
     },
 

@@ -1,14 +1,15 @@
 import { getStore } from '@/domain/operations/records';
 
 import type { AccountParts } from './accountParts';
-import { listPendingChanges, type WaitingPhoto } from './pendingChanges';
+import { hasUnrepairedPages } from './local/pageRepairs';
+import { listPendingChanges, type QueuedPhoto } from './pendingChanges';
 import type { SellerState } from './sellerState';
 import type { SellerView } from './view/sellerView';
 
-function listWaitingPhotos({ photoFiles, uploads }: AccountParts, view: SellerView) {
+function listQueuedPhotos({ photoFiles, uploads }: AccountParts, view: SellerView) {
   const { entries } = uploads.state.getState();
   const rejectionCodes = new Map(entries.map((entry) => [entry.id, entry.rejection_code]));
-  return view.listPendingPhotos().flatMap(({ photoId, itemId }): WaitingPhoto[] => {
+  return view.listPendingPhotos().flatMap(({ photoId, itemId }): QueuedPhoto[] => {
     const photo = photoFiles.getPhoto(photoId);
     const rejectionCode = rejectionCodes.get(photoId) ?? null;
     return photo ? [{ photoId, itemId, createdAt: photo.created_at, rejectionCode }] : [];
@@ -19,7 +20,7 @@ export function derivePendingChanges(parts: AccountParts, view: SellerView) {
   return listPendingChanges(
     view.records,
     view.listQueuedChanges(),
-    listWaitingPhotos(parts, view),
+    listQueuedPhotos(parts, view),
     parts.replica.getMetadata().is_suspended,
   );
 }
@@ -28,7 +29,7 @@ export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<
   const metadata = parts.replica.getMetadata();
   const outbox = parts.outbox.state.getState();
   const uploads = parts.uploads.state.getState();
-  const { hasUnreadableData, isSignInRequired, restoreTotalCount } = parts.findings.getState();
+  const { hasUnreadableData, isSignInRequired, restoreTotalCount } = parts.diagnostics.getState();
   const storeStatus = getStore(view.records) ? 'ready' : 'no_store';
   const suspension = metadata.is_suspended ? 'suspended' : null;
 
@@ -48,6 +49,9 @@ export function deriveSyncState(parts: AccountParts, view: SellerView): Partial<
     hasSyncFailed: outbox.hasFailed || uploads.hasFailed,
     lastSyncedAt: metadata.last_synced_at,
     hasUnreadableData:
-      hasUnreadableData || metadata.has_unreadable_data || outbox.unreadableCount > 0,
+      hasUnreadableData ||
+      metadata.has_unreadable_data ||
+      hasUnrepairedPages(parts.replica) ||
+      outbox.unreadableCount > 0,
   };
 }

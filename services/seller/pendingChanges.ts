@@ -1,10 +1,10 @@
 import type { SellerOperation } from '@/domain/operations/operation';
-import { getStore, type SellerRecords } from '@/domain/operations/records';
+import { getLiveItem, getStore, type SellerRecords } from '@/domain/operations/records';
 
 import type { PendingChange, RejectionCode } from './sellerState';
 
 /** A photo on this phone that an item, or the store when `itemId` is null, is waiting for. */
-export interface WaitingPhoto {
+export interface QueuedPhoto {
   photoId: string;
   itemId: string | null;
   createdAt: number;
@@ -14,7 +14,7 @@ export interface WaitingPhoto {
 export const PHOTO_CHANGE_PREFIX = 'photos/';
 
 function getSubject(records: SellerRecords, itemId: string | null): string | null {
-  return (itemId === null ? getStore(records) : records.items.get(itemId))?.name ?? null;
+  return (itemId === null ? getStore(records) : getLiveItem(records, itemId))?.name ?? null;
 }
 
 export function describeOperation(records: SellerRecords, operation: SellerOperation) {
@@ -50,16 +50,16 @@ export function describeOperation(records: SellerRecords, operation: SellerOpera
 function listPhotoChanges(
   records: SellerRecords,
   changes: readonly PendingChange[],
-  waitingPhotos: readonly WaitingPhoto[],
+  queuedPhotos: readonly QueuedPhoto[],
 ): PendingChange[] {
-  if (waitingPhotos.length === 0) return [];
+  if (queuedPhotos.length === 0) return [];
   const queuedTargets = new Set(
     changes
       .filter((change) => change.itemId !== null || change.type.endsWith('_store'))
       .map((change) => change.itemId),
   );
   const photoChanges = new Map<string | null, PendingChange>();
-  for (const { photoId, itemId, createdAt, rejectionCode } of waitingPhotos) {
+  for (const { photoId, itemId, createdAt, rejectionCode } of queuedPhotos) {
     if (rejectionCode === null && (queuedTargets.has(itemId) || photoChanges.has(itemId))) continue;
     photoChanges.set(itemId, {
       id: PHOTO_CHANGE_PREFIX + photoId,
@@ -78,10 +78,10 @@ function listPhotoChanges(
 export function listPendingChanges(
   records: SellerRecords,
   queuedChanges: readonly PendingChange[],
-  waitingPhotos: readonly WaitingPhoto[],
+  queuedPhotos: readonly QueuedPhoto[],
   isSuspended: boolean,
 ): PendingChange[] {
-  const changes = listPhotoChanges(records, queuedChanges, waitingPhotos).concat(queuedChanges);
+  const changes = listPhotoChanges(records, queuedChanges, queuedPhotos).concat(queuedChanges);
   return isSuspended
     ? changes.map((change) => ({ ...change, rejectionCode: 'suspended' }))
     : changes;

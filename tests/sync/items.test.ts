@@ -173,6 +173,15 @@ test('discarding a rejected creation also drops the edits of that item', async (
   expect(phoneA.getState().items).toEqual({});
 });
 
+test('a pull that brings nothing new does not refresh the screens', async () => {
+  const { phoneA } = await setUpItem(10);
+  const { revision } = phoneA.getState();
+
+  await phoneA.session.syncNow();
+
+  expect(phoneA.getState().revision).toBe(revision);
+});
+
 test('a change to one item keeps the identity of the others', async () => {
   const { phoneA, itemId: confirmedId } = await setUpItem(10);
   await phoneA.goOffline();

@@ -3,7 +3,7 @@ import { getAccountKeyPrefix } from '../../storageKeys';
 import type { ValueStorage } from '../../versionedStorage';
 
 export interface AccountStorage extends ValueStorage, Pick<KeyValueStorage, 'getAllKeys'> {
-  /** Waits for the writes in flight and refuses later ones, so none can follow an erasure. */
+  /** Waits for the writes in flight and rejects later ones, so none can follow an erasure. */
   close(): Promise<void>;
 }
 

@@ -36,14 +36,6 @@ export async function openCustomerLedgers(
   const ledgers = new Map<string, RecordTable<LedgerEntry>>();
   let customers: RecordTable<CustomerRecord> | undefined;
 
-  await Promise.all(
-    debtorIndex.list().map(async ({ id }) => {
-      const read = await readVersioned(storage, getOpenDebtKey(id), openDebtSchema);
-      if ('value' in read) openDebts.set(id, read.value);
-      else if (read.errorCode === 'unreadable') reportUnreadableData();
-    }),
-  );
-
   async function loadCustomers() {
     if (customers) return customers;
     customers = await openTable(tableStorage, 'customers', customerRecordSchema);
@@ -73,6 +65,20 @@ export async function openCustomerLedgers(
       openDebts.set(id, debt);
     }
   }
+
+  /** An open debt is a summary, so an unreadable one is derived again from its ledger. */
+  async function loadOpenDebt(customerId: string) {
+    const key = getOpenDebtKey(customerId);
+    const read = await readVersioned(storage, key, openDebtSchema);
+    if ('value' in read) return void openDebts.set(customerId, read.value);
+    if (read.errorCode === 'missing') return;
+    const customer = (await loadCustomers()).get(customerId);
+    const entries = compactLedger((await loadLedger(customerId)).list());
+    if (customer) openDebts.set(customerId, { customer, entries });
+    else reportUnreadableData(key);
+  }
+
+  await Promise.all(debtorIndex.list().map(({ id }) => loadOpenDebt(id)));
 
   return {
     loadCustomers,

@@ -36,14 +36,19 @@ export function createDayTables(tableStorage: TableStorage) {
     listRecentRecords: () => [...recentTables.values()].flatMap((table) => table.list()),
     isRecent: (day: string) => recentTables.has(day),
 
-    /** Loads the report's days. A day on each side covers every time zone. */
+    /**
+     * Loads the report's days, and resolves to whether any was not loaded yet. A day on each side
+     * covers every time zone.
+     */
     async loadRecentDays(nowMs: number) {
       const utcDay = new Date(nowMs).toISOString().slice(0, 10);
       firstRecentDay = addDays(utcDay, -REPORT_DAY_COUNT);
       const days = Array.from({ length: REPORT_DAY_COUNT + 2 }, (_, index) =>
         addDays(utcDay, 1 - index),
       );
+      const loadedCount = recentTables.size;
       await Promise.all(days.map(openDay));
+      return recentTables.size > loadedCount;
     },
 
     loadDay: async (day: string) => (await openDay(day)).list(),

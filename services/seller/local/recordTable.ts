@@ -3,8 +3,8 @@ import { z } from 'zod';
 
 import { readVersioned, writeVersioned, type ValueStorage } from '../../versionedStorage';
 
-/** A page takes no new record past this length, which keeps it far below Android's 2 MB. */
-const FULL_PAGE_LENGTH = 64_000;
+/** A page takes no new record past this length, since a change of one record rewrites it. */
+const FULL_PAGE_LENGTH = 16_000;
 
 export interface RecordTable<Row> {
   get(id: string): Row | undefined;
@@ -15,7 +15,7 @@ export interface RecordTable<Row> {
 
 export interface TableStorage {
   storage: ValueStorage;
-  reportUnreadableData(): void;
+  reportUnreadableData(key: string): void;
 }
 
 /**
@@ -30,12 +30,13 @@ export async function openTable<Row extends { id: string }>(
   const pageSchema = z.array(rowSchema);
   const pages: (Map<string, Row> | null)[] = [];
   for (;;) {
-    const read = await readVersioned(storage, `${name}/${pages.length}`, pageSchema);
+    const key = `${name}/${pages.length}`;
+    const read = await readVersioned(storage, key, pageSchema);
     if ('value' in read) {
       pages.push(new Map(read.value.map((row) => [row.id, row])));
     } else if (read.errorCode === 'unreadable') {
       pages.push(null);
-      reportUnreadableData();
+      reportUnreadableData(key);
     } else {
       break;
     }

@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -6,7 +7,7 @@ import type { RecordChanges } from '@/domain/operations/records';
 import { storeSchema } from '@/domain/store';
 
 import { createTaskQueue } from '../../taskQueue';
-import { readVersionedOrNull, writeVersioned } from '../../versionedStorage';
+import { readVersionedOrNull, writeVersioned, type ValueStorage } from '../../versionedStorage';
 import { openCustomerLedgers } from './customerLedgers';
 import { createDayTables } from './dayTables';
 import { openTable, type TableStorage } from './recordTable';
@@ -28,7 +29,10 @@ const metadataSchema = z.object({
   is_restored: z.boolean(),
   restored_count: z.int(),
   is_suspended: z.boolean(),
+  /** Set by unreadable data that no pull repairs: an invalid document, or the list of photos. */
   has_unreadable_data: z.boolean().default(false),
+  /** By the key of each page that was found unreadable. */
+  page_repairs: z.record(z.string(), z.enum(['needed', 'running', 'done'])).default({}),
   clock_offset_ms: z.number(),
   /** The server's time when the offset was measured. */
   clock_measured_at: z.number(),
@@ -43,6 +47,7 @@ const INITIAL_METADATA: Metadata = {
   restored_count: 0,
   is_suspended: false,
   has_unreadable_data: false,
+  page_repairs: {},
   clock_offset_ms: 0,
   clock_measured_at: 0,
   last_synced_at: null,
@@ -51,12 +56,28 @@ const INITIAL_METADATA: Metadata = {
 export type Replica = Awaited<ReturnType<typeof openReplica>>;
 
 /** The phone's copy of the records that the server has confirmed. */
-export async function openReplica(tableStorage: TableStorage) {
-  const { storage } = tableStorage;
+export async function openReplica(storage: ValueStorage) {
   const runTask = createTaskQueue();
-  const state = createStore(() => ({ metadata: INITIAL_METADATA, revision: 0 }));
+  const state = createStore(() => ({
+    metadata: INITIAL_METADATA,
+    revision: 0,
+    unreadablePageKeys: [] as string[],
+  }));
   const getMetadata = () => state.getState().metadata;
   const incrementRevision = () => state.setState(({ revision }) => ({ revision: revision + 1 }));
+  let tableWriteCount = 0;
+  const tableStorage: TableStorage = {
+    storage: {
+      getItem: storage.getItem,
+      setItem: (key, value) => storage.setItem(key, value).then(() => void tableWriteCount++),
+      removeItem: (key) => storage.removeItem(key).then(() => void tableWriteCount++),
+    },
+    reportUnreadableData(key) {
+      const { unreadablePageKeys } = state.getState();
+      if (unreadablePageKeys.includes(key)) return;
+      state.setState({ unreadablePageKeys: [...unreadablePageKeys, key] });
+    },
+  };
   const days = createDayTables(tableStorage);
   const [storedMetadata, items, ledgers] = await Promise.all([
     readVersionedOrNull(storage, METADATA_KEY, metadataSchema),
@@ -67,12 +88,12 @@ export async function openReplica(tableStorage: TableStorage) {
   if (storedMetadata) state.setState({ metadata: storedMetadata });
 
   async function writeMetadata(changes: Partial<Metadata>) {
-    const newMetadata = { ...getMetadata(), ...changes };
+    const newMetadata = replaceEqualDeep(getMetadata(), { ...getMetadata(), ...changes });
     await writeVersioned(storage, METADATA_KEY, newMetadata);
     state.setState({ metadata: newMetadata });
   }
 
-  async function writeChanges(changes: RecordChanges) {
+  async function writeRecords(changes: RecordChanges) {
     const { stores = [], items: changedItems = [], sales = [], payments = [] } = changes;
     if (stores[0]) await writeMetadata({ store: stores[0] });
     await items.update(
@@ -81,11 +102,23 @@ export async function openReplica(tableStorage: TableStorage) {
     );
     await ledgers.saveCustomers(changes.customers ?? []);
     await days.saveRecords([...sales, ...payments]);
-    await ledgers.saveRecords([...sales, ...payments]);
+  }
+
+  async function writeChanges(changes: RecordChanges) {
+    await writeRecords(changes);
+    await ledgers.saveRecords([...(changes.sales ?? []), ...(changes.payments ?? [])]);
+  }
+
+  async function writeAllLedgers() {
+    const recordsByDay = [];
+    for (const day of await days.listDays()) {
+      recordsByDay.push((await days.loadDay(day)).filter((record) => record.customer));
+    }
+    await ledgers.saveRecords(recordsByDay.flat());
   }
 
   return {
-    /** `revision` grows whenever the records in memory may have changed, except by `saveResult`. */
+    /** `revision` grows whenever the records in memory have changed in a way that the view must show. */
     state,
     getMetadata,
     getItem: items.get,
@@ -109,14 +142,29 @@ export async function openReplica(tableStorage: TableStorage) {
 
     /** Idempotent, so an interrupted save is repaired by repeating it. */
     saveChanges: (changes: RecordChanges) =>
-      runTask(() => writeChanges(changes).finally(incrementRevision)),
+      runTask(() => {
+        const previousWriteCount = tableWriteCount;
+        // A pull mostly returns this phone's own changes, which write nothing.
+        return writeChanges(changes).finally(() => {
+          if (tableWriteCount > previousWriteCount) incrementRevision();
+        });
+      }),
     /** Like `saveChanges`, for the result of an outbox entry, which the view already shows. */
     saveResult: (result: RecordChanges) => runTask(() => writeChanges(result)),
+    /** Leaves the ledgers and the view to `finishRestore`: each page would rewrite most of both. */
+    saveRestoredChanges: (changes: RecordChanges) => runTask(() => writeRecords(changes)),
+    finishRestore: () =>
+      runTask(async () => {
+        await writeAllLedgers().finally(incrementRevision);
+        await writeMetadata({ is_restored: true });
+      }),
     updateMetadata: (getChanges: (current: Metadata) => Partial<Metadata>) =>
       runTask(() => writeMetadata(getChanges(getMetadata()))),
 
     loadRecentDays: (nowMs: number) =>
-      runTask(() => days.loadRecentDays(nowMs).then(incrementRevision)),
+      runTask(async () => {
+        if (await days.loadRecentDays(nowMs)) incrementRevision();
+      }),
     loadDay: (day: string) => runTask(() => days.loadDay(day)),
     listDays: () => runTask(days.listDays),
     loadCustomers: () => runTask(async () => (await ledgers.loadCustomers()).list()),

@@ -17,12 +17,10 @@ import type { Store } from '@/domain/store';
 import type { ServiceContext } from '../../serviceContext';
 import type { PullCursor, Replica } from '../local/replica';
 import { getCollection, parseRecord } from './documents';
+import { FIRST_PAGE_SIZE, getNextPageSize, PAGE_TIMEOUT_MS } from './pageSize';
 
 const PULLED_KINDS = ['items', 'customers', 'sales', 'payments'] as const;
 type PulledKind = (typeof PULLED_KINDS)[number];
-
-const PAGE_SIZE = 200;
-const PAGE_TIMEOUT_MS = 90_000;
 
 /** `synced_at` precedes its commit, so a query can miss a document stamped this recently. */
 const COMMIT_DELAY_MARGIN_MS = 30_000;
@@ -64,27 +62,32 @@ export async function pullRecords(
   store: Store,
   reportUnreadableData: () => void,
 ): Promise<void> {
-  const settledMs = replica.getMetadata().clock_measured_at - COMMIT_DELAY_MARGIN_MS;
-  const settledCursor = toCursor(Timestamp.fromMillis(settledMs), null);
+  const safeMs = replica.getMetadata().clock_measured_at - COMMIT_DELAY_MARGIN_MS;
+  const safeCursor = toCursor(Timestamp.fromMillis(safeMs), null);
+  const { is_restored: isRestored } = replica.getMetadata();
+  const saveChanges = isRestored ? replica.saveChanges : replica.saveRestoredChanges;
 
   async function pullCollection(kind: PulledKind) {
     const baseQuery = buildQuery(sellerClient.firestore, kind, store);
     let cursor = replica.getMetadata().cursors[kind];
+    let pageSize = FIRST_PAGE_SIZE;
     for (;;) {
       const start = cursor ? [toStartConstraint(cursor)] : [];
-      const pageQuery = query(baseQuery, ...start, limit(PAGE_SIZE));
+      const pageQuery = query(baseQuery, ...start, limit(pageSize));
+      const startMs = performance.now();
       const { docs } = await connectivity.runRequest(() => getDocs(pageQuery), PAGE_TIMEOUT_MS);
+      const lastDocument = docs[pageSize - 1];
+      pageSize = getNextPageSize(pageSize, performance.now() - startMs);
+
       const records = docs.flatMap((snapshot) => parseRecord(kind, snapshot) ?? []);
       if (records.length < docs.length) reportUnreadableData();
-      if (records.length > 0) await replica.saveChanges({ [kind]: records });
+      if (records.length > 0) await saveChanges({ [kind]: records });
 
-      const lastDocument = docs[PAGE_SIZE - 1];
       cursor = lastDocument && toCursor(lastDocument.get('synced_at'), lastDocument.id);
-      const resumeCursor =
-        cursor && cursor.seconds < settledCursor.seconds ? cursor : settledCursor;
-      await replica.updateMetadata(({ cursors, is_restored, restored_count }) => ({
+      const resumeCursor = cursor && cursor.seconds < safeCursor.seconds ? cursor : safeCursor;
+      await replica.updateMetadata(({ cursors, restored_count }) => ({
         cursors: { ...cursors, [kind]: resumeCursor },
-        restored_count: is_restored ? restored_count : restored_count + docs.length,
+        restored_count: isRestored ? restored_count : restored_count + docs.length,
       }));
       if (!cursor) return;
     }

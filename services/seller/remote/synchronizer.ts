@@ -8,6 +8,7 @@ import type { Store } from '@/domain/store';
 import { hasErrorCode } from '../../firebase/errorCode';
 import { OperationRejectedError } from '../../outbox/outbox';
 import type { ServiceContext } from '../../serviceContext';
+import { pullWithRepairs } from '../local/pageRepairs';
 import type { Replica } from '../local/replica';
 import type { RejectionCode } from '../sellerState';
 import type { AccountAccess } from './accountAccess';
@@ -105,9 +106,12 @@ export function createSynchronizer(options: SynchronizerOptions) {
       if (!replica.getMetadata().is_restored) {
         options.onRestoreCounted(await countRecords(context, store));
       }
-      await pullRecords(context, replica, store, options.reportUnreadableData);
+      await pullWithRepairs(replica, () =>
+        pullRecords(context, replica, store, options.reportUnreadableData),
+      );
     }
-    await replica.updateMetadata(() => ({ is_restored: true, last_synced_at: clock.getNow() }));
+    if (!replica.getMetadata().is_restored) await replica.finishRestore();
+    await replica.updateMetadata(() => ({ last_synced_at: clock.getNow() }));
   }
 
   return { send, pull: () => access.runAsAccount(pull) };

@@ -19,7 +19,7 @@ import type { PendingChange, RejectionCode } from '../sellerState';
 export type SellerEntry = OutboxEntry<SellerOperation, RecordChanges>;
 export type SellerEntryChange = EntryChange<SellerOperation, RecordChanges>;
 
-/** A record, with its id as the key. Ids are unique across collections. */
+/** Ids are unique across collections. */
 type RecordsById = Map<string, { id: string }>;
 
 interface AppliedEntry {
@@ -35,7 +35,10 @@ function indexRecords({ stock_adjustments: _adjustments, ...changes }: RecordCha
   return new Map(records.map((record) => [record.id, record]));
 }
 
-function selectReadRecords(records: SellerRecords, operation: SellerOperation): RecordChanges {
+export function selectReadRecords(
+  records: SellerRecords,
+  operation: SellerOperation,
+): RecordChanges {
   const readIds = getReadIds(operation);
   return {
     stores: isStoreEdit(operation) ? [...records.stores.values()] : [],
@@ -59,7 +62,7 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
   // These three are by entry id. The first two are in the outbox's order.
   const appliedEntries = new Map<string, AppliedEntry>();
   const queuedChanges = new Map<string, PendingChange>();
-  const committedIds = new Set<string>();
+  const committedResults = new Map<string, RecordChanges>();
 
   function addChanges(changes: RecordChanges) {
     mergeChanges(records, changes);
@@ -89,7 +92,7 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
 
   /** Whether `result` can replace the operation of `applied` without changing any record. */
   function isExpectedResult(applied: AppliedEntry, result: RecordChanges): boolean {
-    if (committedIds.size > 0) return false;
+    if (committedResults.size > 0) return false;
     const resultRecords = [...indexRecords(result).values()];
     // A result goes under the rejected operations that precede it, which would then apply to it.
     for (const earlier of appliedEntries.values()) {
@@ -108,20 +111,20 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
     const { id, operation, result, rejection_code } = entry;
     if (operation !== applied.operation) return null;
     if (result && !isExpectedResult(applied, result)) return null;
-    if (result) committedIds.add(id);
+    if (result) committedResults.set(id, result);
     const change = queuedChanges.get(id);
     if (change && change.rejectionCode !== rejection_code) {
       queuedChanges.set(id, { ...change, rejectionCode: rejection_code as RejectionCode | null });
     }
-    return {};
+    return result ? applied.changes : {};
   }
 
   /** Hands over to the replica the records of `changes` that no later entry has changed. */
   function completeEntry(id: string, { changes }: AppliedEntry): RecordChanges | null {
-    if (committedIds.size > 1) return null;
+    if (committedResults.size > 1) return null;
     appliedEntries.delete(id);
     queuedChanges.delete(id);
-    committedIds.delete(id);
+    committedResults.delete(id);
     for (const record of listCashierRecords(changes)) {
       const recordsById = 'lines' in record ? records.sales : records.payments;
       if (recordsById.get(record.id) !== record) continue;
@@ -137,12 +140,17 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
   for (const { id, result } of entries) {
     if (!result) continue;
     addChanges(result);
-    committedIds.add(id);
+    committedResults.set(id, result);
   }
   for (const entry of entries) appendEntry(entry);
 
   return {
     records,
+    /** Returns the server's version of an item, also while its result is not in the replica. */
+    getConfirmedItem: (itemId: string) =>
+      [...committedResults.values()]
+        .flatMap((result) => result.items ?? [])
+        .find(({ id }) => id === itemId) ?? replica.getItem(itemId),
     listQueuedChanges: () => [...queuedChanges.values()],
     listPendingCustomerIds: () => [...pendingRecords.keys()].filter((id) => id !== null),
     listPendingRecordsOf: (customerId: string) => [

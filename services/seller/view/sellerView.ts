@@ -67,9 +67,10 @@ export function buildView(
   /** Leaves out a tombstone, and shows an item as active only once the server has published it. */
   function getDisplayedItem(id: string): Item | undefined {
     const item = getLiveItem(records, id);
-    const confirmedStatus = replica.getItem(id)?.status;
+    if (item?.status !== 'active') return item;
+    const confirmedStatus = overlay.getConfirmedItem(id)?.status;
     const isPublished = confirmedStatus === 'active' || confirmedStatus === 'sold_out';
-    return item?.status === 'active' && !isPublished ? { ...item, status: 'pending_upload' } : item;
+    return isPublished ? item : { ...item, status: 'pending_upload' };
   }
 
   /** Each pending record replaces the confirmed entry of the same id, or adds one. */
