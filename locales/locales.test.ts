@@ -34,3 +34,9 @@ test('French and English interpolate the same values', () => {
 test('the permission texts exist in both languages', () => {
   expect(listKeys(nativeFr)).toEqual(listKeys(nativeEn));
 });
+
+test('French punctuation cannot wrap away from its word', () => {
+  const messagesWithBreak = flattenMessages(fr).filter(([, text]) => / [?!:;»]|« /.test(text));
+
+  expect(messagesWithBreak).toEqual([]);
+});

@@ -1,19 +1,20 @@
 export const catalogue = {
   city: {
-    title: 'Où achetez-vous ?',
+    title: 'Où achetez-vous\u00a0?',
     promise: 'Sans compte, sans frais. Commandez sur WhatsApp.',
     searchCountry: 'Cherchez votre pays',
     noCountry: 'Aucun pays ne porte ce nom. Vérifiez l’orthographe.',
     changeCountry: 'Changer de pays',
     searchCity: 'Tapez votre ville',
     beFirst: 'Soyez le premier',
-    useTyped: 'Choisir « {{name}} »',
+    useTyped: 'Choisir «\u00a0{{name}}\u00a0»',
   },
   home: {
     changeCity: 'Changer de ville, actuellement {{city}}',
     search: 'Chercher à {{city}}',
     emptyTitle: 'Pas encore d’articles ici — soyez le premier à publier',
-    emptyMessage: 'La boutique est gratuite. Une photo, un prix, un nom : l’article est en ligne.',
+    emptyMessage:
+      'La boutique est gratuite. Une photo, un prix, un nom\u00a0: l’article est en ligne.',
     addItem: 'Ajouter un article',
     emptyCategoryTitle: 'Rien dans cette catégorie',
     emptyCategoryMessage: 'À {{city}}, les boutiques n’ont encore rien publié ici.',
@@ -26,11 +27,11 @@ export const catalogue = {
   item: {
     messageSeller: 'Écrire sur WhatsApp',
     orderMessage:
-      'Bonjour ! J’ai vu « {{name}} » à {{price}} sur Etala. C’est toujours disponible ?\n{{url}}',
+      'Bonjour\u00a0! J’ai vu «\u00a0{{name}}\u00a0» à {{price}} sur Etala. C’est toujours disponible\u00a0?\n{{url}}',
     shareMessage: '{{name}}, {{price}} chez {{store}}\n{{url}}',
     openPhoto: 'Ouvrir la photo {{position}} sur {{total}}',
     closePhoto: 'Fermer la photo {{position}} sur {{total}}',
-    previousPrice: 'Avant : {{price}}',
+    previousPrice: 'Avant\u00a0: {{price}}',
     priceUpdatedToday: 'Prix mis à jour aujourd’hui',
     priceUpdatedDays_one: 'Prix mis à jour hier',
     priceUpdatedDays_other: 'Prix mis à jour il y a {{count}} jours',
@@ -41,7 +42,7 @@ export const catalogue = {
   },
   store: {
     whatsapp: 'WhatsApp',
-    contactMessage: 'Bonjour ! J’ai trouvé {{store}} sur Etala.\n{{url}}',
+    contactMessage: 'Bonjour\u00a0! J’ai trouvé {{store}} sur Etala.\n{{url}}',
     shareMessage: 'Voici le catalogue de {{store}}\n{{url}}',
     emptyTitle: 'Pas encore d’articles en ligne',
     emptyMessage: 'Demandez à cette boutique sur WhatsApp ce qu’elle propose.',

@@ -4,7 +4,8 @@ export const inputErrors = {
     not_a_number: 'Écrivez le montant en chiffres, par exemple 5000.',
     unexpected_text: 'Écrivez seulement le montant en chiffres, sans autre mot ni signe.',
     multiple_amounts: 'Entrez un seul montant, pas une fourchette de prix.',
-    unclear_separators: 'Vérifiez les espaces, points et virgules : ce montant n’est pas clair.',
+    unclear_separators:
+      'Vérifiez les espaces, points et virgules\u00a0: ce montant n’est pas clair.',
     negative: 'Le montant ne peut pas être négatif. Enlevez le signe moins.',
     zero: 'Le montant doit être supérieur à 0.',
     decimals_not_allowed: 'Cette monnaie n’a pas de centimes. Entrez un montant sans virgule.',

@@ -5,7 +5,7 @@ export const share = {
   whatsapp: 'WhatsApp',
   facebook: 'Facebook',
   other: 'Autre',
-  message: 'Voici notre catalogue et nos prix : {{store}}\n{{url}}',
+  message: 'Voici notre catalogue et nos prix\u00a0: {{store}}\n{{url}}',
   emptyCatalogue: 'Aucun article en ligne. Vos clients verront un catalogue vide.',
   addItem: 'Ajouter',
   poster: {
