@@ -34,19 +34,26 @@ export function matchesWholeWords(itemName: string, queryText: string): boolean 
   return compileQuery(queryText, 'none')(analyzeName(itemName));
 }
 
+// Records are immutable, so a sale or an edit splits only the names of the records it replaces.
+const nameWordsByRecord = new WeakMap<object, NameWord[]>();
+
+function getNameWords(record: { name: string }): NameWord[] {
+  const nameWords = nameWordsByRecord.get(record) ?? analyzeName(record.name);
+  nameWordsByRecord.set(record, nameWords);
+  return nameWords;
+}
+
 /**
- * Returns a function that filters `records` by name on every keystroke. Names are split once,
- * on the first query. It keeps all that `matchesQuery` accepts, and also treats any
- * query word as the start of a word, so that the list is not empty while a word is being typed.
+ * Returns a function that filters `records` by name on every keystroke. It keeps all that
+ * `matchesQuery` accepts, and also treats any query word as the start of a word, so that the list
+ * is not empty while a word is being typed.
  */
 export function createTypeaheadFilter<NamedRecord extends { name: string }>(
   records: readonly NamedRecord[],
 ): (queryText: string) => NamedRecord[] {
-  let wordsByIndex: NameWord[][] | undefined;
   return (queryText) => {
     if (queryText.trim() === '') return [...records];
-    const nameWords = (wordsByIndex ??= records.map(({ name }) => analyzeName(name)));
     const matchesWords = compileQuery(queryText, 'typeahead');
-    return records.filter((_record, index) => matchesWords(nameWords[index] ?? []));
+    return records.filter((record) => matchesWords(getNameWords(record)));
   };
 }
