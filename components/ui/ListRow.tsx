@@ -15,7 +15,7 @@ interface ListRowProps extends Pick<
   title: string;
   onPress: () => void;
   subtitle?: string;
-  /** Secondary text at the end of the row. */
+  /** Secondary text at the end of the title's line, or under it when both do not fit. */
   value?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -49,9 +49,16 @@ export function ListRow({
     >
       {icon ? <Icon name={icon} color={color} /> : leading}
       <View style={styles.text}>
-        <Text color={color} numberOfLines={2}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text color={color} numberOfLines={3} style={styles.title}>
+            {title}
+          </Text>
+          {value ? (
+            <Text variant="small" color="textSecondary">
+              {value}
+            </Text>
+          ) : null}
+        </View>
         {subtitle ? (
           <Text variant="caption" color="textSecondary">
             {subtitle}
@@ -59,11 +66,6 @@ export function ListRow({
         ) : null}
       </View>
       {trailing}
-      {value ? (
-        <Text variant="small" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      ) : null}
       {hasChevron && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Touchable>
   );
@@ -72,5 +74,12 @@ export function ListRow({
 const styles = StyleSheet.create({
   row: { minHeight: 56, paddingVertical: spacing.sm },
   text: { flex: 1 },
-  value: { maxWidth: '45%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1 },
 });

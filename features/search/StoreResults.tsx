@@ -12,17 +12,12 @@ import { useFurtherStorePages, type StoreQuery } from './useSearchQueries';
 const COLLAPSED_STORE_COUNT = 2;
 
 function StoreRows({ stores }: { stores: PublicStore[] }) {
-  const { describeStore, formatItemCount } = useLabels();
+  const { describeStoreWithCount } = useLabels();
   return stores.map((store) => (
     <ListRow
       key={store.id}
       title={store.name}
-      subtitle={[
-        describeStore(store, store.city_name),
-        store.item_count > 0 && formatItemCount(store.item_count),
-      ]
-        .filter(Boolean)
-        .join(' · ')}
+      subtitle={describeStoreWithCount(store)}
       leading={<Avatar name={store.name} logoUri={store.logo_url} />}
       onPress={() => router.push(`/s/${store.slug}`)}
     />

@@ -8,6 +8,9 @@ import { colors, spacing } from '@/constants/theme';
 import type { PublicStore } from '@/domain/listing';
 import { useLabels } from '@/hooks/useLabels';
 
+/** A longer name would fill a small screen at the title size. */
+const MAX_TITLE_CHARACTER_COUNT = 24;
+
 interface StoreProfileProps {
   store: PublicStore;
   storeUrl: string;
@@ -16,25 +19,28 @@ interface StoreProfileProps {
 
 export function StoreProfile({ store, storeUrl, followAction }: StoreProfileProps) {
   const { t } = useTranslation();
-  const { describeStore, formatItemCount } = useLabels();
+  const { describeStoreWithCount } = useLabels();
 
   return (
     <View style={styles.profile}>
       <View style={styles.identity}>
         <Avatar name={store.name} logoUri={store.logo_url} size={64} />
         <View style={styles.fill}>
-          <Text variant="title" role="heading">
+          <Text
+            variant={store.name.length > MAX_TITLE_CHARACTER_COUNT ? 'price' : 'title'}
+            role="heading"
+          >
             {store.name}
           </Text>
           <Text variant="caption" color="textSecondary">
-            {`${describeStore(store, store.city_name)} · ${formatItemCount(store.item_count)}`}
+            {describeStoreWithCount(store)}
           </Text>
         </View>
       </View>
       {store.description ? <Text>{store.description}</Text> : null}
       <View style={styles.actions}>
-        <View style={styles.fill}>{followAction}</View>
-        <View style={styles.fill}>
+        <View style={styles.action}>{followAction}</View>
+        <View style={styles.action}>
           <WhatsAppButton
             label={t('catalogue.store.whatsapp')}
             phoneNumber={store.whatsapp}
@@ -56,6 +62,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.barBackground,
   },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  actions: { flexDirection: 'row', gap: spacing.sm },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  action: { flexGrow: 1, minWidth: '48%' },
   fill: { flex: 1 },
 });

@@ -38,7 +38,7 @@ export function resetTextScale(): void {
 
 /**
  * Imitates what a phone does and a browser lacks: the system's text size, `allowFontScaling`,
- * `maxFontSizeMultiplier` and `adjustsFontSizeToFit`.
+ * `maxFontSizeMultiplier`, `adjustsFontSizeToFit`, and text that shrinks below its longest word.
  */
 export function applyTextScale(textScale: number): void {
   resetTextScale();
@@ -59,7 +59,7 @@ export function applyTextScale(textScale: number): void {
   styleElement.textContent = texts
     .map(({ element, fontSize, lineHeight }, index) => {
       element.dataset.textIndex = String(index);
-      return `[data-text-index="${index}"] { font-size: ${fontSize}px !important; line-height: ${lineHeight} !important }`;
+      return `[data-text-index="${index}"] { font-size: ${fontSize}px !important; line-height: ${lineHeight} !important; min-width: 0 }`;
     })
     .join('\n');
   document.head.append(styleElement);
