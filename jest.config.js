@@ -15,6 +15,8 @@ const TRANSFORMED_PACKAGES = [
 const sharedConfig = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/dev/output/', '<rootDir>/dist/'],
+  // `npm run benchmark` runs these.
+  testPathIgnorePatterns: ['/node_modules/', '<rootDir>/benchmarks/screens/'],
 };
 
 const nodeProject = {
