@@ -2,6 +2,7 @@ import { v5 as createUuidV5 } from 'uuid';
 import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from './limits';
+import { foldCaseAndAccents, normalizeTypedText } from './typedText';
 
 const CUSTOMER_ID_NAMESPACE = '5d0b7c1e-93a4-4f0b-b6f2-7a1c48e2d935';
 
@@ -25,8 +26,8 @@ export type CustomerRecord = z.infer<typeof customerRecordSchema>;
 /** The number identifies a customer. Without one the name does, ignoring case and accents. */
 export function getCustomerIdentity({ name, phone }: CustomerInput): string {
   if (phone !== null) return phone;
-  const unaccentedName = name.normalize('NFD').replace(/[\u0300-\u036f]/g, '');
-  return `name:${unaccentedName.trim().replace(/\s+/g, ' ').toLowerCase()}`;
+  // iOS types a curly apostrophe and Android a straight one.
+  return `name:${foldCaseAndAccents(normalizeTypedText(name)).replaceAll('’', "'")}`;
 }
 
 /** Derives the id from the identity, so that two offline phones create the same customer. */
