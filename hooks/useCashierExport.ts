@@ -2,9 +2,9 @@ import { useMutation } from '@tanstack/react-query';
 import { shareAsync } from 'expo-sharing';
 import { useTranslation } from 'react-i18next';
 
-import { getBusinessDay } from '@/domain/businessDay';
 import { buildDebtsCsv, buildSalesCsv } from '@/services/cashierCsv';
 
+import { useToday } from './seller/useCashierFigures';
 import { useLanguage } from './usePreferences';
 import { useServices } from './useServices';
 
@@ -16,6 +16,7 @@ const CSV_FILE_TYPE = { mimeType: 'text/csv', UTI: 'public.comma-separated-value
 export function useCashierExport() {
   const { t } = useTranslation();
   const language = useLanguage();
+  const today = useToday();
   const { sellerSession, fileStore } = useServices();
 
   async function shareCsvFile(kind: ExportKind) {
@@ -26,7 +27,6 @@ export function useCashierExport() {
       kind === 'sales'
         ? buildSalesCsv(await sellerSession.loadAllEntries(), context)
         : buildDebtsCsv(Object.values(debts), context);
-    const today = getBusinessDay(Date.now(), store.time_zone);
     const fileName = `etala-${t(`cashier.export.fileNames.${kind}`)}-${today}.csv`;
     await shareAsync(await fileStore.writeTemporaryFile(fileName, csv), CSV_FILE_TYPE);
   }

@@ -104,6 +104,19 @@ test('the debts export writes a customer named =SUM(A1:A9) as text', async () =>
   expect(await readSharedCsv(phone)).toMatchObject([{ Customer: "'=SUM(A1:A9)" }]);
 });
 
+test("an export is named after the store's day when the phone's clock is a year slow", async () => {
+  const { phone, store } = await openCashier({ network: 'offline' });
+  const getRealNow = Date.now;
+  const today = getBusinessDay(getRealNow(), store.time_zone);
+  const clock = jest.spyOn(Date, 'now').mockImplementation(() => getRealNow() - 365 * DAY_MS);
+
+  await pressInOrder(['Sales', 'Export', 'Export sales']);
+
+  const { uri } = await waitUntil(() => phone.device.sharedFiles[0] ?? null);
+  clock.mockRestore();
+  expect(uri).toContain(`etala-sales-${today}.csv`);
+});
+
 test('an export that cannot be written shows an error', async () => {
   const { phone } = await openCashier();
   jest.spyOn(phone.fileStore, 'writeTemporaryFile').mockRejectedValue(new Error('disk full'));
