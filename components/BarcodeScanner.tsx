@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions, type BarcodeType } from 'expo-camera';
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -8,7 +8,7 @@ import { normalizeBarcode } from '@/domain/barcode';
 import { playLightHaptic } from '@/services/device/haptics';
 
 import { CameraPermissionButtons } from './CameraPermissionButtons';
-import { Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
+import { Button, Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
 
 const BARCODE_TYPES: BarcodeType[] = [
   'ean13',
@@ -30,11 +30,12 @@ interface BarcodeScannerProps {
 export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
   const { t } = useTranslation();
   const [permission, requestPermission] = useCameraPermissions({ request: true });
-  const hasScanned = useRef(false);
+  const [hasFailed, setHasFailed] = useState(false);
+  const hasScannedRef = useRef(false);
 
   function handleScan({ data }: { data: string }) {
-    if (hasScanned.current) return;
-    hasScanned.current = true;
+    if (hasScannedRef.current) return;
+    hasScannedRef.current = true;
     playLightHaptic();
     onScan(normalizeBarcode(data));
   }
@@ -42,13 +43,14 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
   return (
     <ScreenModal onClose={onClose}>
       <Screen header={<Header title={t('common.scanner.title')} onBack={onClose} />}>
-        {permission?.granted && (
+        {permission?.granted && !hasFailed && (
           <>
             <View style={styles.viewfinder}>
               <CameraView
                 style={StyleSheet.absoluteFill}
                 barcodeScannerSettings={{ barcodeTypes: BARCODE_TYPES }}
                 onBarcodeScanned={handleScan}
+                onMountError={() => setHasFailed(true)}
               />
               <View style={styles.frame} />
             </View>
@@ -56,6 +58,15 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
               <Text align="center">{t('common.scanner.instruction')}</Text>
             </Footer>
           </>
+        )}
+        {hasFailed && (
+          <StateMessage
+            icon="camera-outline"
+            title={t('common.scanner.failedTitle')}
+            message={t('common.scanner.failedMessage')}
+          >
+            <Button label={t('common.retry')} onPress={() => setHasFailed(false)} />
+          </StateMessage>
         )}
         {permission?.granted === false && (
           <StateMessage

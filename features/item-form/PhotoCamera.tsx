@@ -93,7 +93,7 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
         {(isDenied || hasFailed) && (
           <StateMessage
             icon="camera-outline"
-            title={t(isDenied ? 'common.scanner.deniedTitle' : 'items.camera.failedTitle')}
+            title={t(isDenied ? 'common.scanner.deniedTitle' : 'common.scanner.failedTitle')}
             message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
           >
             <Button

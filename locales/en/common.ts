@@ -56,5 +56,7 @@ export const common = {
     deniedTitle: 'Etala cannot use the camera',
     deniedMessage: 'Allow the camera in your phone’s settings to scan barcodes.',
     allow: 'Allow the camera',
+    failedTitle: 'The camera did not respond',
+    failedMessage: 'Try again, or go back and type the barcode.',
   },
 };

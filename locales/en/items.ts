@@ -46,7 +46,6 @@ export const items = {
     title: 'Take a photo',
     shutter: 'Take the photo',
     deniedMessage: 'Choose a photo from your gallery, or allow the camera.',
-    failedTitle: 'The camera did not respond',
     failedMessage: 'Choose a photo from your gallery instead.',
     useGallery: 'Choose from gallery',
   },

@@ -56,5 +56,7 @@ export const common = {
     deniedTitle: 'Etala n’a pas accès à la caméra',
     deniedMessage: 'Autorisez la caméra dans les paramètres du téléphone pour scanner.',
     allow: 'Autoriser la caméra',
+    failedTitle: 'La caméra ne répond pas',
+    failedMessage: 'Réessayez, ou revenez en arrière pour taper le code-barres.',
   },
 };

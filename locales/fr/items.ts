@@ -46,7 +46,6 @@ export const items = {
     title: 'Prendre une photo',
     shutter: 'Prendre la photo',
     deniedMessage: 'Choisissez une photo dans votre galerie, ou autorisez la caméra.',
-    failedTitle: 'La caméra ne répond pas',
     failedMessage: 'Choisissez plutôt une photo dans votre galerie.',
     useGallery: 'Choisir dans la galerie',
   },

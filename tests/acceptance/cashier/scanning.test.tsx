@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fill, press, scanBarcode } from '@/tests/support/userActions';
 
@@ -41,4 +41,15 @@ test('an item created for an unknown code is added to the sale', async () => {
   await press('Keep for the cashier only');
 
   expect(await findButton('Paid, 600 F')).toBeEnabled();
+});
+
+test('the scanner can be retried after the camera fails to start', async () => {
+  await openScanner([{ ...CHARGER, barcode: EAN_13 }]);
+  await fireEvent(await screen.findByTestId('camera'), 'mountError');
+  await screen.findByText('The camera did not respond');
+
+  await press('Retry');
+  await scanBarcode(EAN_13);
+
+  expect(await findButton('Paid, 7 500 F')).toBeEnabled();
 });
