@@ -16,7 +16,7 @@ interface AmountFieldProps extends TextFieldProps {
 /** A field for text that the caller passes to `parseAmount`. It shows the amount as understood. */
 export function AmountField({ currency, variant = 'title', hint, ...props }: AmountFieldProps) {
   const parsed = parseAmount(props.value, currency);
-  const isAmbiguous =
+  const differsFromFormatted =
     'value' in parsed &&
     formatAmountInput(parsed.value, currency) !== props.value.replaceAll(' ', '\u00A0');
 
@@ -26,7 +26,7 @@ export function AmountField({ currency, variant = 'title', hint, ...props }: Amo
       selectTextOnFocus
       {...props}
       variant={props.value.length > MAX_LARGE_CHARACTER_COUNT ? 'price' : variant}
-      hint={isAmbiguous ? `= ${formatAmount(parsed.value, currency)}` : hint}
+      hint={differsFromFormatted ? `= ${formatAmount(parsed.value, currency)}` : hint}
       trailing={
         <Text color="textSecondary" style={styles.currency}>
           {getCurrency(currency).label}

@@ -2,25 +2,9 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing, PublicStore } from '@/domain/listing';
-import { useIsFavourite } from '@/hooks/useBuyer';
-import { useServices } from '@/hooks/useServices';
-import { playLightHaptic } from '@/services/device/haptics';
 
 import { IconButton } from './ui';
-import { useSaveFeedback } from './useSaveFeedback';
-
-export function useFavouriteToggle(target: Listing | PublicStore) {
-  const { buyerSession } = useServices();
-  const showSaveFeedback = useSaveFeedback();
-  const isFavourite = useIsFavourite(target.id);
-
-  function toggleFavourite() {
-    if (!isFavourite) playLightHaptic();
-    showSaveFeedback(buyerSession.toggleFavourite(target));
-  }
-
-  return { isFavourite, toggleFavourite };
-}
+import { useFavouriteToggle } from './useFavouriteToggle';
 
 type FavouriteButtonProps = Pick<ComponentProps<typeof IconButton>, 'variant' | 'style'> & {
   target: Listing | PublicStore;

@@ -2,7 +2,7 @@ import { MAX_COUNTED_ITEMS } from './limits';
 import { formatCount } from './money';
 
 /** Returns the first letters of the first two words of `name`, for a store without a logo. */
-export function getInitials(name: string): string {
+export function extractInitials(name: string): string {
   const words = name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
   return words
     .slice(0, 2)

@@ -48,7 +48,7 @@ export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityL
     return itemCount ? formatItemCount(itemCount) : t('catalogue.city.beFirst');
   }
 
-  const eyebrow = (
+  const overline = (
     <Touchable
       accessibilityLabel={t('catalogue.city.changeCountry')}
       onPress={onChangeCountry}
@@ -66,7 +66,7 @@ export function CityList({ country, onChangeCountry, onSelect, ...frame }: CityL
   return (
     <PickerLayout
       {...frame}
-      eyebrow={eyebrow}
+      overline={overline}
       searchPlaceholder={t('catalogue.city.searchCity')}
       searchText={searchText}
       onSearchTextChange={setSearchText}

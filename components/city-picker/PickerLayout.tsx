@@ -15,7 +15,7 @@ export interface PickerFrameProps {
 }
 
 interface PickerLayoutProps extends PickerFrameProps, PropsWithChildren {
-  eyebrow?: ReactNode;
+  overline?: ReactNode;
   searchPlaceholder: string;
   searchText: string;
   onSearchTextChange: (text: string) => void;
@@ -25,7 +25,7 @@ export function PickerLayout({
   title,
   footnote,
   onBack,
-  eyebrow,
+  overline,
   searchPlaceholder,
   searchText,
   onSearchTextChange,
@@ -35,9 +35,9 @@ export function PickerLayout({
     <HeaderBar>
       <Awning />
       <View style={styles.heading}>
-        <View style={styles.eyebrow}>
+        <View style={styles.overline}>
           {onBack && <BackButton onPress={onBack} />}
-          {eyebrow}
+          {overline}
         </View>
         <Text variant="display" role="heading">
           {title}
@@ -85,7 +85,7 @@ export function PickerMessage({ message }: { message: string }) {
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { paddingHorizontal: spacing.lg, paddingTop: spacing.xs, paddingBottom: spacing.lg },
-  eyebrow: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  overline: { minHeight: spacing.xl, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   search: { marginTop: spacing.md },
   message: { padding: spacing.xl },
 });

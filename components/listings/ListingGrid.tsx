@@ -8,8 +8,9 @@ import type { Listing } from '@/domain/listing';
 import type { Paging, RemoteData } from '@/hooks/useRemoteData';
 import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
-import { Button, RecordList, Skeleton, SkeletonBlock, Text } from '../ui';
+import { Button, RecordList, Skeleton, Text } from '../ui';
 import { ListingCard } from './ListingCard';
+import { ListingCardSkeleton } from './ListingCardSkeleton';
 
 /** An empty state fills a window of this height, and moves down on a taller one. */
 const SMALL_WINDOW_HEIGHT = 640;
@@ -84,14 +85,10 @@ export function ListingGridSkeleton() {
   return (
     <Skeleton style={styles.skeleton}>
       {Array.from({ length: 6 }, (_value, index) => (
-        <View
+        <ListingCardSkeleton
           key={index}
           style={[styles.skeletonCell, index % 2 === 0 ? styles.leftCell : styles.rightCell]}
-        >
-          <SkeletonBlock width="100%" aspectRatio={1} />
-          <SkeletonBlock width="50%" height={18} />
-          <SkeletonBlock width="85%" height={14} />
-        </View>
+        />
       ))}
     </Skeleton>
   );
@@ -102,5 +99,5 @@ const styles = StyleSheet.create({
   rightCell: { paddingTop: spacing.lg, paddingLeft: spacing.xs, paddingRight: spacing.lg },
   footer: { gap: spacing.md, padding: spacing.xl },
   skeleton: { flexDirection: 'row', flexWrap: 'wrap' },
-  skeletonCell: { width: '50%', gap: spacing.sm },
+  skeletonCell: { width: '50%' },
 });

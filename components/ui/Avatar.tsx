@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { colors, radius } from '@/constants/theme';
-import { getInitials } from '@/domain/storeLabels';
+import { extractInitials } from '@/domain/storeLabels';
 
 import { Photo } from './Photo';
 import { Text } from './Text';
@@ -21,7 +21,7 @@ export function Avatar({ name, logoUri, size = 44 }: AvatarProps) {
   return (
     <View aria-hidden style={[styles.circle, { width: size, height: size }]}>
       <Text variant={size >= 60 ? 'title' : 'bodyBold'} color="accentText" allowFontScaling={false}>
-        {getInitials(name)}
+        {extractInitials(name)}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
-import { colors, spacing, tones, type Tone } from '@/constants/theme';
+import { colors, sizes, spacing, tones, type Tone } from '@/constants/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -48,6 +48,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
   },
   message: { flex: 1, paddingVertical: spacing.sm },
-  action: { minHeight: 48, minWidth: 48, alignItems: 'flex-end', justifyContent: 'center' },
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   actionLabel: { textDecorationLine: 'underline' },
 });

@@ -1,26 +1,10 @@
-import { useEffect, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import type { PropsWithChildren } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { colors, radius } from '@/constants/theme';
 
-import { Icon } from './Icon';
+import { ErrorMessage } from './ErrorMessage';
 import { Text } from './Text';
-
-export function ErrorMessage({ message }: { message: string }) {
-  // Neither TalkBack nor VoiceOver announces the alert role when it appears.
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
-
-  return (
-    <View accessible role="alert" style={styles.error}>
-      <Icon name="alert-circle" size={18} color="errorText" />
-      <Text variant="small" color="errorText" style={styles.errorText}>
-        {message}
-      </Text>
-    </View>
-  );
-}
 
 export interface FieldMessages {
   /** Says what to change. It replaces `hint`. */
@@ -68,6 +52,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.inputBackground,
   },
   emphasised: { padding: 0, borderWidth: 2 },
-  error: { flexDirection: 'row', gap: spacing.xs },
-  errorText: { flex: 1 },
 });

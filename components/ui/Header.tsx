@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -7,13 +6,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
 
 import { IconButton } from './IconButton';
+import { navigateBack } from './navigateBack';
 import { Text } from './Text';
-
-/** Returns to the previous screen, or to Home when a link opened this one. */
-export function navigateBack(): void {
-  if (router.canGoBack()) router.back();
-  else router.replace('/');
-}
 
 export function BackButton({ onPress = navigateBack }: { onPress?: () => void }) {
   const { t } = useTranslation();

@@ -10,16 +10,12 @@ import { storeInputSchema, storeSchema, type Store } from '@/domain/store';
 import type { ServerContext } from '@/functions/src/dependencies';
 import { encodePhoto } from '@/functions/src/media/encodePhoto';
 import { savePhoto } from '@/functions/src/media/mediaStorage';
+import type { SellerAccount } from '@/services/seller/sellerState';
 
 // Writes the documents that a seller's phone and `verifyCode` would, for the demo and the tests.
 // The triggers then derive the public ones.
 
 const SERVER_ONLY_ITEM_FIELDS = ['moderation_status', 'moderation_reason', 'listed_at'] as const;
-
-export interface SellerAccount {
-  id: string;
-  phone: string;
-}
 
 export async function writeSeller({ firestore, auth }: ServerContext, seller: SellerAccount) {
   await auth.createUser({ uid: seller.id });

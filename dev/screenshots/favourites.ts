@@ -77,7 +77,7 @@ export default [
   },
   {
     name: 'block',
-    path: '/settings/blocked-shops',
+    path: '/settings/blocked-stores',
     async run({ t, press, capture, openPath }) {
       await capture('none');
       await openPath('/s/quincaillerie-du-pont');
@@ -87,7 +87,7 @@ export default [
       await capture('confirmation');
       await press(new RegExp(`^${t('favourites.block.confirm')}$`));
       await capture('store');
-      await openPath('/settings/blocked-shops');
+      await openPath('/settings/blocked-stores');
       await capture('list');
     },
   },

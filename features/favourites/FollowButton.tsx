@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useFavouriteToggle } from '@/components/FavouriteButton';
 import { Button } from '@/components/ui';
+import { useFavouriteToggle } from '@/components/useFavouriteToggle';
 import type { PublicStore } from '@/domain/listing';
 import { useStoreBlocking } from '@/hooks/useStoreBlocking';
 

@@ -24,12 +24,12 @@ export function StoreMenuButton({ store }: { store: PublicStore }) {
     closeOverlay();
   }
 
-  function confirmBlock() {
+  function handleBlockConfirm() {
     showSaveFeedback(blockStore(store));
     closeOverlay();
   }
 
-  function confirmUnblock() {
+  function handleUnblockPress() {
     unblockStore(store.id);
     closeOverlay();
   }
@@ -54,7 +54,7 @@ export function StoreMenuButton({ store }: { store: PublicStore }) {
               title={t('favourites.storeMenu.unblock')}
               icon="eye-outline"
               hasChevron={false}
-              onPress={confirmUnblock}
+              onPress={handleUnblockPress}
             />
           ) : (
             <ListRow
@@ -72,7 +72,7 @@ export function StoreMenuButton({ store }: { store: PublicStore }) {
           title={t('favourites.block.title', { name: store.name })}
           message={t('favourites.block.message')}
           confirmLabel={t('favourites.block.confirm')}
-          onConfirm={confirmBlock}
+          onConfirm={handleBlockConfirm}
           onCancel={closeOverlay}
         />
       )}

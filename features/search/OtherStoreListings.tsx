@@ -2,24 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { ListingCard } from '@/components/listings/ListingCard';
-import { Banner, SectionTitle, Skeleton, SkeletonBlock, Text } from '@/components/ui';
+import { ListingCardSkeleton } from '@/components/listings/ListingCardSkeleton';
+import { Banner, SectionTitle, Skeleton, Text } from '@/components/ui';
 import { colors, spacing } from '@/constants/theme';
 import type { Listing } from '@/domain/listing';
 import { useUnblockedListings } from '@/hooks/useStoreBlocking';
 
 import { useSimilarListings } from './useSearchQueries';
 
-const CARD_WIDTH = 140;
-
 function CardRowSkeleton() {
   return (
     <Skeleton style={styles.cards}>
       {Array.from({ length: 3 }, (_value, index) => (
-        <View key={index} style={[styles.card, styles.skeletonCard]}>
-          <SkeletonBlock width="100%" aspectRatio={1} />
-          <SkeletonBlock width="50%" height={18} />
-          <SkeletonBlock width="85%" height={14} />
-        </View>
+        <ListingCardSkeleton key={index} style={styles.card} />
       ))}
     </Skeleton>
   );
@@ -88,7 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.md,
   },
-  card: { width: CARD_WIDTH },
-  skeletonCard: { gap: spacing.sm },
+  card: { width: 140 },
   failure: { marginTop: spacing.sm },
 });

@@ -76,10 +76,10 @@ export function SearchResults(props: SearchResultsProps) {
 
   // Only a search with results is remembered, so that every recent search opens offline.
   const recentStore = useRecentSearchStore(criteria.cityId);
-  const isRemembered = criteria.text !== '' && listings.length + stores.length > 0;
+  const shouldSaveAsRecent = criteria.text !== '' && listings.length + stores.length > 0;
   useEffect(() => {
-    if (recentStore && isRemembered) addRecentSearch(recentStore, criteria);
-  }, [recentStore, isRemembered, criteria]);
+    if (recentStore && shouldSaveAsRecent) addRecentSearch(recentStore, criteria);
+  }, [recentStore, shouldSaveAsRecent, criteria]);
 
   const header = firstPage && (
     <View>
@@ -98,7 +98,7 @@ export function SearchResults(props: SearchResultsProps) {
           <StoreResults
             stores={stores}
             isCollapsed={listings.length > 0}
-            furtherQuery={
+            nextPagesQuery={
               firstPage.storeCursor === null
                 ? null
                 : {

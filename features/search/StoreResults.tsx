@@ -7,7 +7,7 @@ import type { PublicStore } from '@/domain/listing';
 import { useLabels } from '@/hooks/useLabels';
 import { useUnblockedStores } from '@/hooks/useStoreBlocking';
 
-import { useFurtherStorePages, type StoreQuery } from './useSearchQueries';
+import { useNextStorePages, type StoreQuery } from './useSearchQueries';
 
 const COLLAPSED_STORE_COUNT = 2;
 
@@ -24,9 +24,9 @@ function StoreRows({ stores }: { stores: PublicStore[] }) {
   ));
 }
 
-function FurtherStores({ query }: { query: StoreQuery }) {
+function NextStorePages({ query }: { query: StoreQuery }) {
   const { t } = useTranslation();
-  const remote = useFurtherStorePages(query);
+  const remote = useNextStorePages(query);
   const stores = useUnblockedStores(remote.data?.flatMap((page) => page.stores) ?? []);
   const isPending = remote.data === undefined;
 
@@ -68,14 +68,14 @@ interface StoreResultsProps {
   /** True shows only the first stores at first, to keep the items below them in view. */
   isCollapsed: boolean;
   /** Null when `stores` holds every match. */
-  furtherQuery: StoreQuery | null;
+  nextPagesQuery: StoreQuery | null;
 }
 
-export function StoreResults({ stores, isCollapsed, furtherQuery }: StoreResultsProps) {
+export function StoreResults({ stores, isCollapsed, nextPagesQuery }: StoreResultsProps) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const shownStores = isCollapsed && !isExpanded ? stores.slice(0, COLLAPSED_STORE_COUNT) : stores;
-  const hasMore = furtherQuery !== null || shownStores.length < stores.length;
+  const hasMore = nextPagesQuery !== null || shownStores.length < stores.length;
 
   return (
     <>
@@ -88,7 +88,7 @@ export function StoreResults({ stores, isCollapsed, furtherQuery }: StoreResults
           onPress={() => setIsExpanded(true)}
         />
       )}
-      {furtherQuery && isExpanded && <FurtherStores query={furtherQuery} />}
+      {nextPagesQuery && isExpanded && <NextStorePages query={nextPagesQuery} />}
     </>
   );
 }

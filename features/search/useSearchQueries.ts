@@ -34,7 +34,7 @@ export function useSearchPages(criteria: SearchCriteria) {
   });
 }
 
-export function useFurtherStorePages(query: StoreQuery) {
+export function useNextStorePages(query: StoreQuery) {
   const services = useServices();
   return useRemotePages({
     queryKey: searchKeys.stores(query),

@@ -22,7 +22,7 @@ import { formatNoBreakPhoneNumber } from '@/domain/phone';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
 
-import { LossLine, StoreLosses } from './DeletionLosses';
+import { DeletedDataRow, DeletedDataSummary } from './DeletedDataSummary';
 
 type DeletionScope = 'store' | 'account';
 
@@ -89,16 +89,19 @@ export function DeletionScreen({ scope }: { scope: DeletionScope }) {
       {hasAccessExpired && <SyncBanner />}
       <ScrollView contentContainerStyle={styles.content}>
         <Text variant="bodyBold" role="heading">
-          {t('settings.deletion.lossesTitle')}
+          {t('settings.deletion.summaryTitle')}
         </Text>
-        {store && !isRestoring && <StoreLosses store={store} />}
+        {store && !isRestoring && <DeletedDataSummary store={store} />}
         {isRestoring && (
-          <LossLine icon="storefront-outline" text={t('settings.deletion.losses.unrestored')} />
+          <DeletedDataRow
+            icon="storefront-outline"
+            text={t('settings.deletion.summary.unrestored')}
+          />
         )}
         {scope === 'account' && (
-          <LossLine
+          <DeletedDataRow
             icon="person-outline"
-            text={t('settings.deletion.losses.account', {
+            text={t('settings.deletion.summary.account', {
               phone: formatNoBreakPhoneNumber(account.phone),
             })}
           />

@@ -61,7 +61,7 @@ export function PreferencesSection() {
         title={t('favourites.block.listTitle')}
         icon="ban-outline"
         value={blockedStoreCount > 0 ? String(blockedStoreCount) : undefined}
-        onPress={() => router.push('/settings/blocked-shops')}
+        onPress={() => router.push('/settings/blocked-stores')}
       />
     </Section>
   );

@@ -11,15 +11,15 @@ export function SignOutDialog({ onClose }: { onClose: () => void }) {
   const { sellerSession } = useServices();
   const showToast = useToast();
   const unsentCount = useSellerState((state) => state.pendingChanges.length);
-  const [status, setStatus] = useState<'idle' | 'signing_out' | 'refused' | 'failed'>('idle');
-  // The session also refuses for stored changes that it cannot read, which have no count.
-  const hasUnsentChanges = unsentCount > 0 || status === 'refused';
+  const [status, setStatus] = useState<'idle' | 'signing_out' | 'rejected' | 'failed'>('idle');
+  // The session also rejects a sign-out for stored changes that it cannot read, which have no count.
+  const hasUnsentChanges = unsentCount > 0 || status === 'rejected';
 
   async function signOut() {
     setStatus('signing_out');
     const result = await sellerSession.signOut({ discardUnsentChanges: hasUnsentChanges });
     if ('errorCode' in result) {
-      setStatus(result.errorCode === 'unsent_changes' ? 'refused' : 'failed');
+      setStatus(result.errorCode === 'unsent_changes' ? 'rejected' : 'failed');
       return;
     }
     showToast(t('settings.signOut.done'));

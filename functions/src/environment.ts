@@ -3,15 +3,17 @@ import { z } from 'zod';
 import type { Settings } from './dependencies';
 import { smsRequestSchema } from './signIn/httpSmsGateway';
 
-const text = z.string().trim().min(1);
-const httpsUrl = z.url({ protocol: /^https$/ });
-const positiveInteger = z.coerce.number().int().positive();
+const textSchema = z.string().trim().min(1);
+const httpsUrlSchema = z.url({ protocol: /^https$/ });
+const positiveIntegerSchema = z.coerce.number().int().positive();
 
 function createListSchema(entrySchema: z.ZodType<string, string>) {
-  return text.transform((list) => list.toUpperCase().split(/\s*,\s*/)).pipe(z.array(entrySchema));
+  return textSchema
+    .transform((list) => list.toUpperCase().split(/\s*,\s*/))
+    .pipe(z.array(entrySchema));
 }
 
-const json = text.transform((jsonText, context): unknown => {
+const jsonSchema = textSchema.transform((jsonText, context): unknown => {
   try {
     return JSON.parse(jsonText);
   } catch {
@@ -22,11 +24,11 @@ const json = text.transform((jsonText, context): unknown => {
 });
 
 const requiredVariables = {
-  PUBLIC_BASE_URL: httpsUrl.transform((url) => url.replace(/\/+$/, '')),
-  OPERATOR_NAME: text,
-  OPERATOR_ADDRESS: text,
+  PUBLIC_BASE_URL: httpsUrlSchema.transform((url) => url.replace(/\/+$/, '')),
+  OPERATOR_NAME: textSchema,
+  OPERATOR_ADDRESS: textSchema,
   SUPPORT_EMAIL: z.email(),
-  ANDROID_PACKAGE: text,
+  ANDROID_PACKAGE: textSchema,
   ANDROID_CERTIFICATE_FINGERPRINTS: createListSchema(
     z.string().regex(/^([0-9A-F]{2}:){31}[0-9A-F]{2}$/),
   ),
@@ -34,20 +36,20 @@ const requiredVariables = {
 };
 
 const secrets = {
-  SIGN_IN_SECRET: text.min(32),
-  SMS_GATEWAY_REQUEST: json.pipe(smsRequestSchema),
-  EXPO_ACCESS_TOKEN: text,
+  SIGN_IN_SECRET: textSchema.min(32),
+  SMS_GATEWAY_REQUEST: jsonSchema.pipe(smsRequestSchema),
+  EXPO_ACCESS_TOKEN: textSchema,
 };
 
 const environmentSchema = z.object({
   ...requiredVariables,
   ...secrets,
-  IOS_APP_ID: text.optional(),
-  PLAY_STORE_URL: httpsUrl.optional(),
-  APP_STORE_URL: httpsUrl.optional(),
+  IOS_APP_ID: textSchema.optional(),
+  PLAY_STORE_URL: httpsUrlSchema.optional(),
+  APP_STORE_URL: httpsUrlSchema.optional(),
   TRUSTED_PROXY_RANGES: createListSchema(z.union([z.cidrv4(), z.cidrv6()])).default([]),
-  MAX_CODES_PER_IP_PER_DAY: positiveInteger.default(100),
-  MAX_CODES_PER_DAY: positiveInteger.default(2000),
+  MAX_CODES_PER_IP_PER_DAY: positiveIntegerSchema.default(100),
+  MAX_CODES_PER_DAY: positiveIntegerSchema.default(2000),
 });
 
 export const REQUIRED_VARIABLE_NAMES = Object.keys(requiredVariables);

@@ -63,8 +63,8 @@ export const settings = {
       note: 'Your data disappears from search and from this phone at once, and from our servers within 30 days. Your favourites stay on this phone.',
       done: 'Your account was deleted.',
     },
-    lossesTitle: 'What you will lose',
-    losses: {
+    summaryTitle: 'What you will lose',
+    summary: {
       owed_one: 'Still owed by {{count}} customer',
       owed_other: 'Still owed by {{count}} customers',
       debts: 'You will no longer see who owes you what.',

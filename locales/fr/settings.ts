@@ -63,8 +63,8 @@ export const settings = {
       note: 'Vos données disparaissent tout de suite de la recherche et de ce téléphone, puis de nos serveurs sous 30 jours. Vos favoris restent sur ce téléphone.',
       done: 'Votre compte est supprimé.',
     },
-    lossesTitle: 'Ce que vous allez perdre',
-    losses: {
+    summaryTitle: 'Ce que vous allez perdre',
+    summary: {
       owed_one: '{{count}} client vous doit encore',
       owed_other: '{{count}} clients vous doivent encore',
       debts: 'Vous ne verrez plus qui vous doit quoi.',

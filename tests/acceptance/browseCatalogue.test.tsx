@@ -67,6 +67,16 @@ describe('an unchanged catalogue', () => {
     expect(screen.getByText(SAVED_BANNER)).toBeOnTheScreen();
   });
 
+  test('a launch without network shows the saved results', async () => {
+    const phone = await launchAtHome(city);
+
+    phone.setNetwork('offline');
+    await phone.launch();
+
+    expect(await screen.findByText(SAVED_BANNER)).toBeOnTheScreen();
+    expect(screen.getByText('Robe wax')).toBeOnTheScreen();
+  });
+
   test('the saved-results banner leaves when the response arrives', async () => {
     const phone = await launchAtHome(city);
     phone.setNetwork('stalled');

@@ -8,7 +8,6 @@ import {
   writePhoto,
   writeSeller,
   writeStore,
-  type SellerAccount,
 } from '@/dev/demo/writeRecords';
 import { listPushMessages, takeSignInCode } from '@/dev/fakes/fakeSenders';
 import { createDevServerContext } from '@/dev/functions/createDevServerContext';
@@ -17,6 +16,7 @@ import { COLLECTIONS } from '@/domain/collections';
 import type { Item } from '@/domain/item';
 import { listingSchema, type Listing } from '@/domain/listing';
 import type { Store } from '@/domain/store';
+import type { SellerAccount } from '@/services/seller/sellerState';
 import { createTaskQueue } from '@/services/taskQueue';
 
 import { getAdminClient } from './admin';

@@ -73,7 +73,7 @@ test('an edit made with a clock a year fast does not lock the item', async () =>
 test("a replayed edit from a fast clock does not override another phone's later edit", async () => {
   const { phoneA, phoneB, itemId, readItem } = await setUpOfflinePhones();
   const getRealTime = Date.now;
-  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * 86_400_000);
+  jest.spyOn(Date, 'now').mockImplementation(() => getRealTime() + 365 * DAY_MS);
   await editAndSync(phoneA, itemId, { price_minor: 2000 });
   jest.restoreAllMocks();
   loseCommitResponses(phoneA);

@@ -4,8 +4,9 @@ import { getMediaStoreId, MediaRejectedError, type MediaErrorCode } from '@/doma
 
 import type { ServerContext } from '../dependencies';
 import { encodePhoto } from '../media/encodePhoto';
-import { savePhoto, verifyMediaOwner } from '../media/mediaStorage';
+import { savePhoto } from '../media/mediaStorage';
 import { deleteUnusedPhotos } from '../media/photoCleanup';
+import { verifyMediaOwner } from '../media/verifyMediaOwner';
 
 type MediaRequest = Pick<Request, 'method' | 'path' | 'headers'> & { rawBody?: Buffer };
 
@@ -29,7 +30,7 @@ async function authenticateSeller({ auth }: ServerContext, authorization = ''): 
   );
 }
 
-async function executeRequest(context: ServerContext, request: MediaRequest): Promise<object> {
+async function uploadOrDeletePhoto(context: ServerContext, request: MediaRequest): Promise<object> {
   const { firestore } = context;
   const mediaPath = request.path.slice(1);
   if (!['POST', 'DELETE'].includes(request.method) || !getMediaStoreId(mediaPath)) {
@@ -55,7 +56,7 @@ export async function handleMediaRequest(
   request: MediaRequest,
 ): Promise<{ status: number; body: object }> {
   try {
-    return { status: 200, body: await executeRequest(context, request) };
+    return { status: 200, body: await uploadOrDeletePhoto(context, request) };
   } catch (error) {
     if (!(error instanceof MediaRejectedError)) throw error;
     const { errorCode, message } = error;

@@ -1,4 +1,4 @@
-import type { Firestore, Transaction } from 'firebase-admin/firestore';
+import type { Firestore } from 'firebase-admin/firestore';
 
 import { DAY_MS } from '@/domain/duration';
 import { MAX_UPLOADS_PER_DAY } from '@/domain/limits';
@@ -8,7 +8,7 @@ import { getMediaPath, getMediaStoreId, MediaRejectedError } from '@/domain/medi
 import { getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { consumeRateLimits } from '../rateLimit';
-import { isActiveSeller } from '../sellers';
+import { verifyMediaOwner } from './verifyMediaOwner';
 
 // `media_files/{store id}_{photo id}` holds a photo's bytes in both formats, its `store_id`, the
 // `url` that its upload returned, and `check_at`, the time of its next orphan check or null.
@@ -27,28 +27,6 @@ export function getMediaReference(firestore: Firestore, mediaPath: string) {
 
 export function getUploadLimitKey(sellerId: string): string {
   return `uploads_${sellerId}`;
-}
-
-/** Throws unless `sellerId` is active and owns the store that `mediaPath` names. */
-export async function verifyMediaOwner(
-  firestore: Firestore,
-  reader: Firestore | Transaction,
-  sellerId: string,
-  mediaPath: string,
-): Promise<void> {
-  const [seller, claim] = await reader.getAll(
-    getDocumentReference(firestore, 'sellers', sellerId),
-    getDocumentReference(firestore, 'storeOwners', sellerId),
-  );
-  if (!seller || !isActiveSeller(seller)) {
-    throw new MediaRejectedError('account_inactive', 'the seller account is suspended or deleted');
-  }
-  if (claim?.get('store_id') !== getMediaStoreId(mediaPath)) {
-    throw new MediaRejectedError(
-      'not_store_owner',
-      `the seller does not own the store of ${mediaPath}`,
-    );
-  }
 }
 
 /** Stores `photo` and resolves to its URL. A path that is already stored keeps its content. */

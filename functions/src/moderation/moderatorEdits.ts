@@ -3,12 +3,12 @@ import { FieldValue, type DocumentSnapshot, type Firestore } from 'firebase-admi
 import { findChangedFields, type DocumentChange } from '../triggers/documentChange';
 import { closeReports, readReportTally } from './reportTally';
 
-function getTypedStatus(item: DocumentSnapshot): string {
+function getRawModerationStatus(item: DocumentSnapshot): string {
   return String(item.get('moderation_status') ?? 'visible');
 }
 
 export function hasModerationStatusChanged({ before, after }: DocumentChange): boolean {
-  return getTypedStatus(before) !== getTypedStatus(after);
+  return getRawModerationStatus(before) !== getRawModerationStatus(after);
 }
 
 /** The phone and the report counter advance `synced_at`; an edit in the console does not. */
@@ -34,7 +34,7 @@ export function applyModeratorEdit(
     transaction.set(reference, closeReports(tally, editedItem.updateTime.toMillis()));
 
     // The value is typed by hand, and the phone accepts only the two exact spellings.
-    const isVisible = getTypedStatus(item).trim().toLowerCase() === 'visible';
+    const isVisible = getRawModerationStatus(item).trim().toLowerCase() === 'visible';
     transaction.update(item.ref, {
       moderation_status: isVisible ? 'visible' : 'hidden',
       moderation_reason: isVisible ? null : (item.get('moderation_reason') ?? null),

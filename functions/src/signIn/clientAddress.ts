@@ -1,6 +1,6 @@
 import { BlockList, isIPv6 } from 'node:net';
 
-function getFamily(address: string) {
+function getAddressFamily(address: string) {
   return isIPv6(address) ? 'ipv6' : 'ipv4';
 }
 
@@ -8,9 +8,9 @@ function isInRanges(address: string, ranges: string[]): boolean {
   const rangeList = new BlockList();
   for (const range of ranges) {
     const [network = '', prefixLength] = range.split('/');
-    rangeList.addSubnet(network, Number(prefixLength), getFamily(network));
+    rangeList.addSubnet(network, Number(prefixLength), getAddressFamily(network));
   }
-  return rangeList.check(address, getFamily(address));
+  return rangeList.check(address, getAddressFamily(address));
 }
 
 /**

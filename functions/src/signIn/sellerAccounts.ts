@@ -1,9 +1,15 @@
 import { randomUUID } from 'node:crypto';
 
-import { getDocumentReference } from '../collections';
+import type { Firestore } from 'firebase-admin/firestore';
+
+import { COLLECTIONS, getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
-import { buildSellerQuery, isActiveSeller } from '../sellers';
+import { isActiveSeller } from '../sellers';
 import { computeKeyedHash } from './keyedHash';
+
+function buildSellerQuery(firestore: Firestore, phone: string) {
+  return firestore.collection(COLLECTIONS.sellers).where('phone', '==', phone).limit(1);
+}
 
 /** The record that carries a suspension over the deletion of its account. */
 export function getSuspendedNumberReference({ firestore, settings }: ServerContext, phone: string) {

@@ -24,7 +24,6 @@ export const linkingMock = {
 
 export const networkMock = {
   addNetworkStateListener: (listener: Listener) => subscribeToDevice('network', listener),
-  getNetworkStateAsync: async () => ({ isConnected: getDevice().isConnected }),
 };
 
 function getLocales() {
@@ -34,12 +33,9 @@ function getLocales() {
 
 export const localizationMock = {
   getLocales,
-  useLocales: getLocales,
-  getCalendars: () => [{ timeZone: 'UTC', uses24hourClock: true }],
 };
 
 export const sharingMock = {
-  isAvailableAsync: async () => true,
   async shareAsync(uri: string) {
     const { fileStore, sharedFiles } = getDevice();
     sharedFiles.push({ uri, bytes: Buffer.from(await fileStore.readBytes(uri)) });

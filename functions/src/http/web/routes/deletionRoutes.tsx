@@ -78,8 +78,9 @@ export function createDeletionRoutes(serverContext: ServerContext) {
       { phone, language: page.language },
       clientAddress,
     );
-    if (rejection)
+    if (rejection) {
       return context.html(<RejectionPage page={page} phone={phone} rejection={rejection} />, 400);
+    }
     return context.html(<CodeFormPage page={page} phone={phone} />);
   });
 
@@ -95,8 +96,9 @@ export function createDeletionRoutes(serverContext: ServerContext) {
     const rejection: SignInRejection | null = request.success
       ? await consumeSignInCode(serverContext, request.data)
       : { errorCode: 'invalid_request' };
-    if (rejection)
+    if (rejection) {
       return context.html(<RejectionPage page={page} phone={phone} rejection={rejection} />, 400);
+    }
 
     const text = page.text.web.deletion;
     const sellerId = await findSellerId(serverContext, phone);

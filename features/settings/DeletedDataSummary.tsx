@@ -8,7 +8,7 @@ import type { Store } from '@/domain/store';
 import { useDebtTotals } from '@/hooks/seller/useCashierFigures';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 
-export function LossLine({ icon, text }: { icon: IconName; text: string }) {
+export function DeletedDataRow({ icon, text }: { icon: IconName; text: string }) {
   return (
     <View style={styles.line}>
       <Icon name={icon} color="textSecondary" />
@@ -17,7 +17,7 @@ export function LossLine({ icon, text }: { icon: IconName; text: string }) {
   );
 }
 
-export function StoreLosses({ store }: { store: Store }) {
+export function DeletedDataSummary({ store }: { store: Store }) {
   const { t } = useTranslation();
   const itemCount = useSellerState((state) => Object.keys(state.items).length);
   const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
@@ -27,7 +27,7 @@ export function StoreLosses({ store }: { store: Store }) {
       {debtorCount > 0 && (
         <Panel background="errorTint" style={styles.debts}>
           <Text variant="smallMedium" color="errorText">
-            {t('settings.deletion.losses.owed', { count: debtorCount })}
+            {t('settings.deletion.summary.owed', { count: debtorCount })}
           </Text>
           <Amount
             amountMinor={outstandingBalanceMinor}
@@ -36,24 +36,24 @@ export function StoreLosses({ store }: { store: Store }) {
             color="errorText"
           />
           <Text variant="small" color="errorText">
-            {t('settings.deletion.losses.debts')}
+            {t('settings.deletion.summary.debts')}
           </Text>
         </Panel>
       )}
-      <LossLine
+      <DeletedDataRow
         icon="storefront-outline"
-        text={t('settings.deletion.losses.store', { name: store.name })}
+        text={t('settings.deletion.summary.store', { name: store.name })}
       />
       {itemCount > 0 && (
-        <LossLine
+        <DeletedDataRow
           icon="pricetags-outline"
-          text={t('settings.deletion.losses.items', {
+          text={t('settings.deletion.summary.items', {
             count: itemCount,
             formattedCount: formatCount(itemCount),
           })}
         />
       )}
-      <LossLine icon="receipt-outline" text={t('settings.deletion.losses.cashier')} />
+      <DeletedDataRow icon="receipt-outline" text={t('settings.deletion.summary.cashier')} />
     </>
   );
 }
