@@ -5,7 +5,7 @@ import {
   buildStoreInput,
   getAmountReceived,
   importPhoto,
-  isCommit,
+  loseCommitResponses,
   setUpSeller,
   setUpStore,
 } from './support';
