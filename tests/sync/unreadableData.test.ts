@@ -1,3 +1,7 @@
+import { Timestamp } from 'firebase-admin/firestore';
+
+import { DAY_MS } from '@/domain/duration';
+
 import { buildSaleInput, getValue } from '../support/sellerPhone';
 import { getAmountReceived, listBalances, setUpItem, setUpStore } from './support';
 
@@ -12,14 +16,12 @@ async function restartWithCorruptKey(sellerPhone, keyPattern) {
 }
 
 /** An ordinary pull would otherwise return the records of the last 30 seconds again. */
-function moveCursorsToPresent({ phone }) {
-  const { values } = phone.storage;
-  const key = [...values.keys()].find((candidate) => candidate.endsWith('/metadata'));
-  const metadata = JSON.parse(values.get(key));
-  for (const cursor of Object.values(metadata.value.cursors)) {
-    cursor.seconds = Math.ceil(Date.now() / 1000);
+async function backdateDocuments({ firestore, store }) {
+  const synced_at = Timestamp.fromMillis(Date.now() - DAY_MS);
+  for (const path of ['items', `stores/${store.id}/sales`, `stores/${store.id}/customers`]) {
+    for (const { ref } of (await firestore.collection(path).get()).docs)
+      await ref.update({ synced_at });
   }
-  values.set(key, JSON.stringify(metadata));
 }
 
 function recordCashSale({ session }, unit_minor) {
@@ -28,12 +30,13 @@ function recordCashSale({ session }, unit_minor) {
 
 /** Returns an offline phone that has an item, a debt of 1 500 and 1 000 received. */
 async function setUpCorruptPhone(keyPattern) {
-  const { phoneA, itemId } = await setUpItem(10);
+  const setup = await setUpItem(10);
+  const { phoneA, itemId } = setup;
   const credit = { paidMinor: 0, customer: { name: 'Yao', phone: null } };
   const sale = await getValue(phoneA.session.recordSale(buildSaleInput({}, credit)));
   await recordCashSale(phoneA, 1000);
   await phoneA.goOffline();
-  moveCursorsToPresent(phoneA);
+  await backdateDocuments(setup);
   const readCorruptValue = await restartWithCorruptKey(phoneA, keyPattern);
   return { phoneA, itemId, customerId: sale.customer.id, readCorruptValue };
 }

@@ -118,7 +118,7 @@ export async function openReplica(storage: ValueStorage) {
   }
 
   return {
-    /** `revision` grows whenever the records in memory have changed in a way that the view must show. */
+    /** `revision` grows at each change of the records that the view does not show yet. */
     state,
     getMetadata,
     getItem: items.get,

@@ -18,8 +18,9 @@ export async function loadOperationRecords(
   replica: Replica,
   operation: SellerOperation,
 ): Promise<void> {
-  if (operation.type === 'cancel_sale')
+  if (operation.type === 'cancel_sale') {
     await loadCustomerLedgers(replica, { sales: [operation.sale] });
+  }
   if (operation.type === 'cancel_payment') {
     await loadCustomerLedgers(replica, { payments: [operation.payment] });
   }

@@ -131,8 +131,9 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
       pendingRecords.get(record.customer?.id ?? null)?.delete(record.id);
       if (!replica.isRecentDay(record.business_day)) recordsById.delete(record.id);
     }
-    for (const item of changes.items ?? [])
+    for (const item of changes.items ?? []) {
       if (item.deleted_at !== null) records.items.delete(item.id);
+    }
     records.stock_adjustments.delete(id);
     return changes;
   }
