@@ -61,8 +61,9 @@ export async function openPhotoFiles(
     importPhoto: (sourceUri: string, nowMs: number) =>
       runTask(async () => {
         const id = generateUuid();
-        await updateTable([{ id, created_at: nowMs, url: null }]);
+        await table.update([{ id, created_at: nowMs, url: null }]);
         await fileStore.persistFile(sourceUri, getFileName(id));
+        displayUris = listDisplayUris();
         return buildLocalPhotoReference(id);
       }),
 
