@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
   line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // A long amount moves under the description instead of narrowing it further.
   description: { flexGrow: 1, flexBasis: '60%' },
-  button: { flexGrow: 1, minWidth: '45%' },
+  button: { flexGrow: 1, minWidth: '48%' },
 });

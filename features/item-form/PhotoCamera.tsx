@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { CameraPermissionButtons } from '@/components/CameraPermissionButtons';
 import {
@@ -91,24 +91,26 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
           />
         )}
         {(isDenied || hasFailed) && (
-          <StateMessage
-            icon="camera-outline"
-            title={t(isDenied ? 'common.scanner.deniedTitle' : 'common.scanner.failedTitle')}
-            message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
-          >
-            <Button
-              label={t('items.camera.useGallery')}
-              icon="images-outline"
-              onPress={onOpenGallery}
-            />
-            {isDenied && (
-              <CameraPermissionButtons
-                canAskAgain={permission.canAskAgain}
-                requestPermission={requestPermission}
-                variant="outline"
+          <ScrollView contentContainerStyle={styles.message}>
+            <StateMessage
+              icon="camera-outline"
+              title={t(isDenied ? 'common.scanner.deniedTitle' : 'common.scanner.failedTitle')}
+              message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
+            >
+              <Button
+                label={t('items.camera.useGallery')}
+                icon="images-outline"
+                onPress={onOpenGallery}
               />
-            )}
-          </StateMessage>
+              {isDenied && (
+                <CameraPermissionButtons
+                  canAskAgain={permission.canAskAgain}
+                  requestPermission={requestPermission}
+                  variant="outline"
+                />
+              )}
+            </StateMessage>
+          </ScrollView>
         )}
       </Screen>
     </ScreenModal>
@@ -116,6 +118,7 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
 }
 
 const styles = StyleSheet.create({
+  message: { flexGrow: 1 },
   viewfinder: {
     flex: 1,
     justifyContent: 'center',

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { Badge, Icon, Photo, Text, Touchable } from '@/components/ui';
+import { Icon, Photo, Text, Touchable } from '@/components/ui';
 import { colors, radius, sizes, spacing } from '@/constants/theme';
 import { usePhotoUri } from '@/hooks/seller/usePhotoUri';
 
@@ -23,7 +23,17 @@ export function PhotoTile({ reference, label, isMarkedAsCover, onPress }: PhotoT
       style={styles.cell}
     >
       <Photo uri={uri} />
-      {isMarkedAsCover && <Badge label={coverLabel} tone="dark" style={styles.coverBadge} />}
+      {isMarkedAsCover && (
+        <Text
+          variant="tabLabel"
+          color="textOnFill"
+          align="center"
+          maxFontSizeMultiplier={1.3}
+          style={styles.coverLabel}
+        >
+          {coverLabel}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -62,7 +72,6 @@ export function SourceTiles({
 }: SourceTilesProps) {
   const { t } = useTranslation();
   const layout = SOURCE_LAYOUTS[photoCount] ?? 'columns';
-  const isCompact = layout !== 'columns';
   const sources = [
     { icon: 'camera-outline', label: t('items.photos.camera'), onPress: onOpenCamera },
     { icon: 'images-outline', label: t('items.photos.gallery'), onPress: onOpenGallery },
@@ -75,9 +84,13 @@ export function SourceTiles({
           key={icon}
           accessibilityLabel={label}
           onPress={onPress}
-          style={[styles.source, isCompact && styles.compactSource, hasError && styles.invalid]}
+          style={[
+            styles.source,
+            layout === 'fullRow' && styles.inlineSource,
+            hasError && styles.invalid,
+          ]}
         >
-          <Icon name={icon} size={isCompact ? 18 : 26} />
+          <Icon name={icon} size={layout === 'columns' ? 26 : 18} />
           <Text variant="small">{label}</Text>
         </Touchable>
       ))}
@@ -89,7 +102,7 @@ const styles = StyleSheet.create({
   cell: { width: '33.33%', alignSelf: 'flex-start', padding: spacing.xs },
   pending: { aspectRatio: 1, justifyContent: 'center', backgroundColor: colors.panelBackground },
   sources: { flexDirection: 'row', gap: spacing.sm, padding: spacing.xs },
-  columns: { flex: 1, minHeight: 104 },
+  columns: { flex: 1, minHeight: 96 },
   stacked: { flex: 1, flexDirection: 'column', gap: spacing.xs },
   fullRow: { width: '100%' },
   source: {
@@ -97,21 +110,20 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
+    gap: 2,
     borderWidth: 1,
     borderStyle: 'dashed',
     borderColor: colors.inputBorder,
     borderRadius: radius.field,
   },
-  // The icon moves above a label that large text makes too wide.
-  compactSource: {
-    flexBasis: 'auto',
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignContent: 'center',
-    rowGap: 0,
-    paddingVertical: 2,
-  },
+  inlineSource: { flexDirection: 'row', gap: spacing.sm },
   invalid: { borderColor: colors.errorText, backgroundColor: colors.errorTint },
-  coverBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
+  coverLabel: {
+    position: 'absolute',
+    left: spacing.xs,
+    right: spacing.xs,
+    bottom: spacing.xs,
+    paddingVertical: 2,
+    backgroundColor: colors.textPrimary,
+  },
 });

@@ -6,6 +6,9 @@ import { formatAmountInput, parseAmount } from '@/domain/money';
 
 import type { ItemFormControl } from './itemResolver';
 
+/** The most that fits in the large face at 320 dp with 130% text. */
+const MAX_LARGE_CHARACTER_COUNT = 7;
+
 export function PriceField({ control, currency }: { control: ItemFormControl; currency: string }) {
   const { t } = useTranslation();
   const {
@@ -22,7 +25,7 @@ export function PriceField({ control, currency }: { control: ItemFormControl; cu
     <AmountField
       ref={ref}
       label={t('items.form.price')}
-      variant="figureLarge"
+      variant={value.length > MAX_LARGE_CHARACTER_COUNT ? 'title' : 'figureLarge'}
       currency={currency}
       value={value}
       onChangeText={onChange}

@@ -23,6 +23,7 @@ import type { ItemActionRequest } from './ItemAction';
 import { describeHiddenReason } from './ModerationNotice';
 
 const PHOTO_SIZE = 72;
+const PRICE_TARGET_PADDING = (sizes.touchTarget - typography.price.lineHeight) / 2;
 
 const STATUS_BADGES: Record<ItemStatus, { tone: Tone; icon: IconName }> = {
   draft: { tone: 'neutral', icon: 'create-outline' },
@@ -44,9 +45,11 @@ export function ItemRow({ item, onAction }: ItemRowProps) {
   const photoUri = usePhotoUri(getItemPhotos(item)[0]);
   const status = getItemStatus(item);
   const statusLabel = t(`items.status.${status}`);
-  const stockLabel = stock === null ? null : t('items.list.inStock', { stock: formatCount(stock) });
   const hiddenReason = status === 'hidden' ? describeHiddenReason(t, item) : null;
   const isLow = isLowStock(item);
+  const stockKey = isLow && stock !== 0 ? 'onlyLeft' : 'inStock';
+  const stockLabel =
+    stock === null ? null : t(`items.list.${stockKey}`, { stock: formatCount(stock) });
 
   function openItem() {
     if (status === 'hidden') onAction({ itemId, type: 'menu' });
@@ -118,9 +121,9 @@ const styles = StyleSheet.create({
   details: { flex: 1, gap: 2, marginLeft: spacing.md, pointerEvents: 'box-none' },
   // The touch target extends over the lines above and below the price.
   price: {
-    minHeight: sizes.touchTarget,
     maxWidth: '100%',
-    marginVertical: (typography.price.lineHeight - sizes.touchTarget) / 2,
+    marginVertical: -PRICE_TARGET_PADDING,
+    paddingVertical: PRICE_TARGET_PADDING,
     paddingRight: spacing.lg,
     alignSelf: 'flex-start',
     flexDirection: 'row',

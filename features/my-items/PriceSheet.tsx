@@ -36,7 +36,6 @@ function PriceEditor({ item, onClose }: PriceSheetProps) {
       <AmountField
         autoFocus
         label={t('items.actions.newPrice')}
-        variant="figure"
         currency={currency}
         value={text}
         onChangeText={(newText) => {

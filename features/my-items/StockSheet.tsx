@@ -55,7 +55,7 @@ function StockEditor({ item, onClose }: StockSheetProps) {
         autoFocus
         selectTextOnFocus
         label={t('items.form.stock')}
-        variant="figure"
+        variant="title"
         inputMode="numeric"
         value={text}
         onChangeText={changeText}

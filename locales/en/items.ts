@@ -69,6 +69,7 @@ export const items = {
     closeSearch: 'Close the search',
     lowStock: 'Low stock',
     inStock: '{{stock}} in stock',
+    onlyLeft: 'Only {{stock}} left',
     addAnother: 'Add another',
     added: {
       online: '“{{name}}” is online.',

@@ -69,6 +69,7 @@ export const items = {
     closeSearch: 'Fermer la recherche',
     lowStock: 'Stock faible',
     inStock: '{{stock}} en stock',
+    onlyLeft: 'Plus que {{stock}}',
     addAnother: 'En ajouter un autre',
     added: {
       online: '« {{name}} » est en ligne.',

@@ -57,6 +57,14 @@ test('the low_stock filter lists only items at or under their threshold', async 
   expect(queryItemName('Jupe')).toBeNull();
 });
 
+test('a low stock is said in words', async () => {
+  await launchSeller('/items', { items: [{ name: 'Robe', stock: 3 }] });
+
+  expect(
+    await screen.findByRole('button', { name: 'Robe, Active, Only 3 left' }),
+  ).toBeOnTheScreen();
+});
+
 test('search narrows the list as the marketplace would', async () => {
   await launchSeller('/items', { items: [{ name: 'RÉFRIGÉRATEUR 2PORTES' }, { name: 'Four' }] });
 
