@@ -1,4 +1,5 @@
 import { getDemoItemId } from '../demo/demoIds';
+import { FAKE_CAMERA_SCRIPT } from './support/fakeCamera';
 import type { Scenario, ScenarioContext } from './support/scenario';
 import { LARGE_PRICE_MINOR, LONG_ITEM_NAME, openLongNamedStore } from './support/sellerFixtures';
 
@@ -87,7 +88,14 @@ export default [
     name: 'camera',
     path: '/items/new',
     seller: 'chez-awa',
-    run: ({ t, press }) => press(t('items.photos.camera')),
+    async run({ page, t, press, capture }) {
+      await press(t('items.photos.camera'));
+      await capture('1-denied');
+      await page.evaluate(FAKE_CAMERA_SCRIPT);
+      await press(t('common.scanner.allow'));
+      await page.getByLabel(t('items.camera.shutter')).waitFor();
+      await capture('2-viewfinder');
+    },
   },
   {
     name: 'list',

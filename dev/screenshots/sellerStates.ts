@@ -1,9 +1,11 @@
 import { deleteSellerStore } from '@/functions/src/deletion/requestDeletion';
+import { getAccountKeyPrefix } from '@/services/storageKeys';
 
 import { createDevServerContext } from '../functions/createDevServerContext';
 import type { Scenario, ScenarioContext } from './support/scenario';
 import {
   createPhoneNumber,
+  LONG_ITEM_NAME,
   openLongNamedStore,
   readSellerId,
   suspendSeller,
@@ -80,11 +82,22 @@ export default [
     path: '/my-store',
     seller: 'chez-awa',
     async run({ page, openPath }) {
-      await page.evaluate(() => {
-        for (const key of Object.keys(localStorage)) {
-          if (key.endsWith('/items/0')) localStorage.setItem(key, '{');
-        }
-      });
+      const key = `${getAccountKeyPrefix(await readSellerId(page))}photos/0`;
+      await page.evaluate((photosKey) => localStorage.setItem(photosKey, '{'), key);
+      await openPath('/backup');
+    },
+  },
+  {
+    name: 'unsent-sale',
+    path: '/my-store',
+    seller: 'new',
+    async run(context) {
+      const { t, press, setNetwork, openPath } = context;
+      await openLongNamedStore(context, '/sales/new', [{}]);
+      await setNetwork('failing');
+      await press(t('cashier.sale.addLine', { name: LONG_ITEM_NAME }));
+      await press(new RegExp(`^${t('cashier.sale.paid')}`));
+      await context.waitForIdle();
       await openPath('/backup');
     },
   },

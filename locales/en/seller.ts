@@ -178,7 +178,8 @@ export const seller = {
         'Buyers cannot see it and nothing is sent. The cashier still works on this phone. Write to {{email}} to ask why.',
       sign_in_required:
         'Nothing is sent until you confirm your number. Everything on this phone is kept.',
-      unreadable: 'It has been kept. To get your backup again, sign out in Settings, then sign in.',
+      unreadable:
+        'It has been kept. If this message stays once you have a network, sign out in Settings, then sign in.',
     },
     contents: {
       store: 'Your store’s details',

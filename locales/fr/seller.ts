@@ -184,7 +184,7 @@ export const seller = {
       sign_in_required:
         'Rien ne part tant que vous n’avez pas confirmé votre numéro. Tout est gardé sur ce téléphone.',
       unreadable:
-        'Elles sont conservées. Pour récupérer votre sauvegarde, déconnectez-vous dans Paramètres, puis reconnectez-vous.',
+        'Elles sont conservées. Si ce message reste avec le réseau, déconnectez-vous dans Paramètres, puis reconnectez-vous.',
     },
     contents: {
       store: 'Les infos de votre boutique',

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeMediaStore } from '@/dev/fakes/fakeMediaStore';
 import { MediaRejectedError } from '@/domain/media';
+import { getAccountKeyPrefix } from '@/services/storageKeys';
 import { fillItemForm, launchSeller } from '@/tests/support/sellerActions';
 import { fill, press } from '@/tests/support/userActions';
 
@@ -54,10 +55,10 @@ test('discarding the rejected change leaves nothing to send', async () => {
 });
 
 test('unreadable data on the phone leads from My store to the way to recover it', async () => {
-  const { phone } = await launchSeller('/my-store', { items: [{}] });
-  await screen.findByRole('button', { name: 'My items, 1' });
-  const itemsKey = [...phone.storage.values.keys()].find((key) => /\/items\/\d+$/.test(key));
-  phone.storage.values.set(itemsKey, '{');
+  const { phone, seller, store } = await launchSeller('/my-store');
+  await screen.findByText(store.name);
+  // The list of photo files is not backed up, so no pull repairs it.
+  phone.storage.values.set(`${getAccountKeyPrefix(seller.id)}photos/0`, '{');
   await phone.launch('/my-store');
 
   await press(/^Some data on this phone cannot be read/);
