@@ -8,12 +8,11 @@ import type { NetworkMode } from './scenario';
 
 const IDLE_DURATION_MS = 700;
 
-/** What Firestore, or one of Etala's functions, answers after an unexpected error. */
-function buildServerError(request: Request) {
-  const status = request.url().includes('/documents') ? 'INTERNAL' : 'UNKNOWN';
-  const headers = { 'Access-Control-Allow-Origin': '*' };
-  return { status: 500, headers, json: { error: { status, message: status } } };
-}
+const QUOTA_ERROR = {
+  status: 429,
+  headers: { 'Access-Control-Allow-Origin': '*' },
+  json: { error: { status: 'RESOURCE_EXHAUSTED', message: 'Quota exceeded' } },
+};
 
 /** Controls and observes the page's requests to the emulators. The bundle always loads. */
 export async function controlPageNetwork(page: Page, initialMode: NetworkMode) {
@@ -35,7 +34,7 @@ export async function controlPageNetwork(page: Page, initialMode: NetworkMode) {
     const isCached = loadedImageUrls.has(request.url());
     if (mode === 'offline' && !isCached) return route.abort('internetdisconnected');
     if (mode === 'stalled' && !isCached) return void stalledRoutes.push(route);
-    if (mode === 'failing' && !isCached) return route.fulfill(buildServerError(request));
+    if (mode === 'failing' && !isCached) return route.fulfill(QUOTA_ERROR);
     if (request.resourceType() === 'image') loadedImageUrls.add(request.url());
     activeRequests.add(request);
     return route.continue();

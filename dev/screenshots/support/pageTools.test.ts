@@ -21,6 +21,7 @@ test.each([
   ['no label', `<button ${TARGET}></button>`],
   ['no role', `<div tabindex="0" aria-label="Pay" ${TARGET}></div>`],
   ['truncated', '<div dir="auto" style="width: 40px; overflow: hidden">1234567890</div>'],
+  ['clipped amount', `<input inputmode="decimal" aria-label="Price" value="2500000000" ${TARGET}>`],
   ['split word', '<div dir="auto" style="width: 40px; overflow-wrap: anywhere">Partager</div>'],
   ['small text', '<div dir="auto" style="font-size: 9px">Pay</div>'],
   ['off screen', '<div dir="auto" style="width: 400px">Pay</div>'],

@@ -3,7 +3,7 @@ import type { Locator, Page } from 'playwright-core';
 
 import type { DEMO_CITIES } from '../../demo/demoCities';
 
-/** In `failing`, the server answers every request with an internal error. */
+/** In `failing`, the server answers every request with a quota error. */
 export type NetworkMode = 'online' | 'offline' | 'stalled' | 'failing';
 
 export interface ScenarioContext {

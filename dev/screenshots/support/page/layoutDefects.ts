@@ -8,13 +8,16 @@ export interface LayoutDefect {
     | 'no label'
     | 'no role'
     | 'truncated'
+    | 'clipped amount'
     | 'split word'
     | 'small text'
     | 'off screen';
   text: string;
 }
 
-const CONTROL_SELECTOR = '[tabindex="0"], button, input, textarea';
+// The code field's digit boxes are not controls: its labelled input lies over them.
+const CONTROL_SELECTOR =
+  ':is([tabindex="0"], button, input, textarea):not([data-testid="otp-input"])';
 const MIN_LEGIBLE_FONT_SIZE = 10;
 
 function isInHorizontalScroller(element: HTMLElement | null): boolean {
@@ -33,6 +36,9 @@ function findControlDefects(control: HTMLElement): LayoutDefect[] {
   if (control.tagName === 'DIV' && !control.role) defects.push({ kind: 'no role', text });
   if (Math.min(offsetWidth, offsetHeight) < sizes.touchTarget) {
     defects.push({ kind: 'small target', text: `${text} (${offsetWidth} × ${offsetHeight})` });
+  }
+  if (control.inputMode === 'decimal' && control.scrollWidth > control.clientWidth) {
+    defects.push({ kind: 'clipped amount', text });
   }
   return defects;
 }
