@@ -8,7 +8,7 @@ import { normalizeBarcode } from '@/domain/barcode';
 import { playLightHaptic } from '@/services/device/haptics';
 
 import { CameraPermissionButtons } from './CameraPermissionButtons';
-import { Button, Footer, Header, Screen, ScreenModal, StateMessage, Text } from './ui';
+import { Button, Footer, Header, Screen, ScreenModal, ScrollingStateMessage, Text } from './ui';
 
 const BARCODE_TYPES: BarcodeType[] = [
   'ean13',
@@ -60,16 +60,16 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
           </>
         )}
         {hasFailed && (
-          <StateMessage
+          <ScrollingStateMessage
             icon="camera-outline"
             title={t('common.scanner.failedTitle')}
             message={t('common.scanner.failedMessage')}
           >
             <Button label={t('common.retry')} onPress={() => setHasFailed(false)} />
-          </StateMessage>
+          </ScrollingStateMessage>
         )}
         {permission?.granted === false && (
-          <StateMessage
+          <ScrollingStateMessage
             icon="camera-outline"
             title={t('common.scanner.deniedTitle')}
             message={t('common.scanner.deniedMessage')}
@@ -78,7 +78,7 @@ export function BarcodeScanner({ onScan, onClose }: BarcodeScannerProps) {
               canAskAgain={permission.canAskAgain}
               requestPermission={requestPermission}
             />
-          </StateMessage>
+          </ScrollingStateMessage>
         )}
       </Screen>
     </ScreenModal>

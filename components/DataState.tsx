@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
 
 import type { RemoteData } from '@/hooks/useRemoteData';
 import { isNetworkError } from '@/services/connectivity';
 
-import { Banner, Button, StateMessage } from './ui';
+import { Banner, Button, ScrollingStateMessage } from './ui';
 
 interface FailureMessageProps {
   error: unknown;
@@ -19,15 +18,13 @@ export function FailureMessage({ error, onRetry, isRetrying }: FailureMessagePro
   const isOffline = isNetworkError(error);
   const cause = isOffline ? 'offline' : 'failure';
   return (
-    <ScrollView contentContainerStyle={styles.fill}>
-      <StateMessage
-        icon={isOffline ? 'cloud-offline-outline' : 'construct-outline'}
-        title={t(`common.${cause}.title`)}
-        message={t(`common.${cause}.message`)}
-      >
-        <Button label={t('common.retry')} icon="refresh" isLoading={isRetrying} onPress={onRetry} />
-      </StateMessage>
-    </ScrollView>
+    <ScrollingStateMessage
+      icon={isOffline ? 'cloud-offline-outline' : 'construct-outline'}
+      title={t(`common.${cause}.title`)}
+      message={t(`common.${cause}.message`)}
+    >
+      <Button label={t('common.retry')} icon="refresh" isLoading={isRetrying} onPress={onRetry} />
+    </ScrollingStateMessage>
   );
 }
 
@@ -68,5 +65,3 @@ export function DataState<Data>({ remote, skeleton, children }: DataStateProps<D
     </>
   );
 }
-
-const styles = StyleSheet.create({ fill: { flexGrow: 1 } });

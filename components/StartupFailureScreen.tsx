@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 
 import { createI18n } from '@/services/i18n';
 
-import { Button, Screen, StateMessage } from './ui';
+import { Button, Screen, ScrollingStateMessage } from './ui';
 
 /** Rendered outside the router and the providers, so its text is in the phone's language. */
 export function StartupFailureScreen({ onRetry }: { onRetry: () => void }) {
@@ -12,13 +12,13 @@ export function StartupFailureScreen({ onRetry }: { onRetry: () => void }) {
 
   return (
     <Screen>
-      <StateMessage
+      <ScrollingStateMessage
         icon="construct-outline"
         title={t('common.startupFailure.title')}
         message={t('common.startupFailure.message')}
       >
         <Button label={t('common.retry')} icon="refresh" onPress={onRetry} />
-      </StateMessage>
+      </ScrollingStateMessage>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Header, Screen, StateMessage, type IconName } from './ui';
+import { Button, Header, Screen, ScrollingStateMessage, type IconName } from './ui';
 
 interface UnavailableScreenProps {
   icon: IconName;
@@ -14,9 +14,9 @@ export function UnavailableScreen(props: UnavailableScreenProps) {
   const { t } = useTranslation();
   return (
     <Screen header={<Header title={t('common.appName')} />}>
-      <StateMessage {...props}>
+      <ScrollingStateMessage {...props}>
         <Button label={t('common.goHome')} onPress={() => router.dismissTo('/')} />
-      </StateMessage>
+      </ScrollingStateMessage>
     </Screen>
   );
 }

@@ -28,7 +28,9 @@ function ContactSheet({ phoneNumber, onClose }: { phoneNumber: string; onClose: 
   return (
     <Sheet title={t('common.whatsapp.missingTitle')} onClose={onClose}>
       <Text color="textSecondary">{t('common.whatsapp.missingMessage')}</Text>
-      <Text variant="title">{formatPhoneNumber(phoneNumber)}</Text>
+      <Text variant="title" numberOfLines={1} adjustsFontSizeToFit>
+        {formatPhoneNumber(phoneNumber)}
+      </Text>
       <Button label={t('common.whatsapp.call')} icon="call-outline" onPress={callNumber} />
       <Button
         label={t('common.whatsapp.copyNumber')}

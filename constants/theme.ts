@@ -73,3 +73,11 @@ export const typography = {
   tabLabel: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
 } as const;
 export type TextVariant = keyof typeof typography;
+
+const MIN_LARGE_FONT_SIZE = 27;
+const MAX_LARGE_TEXT_SCALE = 1.1;
+
+/** Headings and figures are already large, so the system's text size enlarges them only a little. */
+export function getMaxTextScale(variant: TextVariant): number | undefined {
+  return typography[variant].fontSize >= MIN_LARGE_FONT_SIZE ? MAX_LARGE_TEXT_SCALE : undefined;
+}

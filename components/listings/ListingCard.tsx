@@ -9,7 +9,7 @@ import { useOpenListing } from '@/hooks/useCatalogue';
 import { useMountTime } from '@/hooks/useMountTime';
 
 import { FavouriteButton } from '../FavouriteButton';
-import { Amount, Badge, Photo, Text, Touchable } from '../ui';
+import { Amount, Badge, Icon, Photo, Text, Touchable } from '../ui';
 
 interface ListingCardProps {
   listing: Listing;
@@ -54,12 +54,25 @@ export function ListingCard({ listing, showsStore = true }: ListingCardProps) {
         </Text>
         {showsStore && (
           <View style={styles.origin}>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.store}>
+            <Text
+              variant="caption"
+              color="textSecondary"
+              numberOfLines={1}
+              style={styles.shrinking}
+            >
               {listing.store.name}
             </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.city}>
-              {`\u00A0· ${listing.city_name}`}
-            </Text>
+            <View style={styles.city}>
+              <Icon name="location-outline" size={12} color="textSecondary" />
+              <Text
+                variant="caption"
+                color="textSecondary"
+                numberOfLines={1}
+                style={styles.shrinking}
+              >
+                {listing.city_name}
+              </Text>
+            </View>
           </View>
         )}
       </Touchable>
@@ -73,7 +86,8 @@ const styles = StyleSheet.create({
   favouriteButton: { position: 'absolute', top: 2, right: 2 },
   dropBadge: { position: 'absolute', left: spacing.sm, bottom: spacing.sm },
   name: { marginVertical: 2 },
-  origin: { flexDirection: 'row' },
-  store: { flexShrink: 1 },
-  city: { flexShrink: 0, maxWidth: '55%' },
+  // The city moves to a second line instead of truncating the store's name.
+  origin: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs },
+  city: { flexShrink: 1, flexDirection: 'row', alignItems: 'center', gap: 1 },
+  shrinking: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import type { PropsWithChildren } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { colors, spacing } from '@/constants/theme';
 
@@ -36,7 +36,17 @@ export function StateMessage({ title, message, icon, children }: StateMessagePro
   );
 }
 
+/** A StateMessage that is not inside a list. It scrolls when large text overflows the screen. */
+export function ScrollingStateMessage(props: StateMessageProps) {
+  return (
+    <ScrollView contentContainerStyle={styles.scrollContent}>
+      <StateMessage {...props} />
+    </ScrollView>
+  );
+}
+
 const styles = StyleSheet.create({
+  scrollContent: { flexGrow: 1 },
   container: {
     flexGrow: 1,
     alignItems: 'center',

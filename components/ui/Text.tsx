@@ -1,6 +1,12 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
-import { colors, typography, type ColorName, type TextVariant } from '@/constants/theme';
+import {
+  colors,
+  getMaxTextScale,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '@/constants/theme';
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -26,6 +32,7 @@ export function Text({
   return (
     <NativeText
       allowFontScaling={scale === undefined}
+      maxFontSizeMultiplier={getMaxTextScale(variant)}
       {...props}
       style={[
         scaleTypography(variant, scale ?? 1),

@@ -2,7 +2,14 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useEffect, useImperativeHandle, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import { colors, sizes, spacing, typography, type TextVariant } from '@/constants/theme';
+import {
+  colors,
+  getMaxTextScale,
+  sizes,
+  spacing,
+  typography,
+  type TextVariant,
+} from '@/constants/theme';
 
 import { Field, type FieldMessages } from './Field';
 import { SheetStateContext } from './Sheet';
@@ -59,6 +66,7 @@ export function TextField({
           accessibilityLabel={label}
           placeholderTextColor={colors.textSecondary}
           cursorColor={colors.accentFill}
+          maxFontSizeMultiplier={getMaxTextScale(variant)}
           {...inputProps}
           onFocus={(event) => {
             setIsFocused(true);

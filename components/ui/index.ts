@@ -27,7 +27,7 @@ export { sharedStyles } from './sharedStyles';
 export { Sheet } from './Sheet';
 export { SheetProvider } from './SheetProvider';
 export { ListSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
-export { StateMessage } from './StateMessage';
+export { ScrollingStateMessage, StateMessage } from './StateMessage';
 export { Text } from './Text';
 export { TextField, type TextFieldProps } from './TextField';
 export { ToastProvider, useToast } from './Toast';

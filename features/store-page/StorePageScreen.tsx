@@ -15,7 +15,7 @@ import { usePublicStore } from '@/hooks/useCatalogue';
 import { useServices } from '@/hooks/useServices';
 
 import { StoreCatalogue } from './StoreCatalogue';
-import { StoreProfile } from './StoreProfile';
+import { StoreProfile, StoreProfileSkeleton } from './StoreProfile';
 
 interface StorePageScreenProps {
   slug: string;
@@ -77,7 +77,15 @@ export function StorePageScreen({
           }
         />
       ) : (
-        <PendingState remote={remote} skeleton={<ListingGridSkeleton />} />
+        <PendingState
+          remote={remote}
+          skeleton={
+            <>
+              <StoreProfileSkeleton />
+              <ListingGridSkeleton />
+            </>
+          }
+        />
       )}
     </Screen>
   );

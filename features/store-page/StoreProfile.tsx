@@ -2,12 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { Avatar, Text } from '@/components/ui';
+import { Avatar, SkeletonBlock, Text } from '@/components/ui';
 import { WhatsAppButton } from '@/components/WhatsAppButton';
-import { colors, spacing } from '@/constants/theme';
+import { colors, radius, sizes, spacing } from '@/constants/theme';
 import type { PublicStore } from '@/domain/listing';
 import { useLabels } from '@/hooks/useLabels';
 
+const LOGO_SIZE = 64;
 /** A longer name would fill a small screen at the title size. */
 const MAX_TITLE_CHARACTER_COUNT = 24;
 
@@ -24,7 +25,7 @@ export function StoreProfile({ store, storeUrl, followAction }: StoreProfileProp
   return (
     <View style={styles.profile}>
       <View style={styles.identity}>
-        <Avatar name={store.name} logoUri={store.logo_url} size={64} />
+        <Avatar name={store.name} logoUri={store.logo_url} size={LOGO_SIZE} />
         <View style={styles.fill}>
           <Text
             variant={store.name.length > MAX_TITLE_CHARACTER_COUNT ? 'price' : 'title'}
@@ -48,6 +49,18 @@ export function StoreProfile({ store, storeUrl, followAction }: StoreProfileProp
           />
         </View>
       </View>
+    </View>
+  );
+}
+
+export function StoreProfileSkeleton() {
+  return (
+    <View style={styles.profile}>
+      <View style={styles.identity}>
+        <SkeletonBlock width={LOGO_SIZE} height={LOGO_SIZE} borderRadius={radius.full} />
+        <SkeletonBlock width="55%" height={22} />
+      </View>
+      <SkeletonBlock width="100%" height={sizes.button} borderRadius={radius.button} />
     </View>
   );
 }
