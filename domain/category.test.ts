@@ -1,4 +1,4 @@
-import { findProductPhrase, getDefaultCategory, inferCategory } from './category';
+import { findProductPhrase, inferCategory, resolveCategory } from './category';
 
 test.each([
   ['housse pour ordinateur', 'computers'],
@@ -56,6 +56,6 @@ test('findProductPhrase returns the accessory and not the device it is for', () 
   expect(findProductPhrase('Jolie coque iPhone 13')).toBe('coque');
 });
 
-test('getDefaultCategory follows the trade', () => {
-  expect(getDefaultCategory('carpenter')).toBe('furniture');
+test('resolveCategory follows the business type when the name suggests nothing', () => {
+  expect(resolveCategory({ name: 'Promo du jour', category: null }, 'carpenter')).toBe('furniture');
 });

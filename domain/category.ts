@@ -50,11 +50,6 @@ const DEFAULT_CATEGORIES: Record<BusinessType, Category> = {
   other: 'other',
 };
 
-/** The category of an item whose seller chose none and whose name suggests none. */
-export function getDefaultCategory(businessType: BusinessType): Category {
-  return DEFAULT_CATEGORIES[businessType];
-}
-
 /** True for "sac de riz" and "bucket of paint", which sell the contents. */
 function isContainerOf({ phrase }: Mention, next: Mention | undefined): boolean {
   const isBulkGood = next?.category === 'food' || next?.category === 'building_materials';
@@ -113,6 +108,14 @@ function findSynonymMentions(name: string): Mention[] {
 export function inferCategory(name: string): Category | null {
   const mentions = findMentions(name);
   return inferFromMentions(mentions.length > 0 ? mentions : findSynonymMentions(name));
+}
+
+/** Returns the seller's choice, else what the name suggests, else the business type's default. */
+export function resolveCategory(
+  item: { name: string; category: Category | null },
+  businessType: BusinessType,
+): Category {
+  return item.category ?? inferCategory(item.name) ?? DEFAULT_CATEGORIES[businessType];
 }
 
 /** Returns the normalised words that say what `name` is: "coque" for "Coque iPhone 13". */

@@ -5,8 +5,6 @@ import { formatCityName, normalizeCityName } from './cityName';
 import { type Country, findCountry } from './country';
 import cityRowsByCountry from './data/cities.json';
 
-export { normalizeCityName, parseCityName } from './cityName';
-
 /** Stored city ids depend on this namespace, so it must never change. */
 const CITY_ID_NAMESPACE = '6f1d3c52-8a47-4e0b-9c35-d2b7a41e90f8';
 

@@ -2,7 +2,7 @@ import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { OptionField } from '@/components/forms/OptionField';
-import { getDefaultCategory, inferCategory } from '@/domain/category';
+import { resolveCategory } from '@/domain/category';
 import { CATEGORIES, type BusinessType } from '@/domain/taxonomy';
 
 import type { ItemFormControl } from './itemResolver';
@@ -17,7 +17,7 @@ export function CategoryField({ control, businessType }: CategoryFieldProps) {
   const { t } = useTranslation();
   const { value: chosenCategory, onChange } = useController({ control, name: 'category' }).field;
   const name = useWatch({ control, name: 'name' });
-  const category = chosenCategory ?? inferCategory(name) ?? getDefaultCategory(businessType);
+  const category = resolveCategory({ name, category: chosenCategory }, businessType);
 
   return (
     <OptionField

@@ -1,4 +1,4 @@
-import { getDefaultCategory, inferCategory } from '@/domain/category';
+import { resolveCategory } from '@/domain/category';
 import type { Listing, StoreSummary } from '@/domain/listing';
 
 import type { PublishableStore, SourceItem } from './sourceDocuments';
@@ -59,7 +59,7 @@ export function buildListing(
     name: item.name,
     ...buildPriceFields(item.price_minor, currentListing, nowMs),
     currency: item.currency,
-    category: item.category ?? inferCategory(item.name) ?? getDefaultCategory(store.business_type),
+    category: resolveCategory(item, store.business_type),
     description: item.description,
     photo_urls: photoUrls,
     listed_at: item.listed_at ?? nowMs,

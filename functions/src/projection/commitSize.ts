@@ -1,3 +1,5 @@
+import { splitIntoBatches } from '@/domain/batches';
+
 // A commit is limited to 10 MiB, which counts the index entries that it adds and removes. The
 // emulator does not enforce this. A search entry has one index entry for each of its keys in each
 // of its collection's composite indexes.
@@ -9,8 +11,5 @@ const MAX_SEARCH_ENTRIES_PER_COMMIT = 5;
 
 /** Splits `itemIds` into groups whose search entries fit in one commit. */
 export function splitIntoCommits(itemIds: string[]): string[][] {
-  const size = MAX_SEARCH_ENTRIES_PER_COMMIT;
-  return Array.from({ length: Math.ceil(itemIds.length / size) }, (_value, index) =>
-    itemIds.slice(index * size, (index + 1) * size),
-  );
+  return splitIntoBatches(itemIds, MAX_SEARCH_ENTRIES_PER_COMMIT);
 }

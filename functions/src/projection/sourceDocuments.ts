@@ -2,7 +2,8 @@ import type { DocumentSnapshot, Firestore, Transaction } from 'firebase-admin/fi
 import * as logger from 'firebase-functions/logger';
 import { z } from 'zod';
 
-import { createCity, parseCityName, type City } from '@/domain/city';
+import { createCity, type City } from '@/domain/city';
+import { parseCityName } from '@/domain/cityName';
 import { findCountry } from '@/domain/country';
 import { itemSchema } from '@/domain/item';
 import { storeSchema } from '@/domain/store';
