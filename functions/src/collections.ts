@@ -10,6 +10,8 @@ export const COLLECTIONS = {
   mediaFiles: 'media_files',
   reportTallies: 'report_tallies',
   pushTickets: 'push_tickets',
+  unsentPushes: 'unsent_pushes',
+  retiredIds: 'retired_ids',
 } as const;
 
 export function getDocumentReference(

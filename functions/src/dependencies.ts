@@ -35,6 +35,8 @@ export interface PushMessage {
   title: string;
   body: string;
   data: Record<string, string>;
+  /** On the phone, a message replaces an earlier one with the same key. At most 64 bytes. */
+  collapseKey: string;
 }
 
 export interface PushTicket {
@@ -42,11 +44,16 @@ export interface PushTicket {
   receiptId: string;
 }
 
+export interface PushResult {
+  /** One for each accepted message. */
+  tickets: PushTicket[];
+  unregisteredTokens: string[];
+  /** The recipients to try again later, when the push service was unavailable. */
+  unsentTokens?: string[];
+}
+
 export interface PushSender {
-  /** Sends each message at most once. An accepted message yields a ticket. */
-  sendMessages(
-    messages: PushMessage[],
-  ): Promise<{ tickets: PushTicket[]; unregisteredTokens: string[] }>;
+  sendMessages(messages: PushMessage[]): Promise<PushResult>;
   /** Returns the tokens whose delivery receipt reports that the app was uninstalled. */
   findUnregisteredTokens(tickets: PushTicket[]): Promise<string[]>;
 }

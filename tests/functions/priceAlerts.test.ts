@@ -135,37 +135,115 @@ describe('pushes', () => {
   });
 });
 
+describe('a push that the push service did not take', () => {
+  async function createServerWithUnsentPush() {
+    const { server, item } = await createServerWithFavourite();
+    const failOnce = () =>
+      jest
+        .spyOn(server.context.pushSender, 'sendMessages')
+        .mockResolvedValueOnce({ tickets: [], unregisteredTokens: [], unsentTokens: ['token'] });
+    failOnce();
+    await server.updateItem(item, { price_minor: 8000 });
+    const runMaintenanceAfter = (hours) =>
+      runMaintenance(server.context, Date.now() + hours * HOUR_MS);
+    return { server, item, failOnce, runMaintenanceAfter };
+  }
+
+  test('is sent once by maintenance', async () => {
+    const { server, runMaintenanceAfter } = await createServerWithUnsentPush();
+    await runMaintenanceAfter(0.5);
+    await runMaintenanceAfter(1);
+    expect(server.pushMessages).toMatchObject([{ token: 'token' }]);
+  });
+
+  test('gives no second notice', async () => {
+    const { server, runMaintenanceAfter } = await createServerWithUnsentPush();
+    await runMaintenanceAfter(0.5);
+    expect(await server.readCollection('notices')).toHaveLength(1);
+  });
+
+  test('is kept through a second failure', async () => {
+    const { server, failOnce, runMaintenanceAfter } = await createServerWithUnsentPush();
+    failOnce();
+    await runMaintenanceAfter(0.5);
+    await runMaintenanceAfter(1);
+    expect(server.pushMessages).toHaveLength(1);
+  });
+
+  test('is discarded after a day', async () => {
+    const { server, runMaintenanceAfter } = await createServerWithUnsentPush();
+    await runMaintenanceAfter(25);
+    expect([server.pushMessages, await server.readCollection('unsent_pushes')]).toEqual([[], []]);
+  });
+
+  test.each([
+    ['has another price', { price_minor: 9000 }],
+    ['is sold out', { status: 'sold_out' }],
+  ])('is not sent when the item %s', async (_description, fields) => {
+    const { server, item, runMaintenanceAfter } = await createServerWithUnsentPush();
+    await server.updateItem(item, fields);
+    await runMaintenanceAfter(0.5);
+    expect(server.pushMessages).toEqual([]);
+  });
+
+  test('is not sent to a device that has since turned alerts off', async () => {
+    const { server, runMaintenanceAfter } = await createServerWithUnsentPush();
+    await server.firestore.doc('devices/buyer').update({ push_token: null });
+    await runMaintenanceAfter(0.5);
+    expect(server.pushMessages).toEqual([]);
+  });
+});
+
 describe('receipts', () => {
-  async function createServerWithDeadToken() {
+  function reportAllUnregistered({ context }) {
+    context.pushSender.findUnregisteredTokens = async (tickets) =>
+      tickets.map(({ token }) => token);
+  }
+
+  async function createServerWithUnregisteredToken() {
     const { server, item } = await createServerWithFavourite();
     await server.updateItem(item, { price_minor: 8000 });
-    server.context.pushSender.findUnregisteredTokens = async (tickets) =>
-      tickets.map(({ token }) => token);
+    reportAllUnregistered(server);
     return server;
   }
 
-  test('a dead token is removed, with its ticket', async () => {
-    const server = await createServerWithDeadToken();
+  test('an unregistered token is removed, with its ticket', async () => {
+    const server = await createServerWithUnregisteredToken();
     await runMaintenance(server.context, Date.now() + HOUR_MS);
     expect(await server.readDocument('devices/buyer')).toMatchObject({ push_token: null });
     expect(await server.readCollection('push_tickets')).toEqual([]);
   });
 
+  test('more unregistered tokens than one query allows are all removed', async () => {
+    const { server, item } = await createServerWithFavourite();
+    for (let index = 0; index < 40; index++) {
+      await server.saveFavourite(`device-${index}`, item, {
+        push_token: `${index}`,
+        language: 'en',
+      });
+    }
+    await server.updateItem(item, { price_minor: 8000 });
+    reportAllUnregistered(server);
+    await runMaintenance(server.context, Date.now() + HOUR_MS);
+    const tokens = (await server.readCollection('devices')).map(({ push_token }) => push_token);
+    expect(tokens).toEqual(Array(41).fill(null));
+  });
+
   test('a device that has registered a new token keeps it', async () => {
-    const server = await createServerWithDeadToken();
+    const server = await createServerWithUnregisteredToken();
     await server.firestore.doc('devices/buyer').update({ push_token: 'new-token' });
     await runMaintenance(server.context, Date.now() + HOUR_MS);
     expect(await server.readDocument('devices/buyer')).toMatchObject({ push_token: 'new-token' });
   });
 
   test('a ticket is kept until its receipt is due', async () => {
-    const server = await createServerWithDeadToken();
+    const server = await createServerWithUnregisteredToken();
     await runMaintenance(server.context, Date.now());
     expect(await server.readCollection('push_tickets')).toHaveLength(1);
   });
 
   test('a ticket is kept when the push service fails', async () => {
-    const server = await createServerWithDeadToken();
+    const server = await createServerWithUnregisteredToken();
     server.context.pushSender.findUnregisteredTokens = () => Promise.reject(new Error('503'));
     await expect(runMaintenance(server.context, Date.now() + HOUR_MS)).rejects.toThrow('503');
     expect(await server.readCollection('push_tickets')).toHaveLength(1);

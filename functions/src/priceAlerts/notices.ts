@@ -2,14 +2,12 @@ import { GrpcStatus, Timestamp, type Firestore } from 'firebase-admin/firestore'
 
 import { DAY_MS } from '@/domain/duration';
 import type { Notice } from '@/domain/engagement';
-import type { Language } from '@/domain/language';
 import type { Listing } from '@/domain/listing';
-import { formatAmount } from '@/domain/money';
 
 import { COLLECTIONS, getDocumentReference } from '../collections';
 import type { ServerContext } from '../dependencies';
 import { paginateQuery } from '../pagination';
-import { pushToDevices, type PushContent } from '../push/pushToDevices';
+import { sendDropPush } from './dropPushes';
 
 const FAVOURITES_PER_PAGE = 500;
 const NOTICE_LIFETIME_MS = 90 * DAY_MS;
@@ -23,24 +21,6 @@ interface PriceDrop {
   /** The listing just after the drop. */
   listing: Listing;
   oldMinor: number;
-}
-
-function buildPushContent({ listing, oldMinor }: PriceDrop): Record<Language, PushContent> {
-  const oldPrice = formatAmount(oldMinor, listing.currency);
-  const newPrice = formatAmount(listing.price_minor, listing.currency);
-  const data = { item_id: listing.id };
-  return {
-    en: {
-      title: `Price drop: ${listing.name}`,
-      body: `Now ${newPrice} instead of ${oldPrice} at ${listing.store.name}`,
-      data,
-    },
-    fr: {
-      title: `Prix en baisse\u00a0: ${listing.name}`,
-      body: `Maintenant ${newPrice} au lieu de ${oldPrice} chez ${listing.store.name}`,
-      data,
-    },
-  };
 }
 
 function buildNotice(drop: PriceDrop, deviceId: string): StoredNotice {
@@ -84,7 +64,6 @@ async function createNotices(firestore: Firestore, drop: PriceDrop, deviceIds: s
  */
 export async function notifyPriceDrop(context: ServerContext, drop: PriceDrop): Promise<void> {
   const { firestore } = context;
-  const pushContent = buildPushContent(drop);
   const favourites = firestore
     .collection(COLLECTIONS.favourites)
     .where('target_id', '==', drop.listing.id)
@@ -96,7 +75,7 @@ export async function notifyPriceDrop(context: ServerContext, drop: PriceDrop): 
       .filter((favourite) => favourite.createTime.valueOf() <= drop.changedAt.valueOf())
       .map((favourite) => favourite.get('device_id'));
     const { createdDeviceIds, errors } = await createNotices(firestore, drop, deviceIds);
-    await pushToDevices(context, createdDeviceIds, pushContent);
+    await sendDropPush(context, drop, createdDeviceIds);
     if (errors.length > 0) throw new AggregateError(errors, `${errors.length} notices failed`);
   }
 }

@@ -12,7 +12,11 @@ function buildToken(name) {
 }
 
 function buildMessage(token) {
-  return { token, title: 'Title', body: 'Body', data: { item_id: 'item' } };
+  return { token, title: 'Title', body: 'Body', data: { item_id: 'item' }, collapseKey: 'item' };
+}
+
+function buildMessages(messageCount) {
+  return Array.from({ length: messageCount }, (_value, id) => buildMessage(buildToken(id)));
 }
 
 function acceptMessages(messages) {
@@ -36,18 +40,32 @@ beforeEach(() => {
 });
 
 describe('sendMessages', () => {
-  test('sends the message with the access token and returns its ticket', async () => {
+  test('sends the message on the price-drop channel', async () => {
     const token = buildToken('a');
-    const { tickets } = await sender.sendMessages([buildMessage(token)]);
-    expect(tickets).toEqual([{ token, receiptId: `receipt-${token}` }]);
-    expect(server.requests[0].headers.authorization).toBe('Bearer access-token');
+    await sender.sendMessages([buildMessage(token)]);
     expect(getRequestBodies()).toMatchObject([
       [{ to: token, title: 'Title', data: { item_id: 'item' }, channelId: 'price-drops' }],
     ]);
   });
 
+  test('sends the access token', async () => {
+    await sender.sendMessages(buildMessages(1));
+    expect(server.requests[0].headers.authorization).toBe('Bearer access-token');
+  });
+
+  test('marks the message so that a second copy replaces the first on the phone', async () => {
+    await sender.sendMessages(buildMessages(1));
+    expect(getRequestBodies()).toMatchObject([[{ collapseId: 'item', tag: 'item' }]]);
+  });
+
+  test('returns the ticket of an accepted message', async () => {
+    const token = buildToken('a');
+    const { tickets } = await sender.sendMessages([buildMessage(token)]);
+    expect(tickets).toEqual([{ token, receiptId: `receipt-${token}` }]);
+  });
+
   test('sends at most 100 messages a request', async () => {
-    await sender.sendMessages(Array.from({ length: 250 }, (_, id) => buildMessage(buildToken(id))));
+    await sender.sendMessages(buildMessages(250));
     expect(getRequestBodies().map((messages) => messages.length)).toEqual([100, 100, 50]);
   });
 
@@ -63,12 +81,32 @@ describe('sendMessages', () => {
     expect(server.requests).toEqual([]);
   });
 
-  test('continues after a failed request without repeating it', async () => {
+  test.each([429, 503])('repeats a request that fails with status %i', async (status) => {
     respond = (messages) =>
-      server.requests.length === 1 ? { status: 502, body: '' } : acceptMessages(messages);
-    const messages = Array.from({ length: 101 }, (_, id) => buildMessage(buildToken(id)));
-    expect((await sender.sendMessages(messages)).tickets).toHaveLength(1);
-    expect(server.requests).toHaveLength(2);
+      server.requests.length === 1 ? { status, body: '' } : acceptMessages(messages);
+    expect((await sender.sendMessages(buildMessages(1))).tickets).toHaveLength(1);
+  });
+
+  test('repeats a request that gets no response', async () => {
+    jest.spyOn(AbortSignal, 'timeout').mockReturnValueOnce(AbortSignal.timeout(200));
+    respond = (messages) => (server.requests.length === 1 ? null : acceptMessages(messages));
+    expect((await sender.sendMessages(buildMessages(1))).tickets).toHaveLength(1);
+  });
+
+  test('reports the remaining tokens as unsent after three failed attempts', async () => {
+    respond = (messages) =>
+      server.requests.length === 1 ? acceptMessages(messages) : { status: 502, body: '' };
+    const messages = buildMessages(201);
+    const { unsentTokens } = await sender.sendMessages(messages);
+    expect(unsentTokens).toEqual(messages.slice(100).map(({ token }) => token));
+    expect(server.requests).toHaveLength(4);
+  });
+
+  test('continues after a request that Expo rejects, without repeating it', async () => {
+    respond = (messages) =>
+      server.requests.length === 1 ? { status: 400, body: '' } : acceptMessages(messages);
+    const { tickets, unsentTokens } = await sender.sendMessages(buildMessages(101));
+    expect([tickets.length, unsentTokens.length, server.requests.length]).toEqual([1, 0, 2]);
   });
 
   test("delivers the other messages when a request holds another project's token", async () => {

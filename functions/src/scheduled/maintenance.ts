@@ -1,6 +1,7 @@
 import { purgeDeletedStores } from '../deletion/purgeStore';
 import type { ServerContext } from '../dependencies';
 import { deleteOrphanedPhotos } from '../media/photoCleanup';
+import { resendDropPushes } from '../priceAlerts/dropPushes';
 import { checkPushReceipts } from '../push/pushToDevices';
 
 /**
@@ -10,6 +11,7 @@ import { checkPushReceipts } from '../push/pushToDevices';
 export async function runMaintenance(context: ServerContext, nowMs: number): Promise<void> {
   const results = await Promise.allSettled([
     purgeDeletedStores(context.firestore),
+    resendDropPushes(context, nowMs),
     checkPushReceipts(context, nowMs),
     deleteOrphanedPhotos(context.firestore, nowMs),
   ]);
