@@ -114,6 +114,11 @@ service cloud.firestore {
       return isSeller() && (resource == null || isUser(resource.data.owner_id));
     }
 
+    // The id of a deleted store, or of one of its items, stays in links and favourites.
+    function isUnusedId(id) {
+      return isId(id) && !exists(/databases/$(database)/documents/retired_ids/$(id));
+    }
+
     function isCreatingStore(storeId) {
       return isActiveSeller()
         && !exists(getStorePath(storeId))
@@ -210,7 +215,7 @@ service cloud.firestore {
         && getNewData().keys().hasOnly(getEditableStoreFields().concat([
           'id', 'owner_id', 'slug', 'currency', 'terms_accepted_at', 'created_at'
         ]))
-        && isId(storeId) && getNewData().id == storeId
+        && isUnusedId(storeId) && getNewData().id == storeId
         && isUser(getNewData().owner_id)
         && isText(getNewData().currency, 3, 3)
         && isTime(getNewData().terms_accepted_at)
@@ -351,7 +356,7 @@ service cloud.firestore {
         && getNewData().keys().hasOnly(getEditableItemFields().concat([
           'id', 'store_id', 'owner_id', 'currency', 'created_at'
         ]))
-        && isId(itemId) && getNewData().id == itemId
+        && isUnusedId(itemId) && getNewData().id == itemId
         && isUser(getNewData().owner_id)
         && getNewData().currency == get(getStorePath(getNewData().store_id)).data.currency
         && isTime(getNewData().created_at)

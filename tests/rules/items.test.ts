@@ -8,6 +8,7 @@ import { CATEGORIES } from '@/domain/taxonomy';
 
 import {
   buildTextBound,
+  createPurgedStore,
   expectAllowed,
   expectDenied,
   OUTSIDERS,
@@ -83,6 +84,12 @@ test("a seller cannot add an item of their own to another's store", async () => 
   await expectDenied(createItem(rules.otherSeller, { owner_id: rules.otherStore.owner_id }));
 });
 
+test("an item cannot take the id, and so the link, of a deleted store's item", async () => {
+  const { item } = await createPurgedStore(rules);
+
+  await expectDenied(createItem(rules.owner, { id: item.id }));
+});
+
 test.each(REVOCATIONS)('a seller who is %s cannot write an item', async (_name, revoke) => {
   const { owner, admin, store } = await setUpRules();
   const path = await createItem(owner, {}, store);
@@ -138,6 +145,10 @@ test.each([
   ['the status active and no photo', { photo_urls: [] }],
   ['a fractional price', { price_minor: 10.5 }],
   ['an unknown category', { category: 'weapons' }],
+  ['a name of 100 000 characters', { name: 'a'.repeat(100_000) }],
+  ['a price far above the limit', { price_minor: Number.MAX_SAFE_INTEGER }],
+  ['an infinite stock', { stock: Infinity }],
+  ['1 000 photos', { photo_urls: Array(1000).fill('a') }],
   ['a long text as an edit time', { field_updated_at: { name: 'a'.repeat(1000) } }],
   ['a map as an edit time', { field_updated_at: { name: { text: 'a' } } }],
   ['a list as an edit time', { field_updated_at: { name: ['a'] } }],

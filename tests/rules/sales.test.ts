@@ -24,6 +24,8 @@ describeCancellation(sales);
 test.each([
   ['lines', Array(MAX_SALE_LINE_COUNT).fill(LINE), Array(MAX_SALE_LINE_COUNT + 1).fill(LINE)],
   ['lines', [LINE], []],
+  ['lines', [LINE], Array(2000).fill(LINE)],
+  ['total_minor', MAX_AMOUNT_MINOR, Number.MAX_SAFE_INTEGER],
   ['total_minor', MAX_AMOUNT_MINOR, MAX_AMOUNT_MINOR + 1],
   ['total_minor', 1, 0],
   ['paid_minor', 1000, 1001],

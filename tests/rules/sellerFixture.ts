@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { assertFails, initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { setLogLevel } from 'firebase/firestore';
 
+import { purgeStore } from '@/functions/src/deletion/purgeStore';
+
 import { createIsolatedProject } from '../support/admin';
-import { seedSeller, seedStore } from '../support/fixtures';
+import { seedItem, seedSeller, seedStore } from '../support/fixtures';
 import { addTeardownTask } from '../support/teardown';
 
 // The SDK logs each denied write.
@@ -55,6 +57,15 @@ export async function setUpRules() {
       return { id, client: connect(id, { seller: true }) };
     },
   };
+}
+
+/** Creates a store with one item, and runs its deletion job. */
+export async function createPurgedStore({ projectId, admin }) {
+  const { store } = await seedStore({ projectId });
+  const item = await seedItem(store, { projectId });
+  await admin.doc(`stores/${store.id}`).update({ deleted_at: Date.now() });
+  await purgeStore(admin, store.id);
+  return { store, item };
 }
 
 export async function expectAllowed(request) {

@@ -6,6 +6,7 @@ import { BUSINESS_TYPES } from '@/domain/taxonomy';
 import {
   ALL_CALLERS,
   buildTextBound,
+  createPurgedStore,
   expectAllowed,
   expectDenied,
   OUTSIDERS,
@@ -33,9 +34,16 @@ test.each([
   ['another owner', { owner_id: 'other' }],
   ['the server-only deleted_at', { deleted_at: null }],
   ['a slug that is not URL-safe', { slug: 'Chez Awa' }],
+  ['a district of 100 000 characters', { district: 'a'.repeat(100_000) }],
   ['no acceptance of the terms', { terms_accepted_at: null }],
 ])('a new store with %s is denied', async (_name, fields) => {
   await expectDenied(createStore(await rules.addSellerWithoutStore(), fields));
+});
+
+test('a store cannot take the id, and so the followers and photo URLs, of a deleted store', async () => {
+  const { store } = await createPurgedStore(rules);
+
+  await expectDenied(createStore(await rules.addSellerWithoutStore(), { id: store.id }));
 });
 
 test.each(REVOCATIONS.slice(0, 2))(

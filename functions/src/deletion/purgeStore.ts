@@ -1,4 +1,6 @@
-import type { Firestore } from 'firebase-admin/firestore';
+import type { DocumentReference, Firestore, WriteBatch } from 'firebase-admin/firestore';
+
+import { MAX_IN_FILTER_VALUES } from '@/domain/batches';
 
 import { COLLECTIONS, getDocumentReference } from '../collections';
 import { deleteStorePhotos } from '../media/photoCleanup';
@@ -6,11 +8,17 @@ import { deleteQueryResults, paginateQuery } from '../pagination';
 import { recountCityItems } from '../projection/itemCounts';
 import { deleteStoreListings } from './deleteStoreListings';
 
-/** Firestore's limit on the values of an `in` filter. */
-const MAX_IN_FILTER_VALUES = 30;
-
 function selectByStore(firestore: Firestore, collectionName: string, storeId: string) {
   return firestore.collection(collectionName).where('store_id', '==', storeId).select();
+}
+
+/**
+ * The rules deny a new store or item with a retired id, which would inherit the links, photo URLs
+ * and favourites of the deleted one.
+ */
+function deleteAndRetireId(batch: WriteBatch, reference: DocumentReference): WriteBatch {
+  const retiredId = getDocumentReference(reference.firestore, 'retiredIds', reference.id);
+  return batch.delete(reference).set(retiredId, {});
 }
 
 /** Reports are found through their item, so they are deleted before it. */
@@ -23,7 +31,8 @@ async function deleteItems(firestore: Firestore, storeId: string): Promise<void>
     );
     const batch = firestore.batch();
     for (const item of page) {
-      batch.delete(item.ref).delete(getDocumentReference(firestore, 'reportTallies', item.id));
+      deleteAndRetireId(batch, item.ref);
+      batch.delete(getDocumentReference(firestore, 'reportTallies', item.id));
     }
     await batch.commit();
   }
@@ -48,7 +57,7 @@ export async function purgeStore(firestore: Firestore, storeId: string): Promise
     await deleteQueryResults(cashierCollection.select());
   }
   await deleteQueryResults(selectByStore(firestore, COLLECTIONS.notices, storeId));
-  await store.ref.delete();
+  await deleteAndRetireId(firestore.batch(), store.ref).commit();
 }
 
 /** A store whose purge fails does not hold back the others. */

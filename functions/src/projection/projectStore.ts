@@ -1,7 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import type { Firestore } from 'firebase-admin/firestore';
-
 import type { PublicStore } from '@/domain/listing';
 import { buildStoreSearchKeys } from '@/domain/searchKeys';
 
@@ -18,15 +16,6 @@ import { readPublishableStore } from './sourceDocuments';
 /** The items of one page are projected concurrently. */
 const ITEM_PAGE_SIZE = 100;
 
-/**
- * The rules cannot tell that a purged store once had `storeId`, but its ownerless slug can. A new
- * public store with that id would inherit the deleted store's followers.
- */
-async function isIdOfDeletedStore(firestore: Firestore, storeId: string): Promise<boolean> {
-  const slugs = firestore.collection(COLLECTIONS.storeSlugs).where('store_id', '==', storeId);
-  return (await slugs.get()).docs.some((slug) => slug.get('owner_id') === null);
-}
-
 /** Makes `public_stores/{storeId}` match the current store and seller, and creates its city. */
 export function projectStore(context: ServerContext, storeId: string): Promise<void> {
   const { firestore } = context;
@@ -37,7 +26,6 @@ export function projectStore(context: ServerContext, storeId: string): Promise<v
       if (current.exists) transaction.delete(current.ref);
       return;
     }
-    if (!current.exists && (await isIdOfDeletedStore(firestore, storeId))) return;
 
     const city = await transaction.get(getDocumentReference(firestore, 'cities', store.city.id));
     if (!city.exists) transaction.create(city.ref, { ...store.city, item_count: 0 });

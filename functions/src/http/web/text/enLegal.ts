@@ -51,7 +51,7 @@ const privacy: LegalDocument = {
       points: [
         'Deleting an item erases its photos. Its name, description, prices and sales stay in your private records until you delete the store.',
         'You can delete your store or your account in the app, and your account on this site. The store leaves Etala at once. Its items, photos and cashier backup are erased within 30 days, and a photo can stay in caches for 7 days more.',
-        'We keep your store’s link name, without its owner, so that your old poster never leads to someone else. If the account was suspended, we keep a scrambled form of its number.',
+        'We keep your store’s link name, without its owner, and the random identifiers of your store and items, so that your old poster and links never lead to someone else. If the account was suspended, we keep a scrambled form of its number.',
         'Removing a favourite deletes it from our server. After you uninstall the app, nothing links the random identifier to you.',
         'Write to us to get a copy of your data, correct it or object to its use. You can also complain to the data protection authority of your country.',
       ],

@@ -46,7 +46,7 @@ const privacy: LegalDocument = {
       points: [
         'Supprimer un article efface ses photos. Son nom, sa description, ses prix et ses ventes restent dans vos données privées jusqu’à la suppression de la boutique.',
         'Vous pouvez supprimer votre boutique ou votre compte dans l’appli, et votre compte sur ce site. La boutique quitte Etala tout de suite. Ses articles, ses photos et la sauvegarde de sa caisse sont effacés sous 30 jours, et une photo peut rester en cache 7 jours de plus.',
-        'Nous gardons le nom de votre lien, sans son propriétaire, pour que votre ancienne affiche ne mène jamais chez quelqu’un d’autre. Si le compte était suspendu, nous gardons son numéro sous une forme illisible.',
+        'Nous gardons le nom de votre lien, sans son propriétaire, et les identifiants aléatoires de votre boutique et de vos articles, pour que votre ancienne affiche et vos anciens liens ne mènent jamais chez quelqu’un d’autre. Si le compte était suspendu, nous gardons son numéro sous une forme illisible.',
         'Retirer un favori l’efface de notre serveur. Une fois l’appli désinstallée, plus rien ne vous relie à l’identifiant.',
         'Écrivez-nous pour obtenir une copie de vos données, les corriger ou vous opposer à leur utilisation. Vous pouvez aussi saisir l’autorité de protection des données de votre pays.',
       ],
