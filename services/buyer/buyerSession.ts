@@ -142,6 +142,8 @@ export async function startBuyerSession(
 
     refreshFavourites(kind) {
       const favourites = getFavourites().filter((favourite) => favourite.kind === kind);
+      // In the order of the list, so that its first rows are refreshed first.
+      favourites.sort((first, second) => second.created_at - first.created_at);
       const targetIds = favourites.map(({ target }) => target.id);
       return refreshFavouriteTargets(context, confirmed, kind, targetIds);
     },

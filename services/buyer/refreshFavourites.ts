@@ -1,8 +1,8 @@
 import { collection, documentId, getDocs, limit, query, where } from 'firebase/firestore/lite';
 
+import { MAX_IN_FILTER_VALUES, splitIntoBatches } from '@/domain/batches';
 import { COLLECTIONS } from '@/domain/collections';
 import {
-  getFavouriteStoreId,
   savedFavouriteSchema,
   type FavouriteKind,
   type SavedFavourite,
@@ -11,23 +11,21 @@ import {
 import type { ServiceContext } from '../serviceContext';
 import type { ConfirmedRecords } from './confirmedRecords';
 
-/** Firestore's limit on the values of an `in` filter. */
-const IDS_PER_QUERY = 30;
+/** Concurrent responses share the link, and on a poor one more would all reach their timeout. */
+const CONCURRENT_QUERY_COUNT = 3;
 
 const TARGET_COLLECTIONS = { item: COLLECTIONS.listings, store: COLLECTIONS.publicStores };
 
 /** `document` is the target's current public document, or undefined when there is none. */
 function updateTarget(favourite: SavedFavourite, document: unknown): SavedFavourite {
-  const current = savedFavouriteSchema.parse({
+  const updatedFavourite = savedFavouriteSchema.parse({
     ...favourite,
     target: document ?? favourite.target,
+    is_available: document !== undefined,
   });
-  // A deleted store's item ids are free, so another store can list an item under a saved id.
-  const isAvailable =
-    document !== undefined && getFavouriteStoreId(current) === getFavouriteStoreId(favourite);
-  const updatedFavourite = { ...(isAvailable ? current : favourite), is_available: isAvailable };
   // An unchanged favourite keeps its identity, so it is neither stored nor rendered again.
-  const isUnchanged = JSON.stringify(updatedFavourite) === JSON.stringify(favourite);
+  const isUnchanged =
+    JSON.stringify(updatedFavourite) === JSON.stringify(savedFavouriteSchema.parse(favourite));
   return isUnchanged ? favourite : updatedFavourite;
 }
 
@@ -40,7 +38,7 @@ async function refreshBatch(
   const batchQuery = query(
     collection(publicClient.firestore, TARGET_COLLECTIONS[kind]),
     where(documentId(), 'in', targetIds),
-    limit(IDS_PER_QUERY),
+    limit(MAX_IN_FILTER_VALUES),
   );
   const { docs } = await connectivity.runRequest(() => getDocs(batchQuery));
   const documentsById = new Map(docs.map((document) => [document.id, document.data()]));
@@ -65,8 +63,10 @@ export async function refreshFavouriteTargets(
   kind: FavouriteKind,
   targetIds: string[],
 ): Promise<void> {
-  const batches = Array.from({ length: Math.ceil(targetIds.length / IDS_PER_QUERY) }, (_, index) =>
-    targetIds.slice(index * IDS_PER_QUERY, (index + 1) * IDS_PER_QUERY),
-  );
-  await Promise.all(batches.map((batch) => refreshBatch(context, confirmed, kind, batch)));
+  const batches = splitIntoBatches(targetIds, MAX_IN_FILTER_VALUES);
+  for (const concurrentBatches of splitIntoBatches(batches, CONCURRENT_QUERY_COUNT)) {
+    await Promise.all(
+      concurrentBatches.map((batch) => refreshBatch(context, confirmed, kind, batch)),
+    );
+  }
 }

@@ -90,3 +90,28 @@ test('reading a notice that the server deleted is not retried', async () => {
 
   expect(phone.network.requests).toEqual([]);
 });
+
+test('several notices are marked read in one request', async () => {
+  const { session, phone, seedNotice } = await createBuyerWithNotice();
+  await Promise.all([seedNotice(), seedNotice()]);
+  await session.refreshNotices();
+  phone.network.requests.length = 0;
+
+  await session.markNoticesRead();
+  await session.syncNow();
+
+  expect(phone.network.requests).toHaveLength(1);
+});
+
+test('a notice that the server deleted does not keep the others unread', async () => {
+  const { session, firestore, noticeReference, seedNotice } = await createBuyerWithNotice();
+  await Promise.all([seedNotice(), seedNotice()]);
+  await session.refreshNotices();
+  await noticeReference.delete();
+
+  await session.markNoticesRead();
+  await session.syncNow();
+
+  const { docs } = await firestore.collection('notices').get();
+  expect(docs.map((notice) => notice.get('read'))).toEqual([true, true]);
+});

@@ -3,29 +3,31 @@ import {
   doc,
   getDoc,
   setDoc,
-  updateDoc,
+  writeBatch,
   type Firestore,
-  type FirestoreError,
 } from 'firebase/firestore/lite';
 
+import { splitIntoBatches } from '@/domain/batches';
 import { COLLECTIONS } from '@/domain/collections';
 import { buildDeviceDocumentId, type Favourite, type Report } from '@/domain/engagement';
 
+import { hasErrorCode } from '../firebase/errorCode';
 import { OperationRejectedError } from '../outbox/outbox';
 import type { ServiceContext } from '../serviceContext';
 import type { DeviceIdentity } from './deviceIdentity';
 import type { BuyerOperation, BuyerResult } from './operations';
 
-function isPermissionDenied(error: unknown): boolean {
-  return (error as Partial<FirestoreError>).code === 'permission-denied';
-}
-
-async function markNoticeRead(firestore: Firestore, noticeId: string) {
+/** The rules deny a batch that holds a notice that the server has since deleted, so it is halved. */
+async function markNoticesRead(firestore: Firestore, noticeIds: string[]): Promise<void> {
+  const batch = writeBatch(firestore);
+  for (const id of noticeIds) batch.update(doc(firestore, COLLECTIONS.notices, id), { read: true });
   try {
-    await updateDoc(doc(firestore, COLLECTIONS.notices, noticeId), { read: true });
+    await batch.commit();
   } catch (error) {
-    // The rules deny an update of a notice that the server has since deleted.
-    if (!isPermissionDenied(error)) throw error;
+    if (!hasErrorCode(error, 'permission-denied')) throw error;
+    if (noticeIds.length === 1) return;
+    const halves = splitIntoBatches(noticeIds, Math.ceil(noticeIds.length / 2));
+    await Promise.all(halves.map((half) => markNoticesRead(firestore, half)));
   }
 }
 
@@ -53,7 +55,7 @@ async function writeOperation(firestore: Firestore, deviceId: string, operation:
       return setDoc(reference, { ...operation.report, device_id: deviceId } satisfies Report);
     }
     case 'read_notices':
-      return Promise.all(operation.notice_ids.map((id) => markNoticeRead(firestore, id)));
+      return markNoticesRead(firestore, operation.notice_ids);
     case 'register_device':
       return setDoc(doc(firestore, COLLECTIONS.devices, deviceId), operation.device);
   }
@@ -72,6 +74,8 @@ export async function sendBuyerOperation(
       return { operation, device_id: deviceId };
     });
   } catch (error) {
-    throw isPermissionDenied(error) ? new OperationRejectedError('permission_denied') : error;
+    throw hasErrorCode(error, 'permission-denied')
+      ? new OperationRejectedError('permission_denied')
+      : error;
   }
 }
