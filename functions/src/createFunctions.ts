@@ -3,10 +3,11 @@ import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
 import { onInit } from 'firebase-functions/core';
 import { onDocumentCreated, onDocumentWritten } from 'firebase-functions/firestore';
-import { onCall, onRequest } from 'firebase-functions/https';
+import { onRequest } from 'firebase-functions/https';
 import { setGlobalOptions } from 'firebase-functions/options';
 import { onSchedule } from 'firebase-functions/scheduler';
 
+import { createCallable } from './callable/createCallable';
 import { COLLECTIONS } from './collections';
 import type { FunctionDependencies, ServerContext } from './dependencies';
 
@@ -33,19 +34,19 @@ export function createFunctions({ globalOptions, loadRuntimeDependencies }: Func
   });
 
   return {
-    requestCode: onCall(async (request) =>
+    requestCode: createCallable(async (request) =>
       (await import('./callable/signIn')).requestCode(context, request),
     ),
-    verifyCode: onCall(async (request) =>
+    verifyCode: createCallable(async (request) =>
       (await import('./callable/signIn')).verifyCode(context, request),
     ),
-    searchListings: onCall(async ({ data }) =>
+    searchListings: createCallable(async ({ data }) =>
       (await import('./callable/searchListings')).searchListings(context.firestore, data),
     ),
-    deleteStore: onCall(async (request) =>
+    deleteStore: createCallable(async (request) =>
       (await import('./callable/deletion')).deleteStore(context, request),
     ),
-    deleteAccount: onCall(async (request) =>
+    deleteAccount: createCallable(async (request) =>
       (await import('./callable/deletion')).deleteAccount(context, request),
     ),
 
