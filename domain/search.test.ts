@@ -36,6 +36,11 @@ describe.each([
   ['Huile 5 litres', ['5 l', 'litr'], ['lit']],
   ['Téléphone Itel', ['télép', 'tel'], ['télé']],
   ['Tablette Samsung', ['tabl', 'tablet'], ['table']],
+  ['Fanta orange', ['fanta', 'fant'], ['fan']],
+  ['Yamaha Crypton', ['yama'], ['yam', 'yams']],
+  ['Enceinte Bluetooth', ['bluet'], ['blue']],
+  ['Frigo Hisense', ['fri'], ['fries']],
+  ['Étagère murale', ['mural', 'wall shelf'], ['mule']],
   ['Maillot de football', ['foot'], ['pied']],
   ['T-shirt blanc', ['shirt', 'tshirt', 'white tee'], ['chemise']],
   ['Pommes de terre', ['potatoes', 'pomme'], ['apples']],
@@ -85,6 +90,18 @@ describe('createTypeaheadFilter', () => {
 
   test('keeps an item while the typed start of its name is another word', () => {
     expect(createTypeaheadFilter([{ name: 'Laitue' }])('lait')).toHaveLength(1);
+  });
+
+  test('keeps an item whose name starts with a complete word', () => {
+    expect(createTypeaheadFilter([{ name: 'Fanta' }])('fan')).toHaveLength(1);
+  });
+
+  test('splits the name of an unchanged record once across lists', () => {
+    const getName = jest.fn(() => 'Riz');
+    const record = Object.defineProperty({}, 'name', { get: getName });
+    createTypeaheadFilter([record])('riz');
+    createTypeaheadFilter([record, { name: 'Savon' }])('riz');
+    expect(getName).toHaveBeenCalledTimes(1);
   });
 
   test('keeps every item for a blank query', () => {

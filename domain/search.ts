@@ -23,7 +23,7 @@ export function createQueryMatcher(queryText: string): (itemName: string) => boo
 /**
  * The one definition of a match: each word of `queryText`, or a synonym of it, is a word of
  * `itemName`. A query word of three letters or more may also be the start of a word,
- * unless the synonym table lists both as different words.
+ * unless the synonym table lists it.
  */
 export function matchesQuery(itemName: string, queryText: string): boolean {
   return createQueryMatcher(queryText)(itemName);

@@ -69,3 +69,7 @@ test('buildSearchKeys never cuts a surrogate pair', () => {
   const keys = buildSearchKeys({ name: '𞤀𞤣𞤤𞤢𞤥 robe', category: 'other' });
   expect(keys.filter((key) => Buffer.from(key).toString() !== key)).toEqual([]);
 });
+
+test('selectQueryKeys pairs a number with a word rather than with its unit', () => {
+  expect(selectQueryKeys('bissap 25 kg')).toContain('25+bis');
+});

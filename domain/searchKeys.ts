@@ -100,26 +100,28 @@ function estimateRarity({ stem }: WordPattern): number {
 
 /** Returns one key that every name satisfying all of `patterns` has. */
 function selectKey(patterns: WordPattern[]): string {
-  const [rarest, ...others] = [...patterns].sort(
+  const [rarestPattern, ...otherPatterns] = [...patterns].sort(
     (first, second) => estimateRarity(second) - estimateRarity(first),
   );
-  if (!rarest) return UNIVERSAL_KEY;
-  const firstComponent = getPairComponent(rarest.stem);
-  const secondComponent = others
+  if (!rarestPattern) return UNIVERSAL_KEY;
+  const firstComponent = getPairComponent(rarestPattern.stem);
+  const secondComponent = otherPatterns
     .map(({ stem }) => getPairComponent(stem))
     .find((component) => component !== firstComponent);
   if (secondComponent !== undefined) return getPairKey(firstComponent, secondComponent);
-  return rarest.prefix ? getPrefixKey(rarest.stem) : getWholeWordKey(rarest.stem);
+  return rarestPattern.prefix
+    ? getPrefixKey(rarestPattern.stem)
+    : getWholeWordKey(rarestPattern.stem);
 }
 
 /**
  * Returns keys for each alternative of `term`. The first `pairedCount` alternatives are paired
- * with every alternative of `partner`, which takes more keys and reads fewer entries.
+ * with every alternative of `pairedTerm`, which takes more keys and reads fewer entries.
  */
-function listTermKeys(term: QueryTerm, partner: QueryTerm | undefined, pairedCount: number) {
+function listTermKeys(term: QueryTerm, pairedTerm: QueryTerm | undefined, pairedCount: number) {
   const keys = term.alternatives.flatMap((patterns, index) =>
-    partner && index < pairedCount
-      ? partner.alternatives.map((partnerPatterns) => selectKey([...patterns, ...partnerPatterns]))
+    pairedTerm && index < pairedCount
+      ? pairedTerm.alternatives.map((pairedPatterns) => selectKey([...patterns, ...pairedPatterns]))
       : selectKey(patterns),
   );
   return [...new Set(keys)];
@@ -140,12 +142,16 @@ export function selectQueryKeys(queryText: string): string[] {
   const terms = parseQuery(queryText).sort(
     (first, second) => estimateTermRarity(second) - estimateTermRarity(first),
   );
-  const [term, partner] = terms;
+  const [term, ...otherTerms] = terms;
   if (!term) return queryText.trim() === '' ? [UNIVERSAL_KEY] : [];
 
-  for (let pairedCount = term.alternatives.length; pairedCount >= 0; pairedCount--) {
-    const keys = listTermKeys(term, partner, pairedCount);
-    if (keys.length <= MAX_QUERY_KEY_COUNT) return keys;
+  // A commoner term with few synonyms selects better than a rarer one whose pairs do not all fit.
+  for (let pairedCount = term.alternatives.length; pairedCount > 0; pairedCount--) {
+    for (const pairedTerm of otherTerms) {
+      const keys = listTermKeys(term, pairedTerm, pairedCount);
+      if (keys.length <= MAX_QUERY_KEY_COUNT) return keys;
+    }
   }
-  return [UNIVERSAL_KEY];
+  const keys = listTermKeys(term, undefined, 0);
+  return keys.length <= MAX_QUERY_KEY_COUNT ? keys : [UNIVERSAL_KEY];
 }

@@ -19,8 +19,6 @@ export interface WordPattern {
   stem: string;
   /** Also accept any word that starts with this text. */
   prefix?: string;
-  /** With `prefix`, reject the other words of the synonym table: "lit" is not "litre". */
-  isCompleteWord?: boolean;
   /** Accept this spelling only. */
   exactText?: string;
   /** Reject an idiomatic word. */
@@ -40,12 +38,13 @@ export interface QueryTerm {
 function createTypedPattern(word: Word, prefixMode: PrefixMode): WordPattern {
   const { text, stem } = word;
   if (isNumeric(text) || text.length < MIN_PREFIX_LENGTHS[prefixMode]) return { stem };
+  // A submitted word with a known meaning is complete: "fan" is not the start of "Fanta".
+  if (prefixMode === 'submitted' && isThesaurusWord(word)) return { stem };
   // A 3-letter singular is too short to be a prefix: "bois" must not find "boîte".
   const singular = removePluralSuffix(text);
   return {
     stem,
     prefix: singular.length > MIN_PREFIX_LENGTH ? singular : text,
-    isCompleteWord: prefixMode === 'submitted' && isThesaurusWord(word),
   };
 }
 
@@ -104,9 +103,7 @@ function matchesPattern(pattern: WordPattern, word: NameWord): boolean {
   const { stem, prefix, exactText } = pattern;
   if (pattern.isLiteral && word.isIdiomatic) return false;
   if (exactText !== undefined) return word.text === exactText;
-  if (word.stem === stem) return true;
-  if (prefix === undefined || !word.text.startsWith(prefix)) return false;
-  return !(pattern.isCompleteWord && isThesaurusWord(word));
+  return word.stem === stem || (prefix !== undefined && word.text.startsWith(prefix));
 }
 
 export function matchesTerm({ alternatives }: QueryTerm, nameWords: NameWord[]): boolean {

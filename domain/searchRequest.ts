@@ -9,9 +9,10 @@ export type SearchSort = (typeof SEARCH_SORTS)[number];
 
 const MAX_CURSOR_LENGTH = 1000;
 
+/** Firestore reserves the ids of the form `__name__`. */
 export const documentIdSchema = z
   .string()
-  .regex(/^[\w-]{1,128}$/, 'must be 1 to 128 letters, digits, _ or -');
+  .regex(/^(?!_)[\w-]{1,128}$/, 'must be 1 to 128 letters, digits, _ or -, and not start with _');
 const priceSchema = z.int().min(0).max(MAX_AMOUNT_MINOR);
 const textSchema = z.string().max(MAX_SEARCH_TEXT_LENGTH);
 const cursorSchema = z.string().max(MAX_CURSOR_LENGTH).nullable().default(null);

@@ -44,9 +44,14 @@ function getIndex(): Map<string, ThesaurusEntry[]> {
   return (entriesByFirstStem ??= buildIndex());
 }
 
-/** True when `word` is an expression of the table on its own, and so has a known meaning. */
-export function isThesaurusWord({ stem }: Word): boolean {
-  return (getIndex().get(stem) ?? []).some(({ source }) => source.words.length === 1);
+/**
+ * True when `word`, or its singular, is an expression of the table on its own, and so has a known
+ * meaning. Equal stems are not enough: "fri" has the stem of "fries", and is the start of "frigo".
+ */
+export function isThesaurusWord({ text, stem }: Word): boolean {
+  return (getIndex().get(stem) ?? []).some(
+    ({ source: { words } }) => words.length === 1 && text.startsWith(words[0]?.text ?? ''),
+  );
 }
 
 function isSameWord(expression: Expression, expected: Word, actual: Word): boolean {

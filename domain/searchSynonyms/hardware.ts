@@ -18,7 +18,7 @@ roller, rouleau
 glue, colle
 tape, ruban, scotch
 wallpaper, papier peint
-wall, mur, mural
+wall, mur, mural, murale
 door, porte, باب
 window, fenêtre
 gate, portail

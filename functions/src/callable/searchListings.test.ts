@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 
 import { createIsolatedProject } from '@/tests/support/admin';
+import { countOperations } from '@/tests/support/countOperations';
 import { buildListing, buildPublicStore, writeSearchRecords } from '@/tests/support/searchFixtures';
 
 import { searchListings } from './searchListings';
@@ -137,6 +138,22 @@ describe('similar listings', () => {
     expect(await findSimilarNames(listings)).toEqual([]);
   });
 
+  test("another store's listing is found behind many cheaper ones of the own store", async () => {
+    const ownListing = { name: 'iPhone 13', price_minor: 100_000, store: ownStore };
+    const listings = [...Array(25).fill(ownListing), { name: 'iPhone 13', price_minor: 290_000 }];
+    expect(await findSimilarNames(listings)).toEqual(['iPhone 13']);
+  });
+
+  test('wider queries do not read again what a narrow one has read', async () => {
+    const search = await seedCity({
+      listings: Array(3).fill({ name: 'iPhone 13 128Go', price_minor: 290_000 }),
+    });
+    const { readCount } = await countOperations(() =>
+      search({ ...request, name: 'iPhone 13 128Go noir' }),
+    );
+    expect(readCount).toBe(3);
+  });
+
   test('an accessory for the product is left out', async () => {
     expect(await findSimilarNames([{ name: 'Écran iPhone 13', price_minor: 90_000 }])).toEqual([]);
   });
@@ -155,6 +172,14 @@ describe('similar listings', () => {
 
 describe('invalid requests', () => {
   const { firestore } = createIsolatedProject();
+  const COMPARISON_REQUEST = {
+    scope: 'similar',
+    cityId: 'empty',
+    storeId: 'store',
+    name: 'Robe',
+    category: 'fashion',
+    priceMinor: 5000,
+  };
   const notInteger = fc.oneof(
     fc.string(),
     fc.integer().map((value) => value + 0.5),
@@ -187,6 +212,40 @@ describe('invalid requests', () => {
       ),
       { seed: 1 },
     );
+  });
+
+  test.each([
+    ['storeId', 'a/b'],
+    ['name', 'a'.repeat(100_000)],
+    ['category', 'weapons'],
+    ['priceMinor', 1e13],
+  ])('an invalid %s of a comparison is rejected by name', async (field, value) => {
+    const request = { ...COMPARISON_REQUEST, [field]: value };
+    await expect(searchListings(firestore, request)).rejects.toThrow(field);
+  });
+
+  test('any name within the limit gets a comparison', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.string({ unit: 'binary', maxLength: 40 }), async (name) => {
+        const response = await searchListings(firestore, { ...COMPARISON_REQUEST, name });
+        expect(response.listings).toEqual([]);
+      }),
+      { seed: 1, numRuns: 40 },
+    );
+  });
+
+  test('data of any other shape is rejected', async () => {
+    await fc.assert(
+      fc.asyncProperty(fc.jsonValue(), (data) =>
+        expect(searchListings(firestore, data)).rejects.toMatchObject({ code: 'invalid-argument' }),
+      ),
+      { seed: 1 },
+    );
+  });
+
+  test('a text of exactly 100 characters gets a response', async () => {
+    const request = { cityId: 'empty', text: 'robe '.repeat(20) };
+    expect((await searchListings(firestore, request)).listings).toEqual([]);
   });
 
   test('a minimum price above the maximum is rejected', async () => {

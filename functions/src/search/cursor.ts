@@ -1,8 +1,9 @@
-import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
 import { documentIdSchema } from '@/domain/searchRequest';
+
+import { createInvalidRequestError } from '../callable/parseRequest';
 
 export const listingCursorSchema = z.object({
   id: documentIdSchema,
@@ -23,8 +24,6 @@ export function decodeCursor<Position>(schema: z.ZodType<Position>, cursor: stri
   try {
     return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
-    throw new HttpsError('invalid-argument', 'cursor must be the value of a previous response', {
-      errorCode: 'invalid_request',
-    });
+    throw createInvalidRequestError('cursor must be the value of a previous response');
   }
 }

@@ -10,24 +10,25 @@ import type { ListingFilter, ListingPosition, SearchIndex } from './searchIndex'
 export interface ListingSearch extends ListingFilter, PageLimits {
   text: string;
   after: ListingPosition | null;
-  /** A condition that the index cannot apply. */
-  isEligible?: (listing: Listing) => boolean;
+}
+
+export function selectListingKeys(text: string): string[] {
+  // The pair key of "samsumg galaxy" selects every Samsung Galaxy, and the typo's own key none.
+  return selectQueryKeys(findRareToken(text) ?? text);
 }
 
 /** Finds one page of the listings whose name matches `text`, or whose category it names. */
 export function findListings(index: SearchIndex, search: ListingSearch): Promise<Page<Listing>> {
-  const { text, after, isEligible = () => true } = search;
+  const { text, after } = search;
   const matchesName = createQueryMatcher(text);
   const namedCategory = findCategoryByName(text);
-  // The pair key of "samsumg galaxy" selects every Samsung Galaxy, and the typo's own key none.
-  const nameKeys = selectQueryKeys(findRareToken(text) ?? text);
+  const nameKeys = selectListingKeys(text);
   const keys = namedCategory ? [...nameKeys, getCategoryKey(namedCategory)] : nameKeys;
   if (keys.length === 0) return Promise.resolve({ matches: [], resumeAfter: null });
 
   return scanPage<Listing>(
     (previous, limit) => index.readListings(search, { keys, after: previous ?? after, limit }),
-    (listing) =>
-      (listing.category === namedCategory || matchesName(listing.name)) && isEligible(listing),
+    (listing) => listing.category === namedCategory || matchesName(listing.name),
     search,
   );
 }

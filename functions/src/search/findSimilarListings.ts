@@ -1,15 +1,16 @@
 import { findProductPhrase } from '@/domain/category';
 import type { Listing } from '@/domain/listing';
-import { matchesWholeWords } from '@/domain/search';
+import { createQueryMatcher, matchesWholeWords } from '@/domain/search';
 import type { SimilarListingsRequest } from '@/domain/searchRequest';
 import { splitSignificantTokens } from '@/domain/searchWords';
 
-import { findListings } from './findListings';
-import type { SearchIndex } from './searchIndex';
+import { selectListingKeys } from './findListings';
+import type { ListingFilter, SearchIndex } from './searchIndex';
 
 const MAX_RESULT_COUNT = 8;
 const SUFFICIENT_RESULT_COUNT = 3;
-const MAX_READ_COUNT_PER_QUERY = 40;
+const BATCH_SIZE = 10;
+const MAX_BATCH_COUNT_PER_QUERY = 4;
 const MAX_QUALIFIER_COUNT = 3;
 /** Beyond this ratio a price belongs to another kind of item, such as a part or a whole carton. */
 const MAX_PRICE_RATIO = 5;
@@ -27,6 +28,24 @@ function listWideningQueries(name: string, productPhrase: string | null): string
   );
 }
 
+/** Reads one batch, and more only while too few are candidates, as when the own store fills it. */
+async function readCandidates(
+  index: SearchIndex,
+  filter: ListingFilter,
+  keys: string[],
+  isCandidate: (listing: Listing) => boolean,
+): Promise<Listing[]> {
+  const candidates: Listing[] = [];
+  let batch: Listing[] = [];
+  for (let batchCount = 0; batchCount < MAX_BATCH_COUNT_PER_QUERY; batchCount++) {
+    const after = batch.at(-1) ?? null;
+    batch = await index.readListings(filter, { keys, after, limit: BATCH_SIZE });
+    candidates.push(...batch.filter(isCandidate));
+    if (batch.length < BATCH_SIZE || candidates.length >= SUFFICIENT_RESULT_COUNT) break;
+  }
+  return candidates;
+}
+
 /** Finds the closest listings of the city's other stores, cheapest first. */
 export async function findSimilarListings(
   index: SearchIndex,
@@ -39,24 +58,35 @@ export async function findSimilarListings(
       ? listing.category === category
       : matchesWholeWords(findProductPhrase(listing.name) ?? listing.name, productPhrase);
 
-  const results: Listing[] = [];
-  for (const text of listWideningQueries(name, productPhrase)) {
-    const { matches } = await findListings(index, {
-      scope: { cityId },
-      text,
-      sort: 'price_ascending',
-      minPriceMinor: Math.floor(priceMinor / MAX_PRICE_RATIO),
-      maxPriceMinor: priceMinor * MAX_PRICE_RATIO,
-      after: null,
-      pageSize: MAX_RESULT_COUNT - results.length,
-      maxReadCount: MAX_READ_COUNT_PER_QUERY,
-      isEligible: (listing) =>
-        listing.store.id !== storeId &&
-        !results.some(({ id }) => id === listing.id) &&
-        isSameProduct(listing),
-    });
-    results.push(...matches);
-    if (results.length >= SUFFICIENT_RESULT_COUNT) break;
+  const isCandidate = (listing: Listing) => listing.store.id !== storeId && isSameProduct(listing);
+  const filter: ListingFilter = {
+    scope: { cityId },
+    sort: 'price_ascending',
+    minPriceMinor: Math.floor(priceMinor / MAX_PRICE_RATIO),
+    maxPriceMinor: priceMinor * MAX_PRICE_RATIO,
+  };
+
+  // What a narrow query has read often satisfies a wider one, which then needs no read.
+  const candidatesByKeys = new Map<string, Listing[]>();
+  const resultsById = new Map<string, Listing>();
+  function addMatches(text: string): void {
+    const matchesName = createQueryMatcher(text);
+    for (const listing of [...candidatesByKeys.values()].flat()) {
+      if (matchesName(listing.name)) resultsById.set(listing.id, listing);
+    }
   }
-  return results.sort((first, second) => first.price_minor - second.price_minor);
+
+  for (const text of listWideningQueries(name, productPhrase)) {
+    const keys = selectListingKeys(text);
+    addMatches(text);
+    if (keys.length === 0) continue;
+    if (resultsById.size < SUFFICIENT_RESULT_COUNT && !candidatesByKeys.has(keys.join())) {
+      candidatesByKeys.set(keys.join(), await readCandidates(index, filter, keys, isCandidate));
+      addMatches(text);
+    }
+    if (resultsById.size >= SUFFICIENT_RESULT_COUNT) break;
+  }
+  return [...resultsById.values()]
+    .slice(0, MAX_RESULT_COUNT)
+    .sort((first, second) => first.price_minor - second.price_minor);
 }

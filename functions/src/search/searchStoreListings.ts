@@ -1,7 +1,5 @@
 import type { Firestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 
-import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
 import type { SearchResponse } from '@/domain/searchRequest';
 
 import { decodeCursor, encodeCursor, listingCursorSchema } from './cursor';
@@ -20,13 +18,6 @@ export async function searchStoreListings(
   firestore: Firestore,
   { storeId, text, cursor, ...limits }: StoreSearch,
 ): Promise<Pick<SearchResponse, 'listings' | 'cursor'>> {
-  if (text.length > MAX_SEARCH_TEXT_LENGTH) {
-    throw new HttpsError(
-      'invalid-argument',
-      `text must have at most ${MAX_SEARCH_TEXT_LENGTH} characters, received ${text.length}`,
-      { errorCode: 'invalid_request' },
-    );
-  }
   const { matches, resumeAfter } = await findListings(createSearchIndex(firestore), {
     ...limits,
     scope: { storeId },
