@@ -1,6 +1,6 @@
 /** @jsxRuntime automatic */
 /** @jsxImportSource hono/jsx */
-import { Hono } from 'hono';
+import { Hono, type HonoRequest } from 'hono';
 import { z } from 'zod';
 
 import { normalizePhoneNumber } from '@/domain/phone';
@@ -23,6 +23,11 @@ const formSchema = z.object({
   phone: formFieldSchema,
   code: formFieldSchema,
 });
+
+/** A malformed body counts as an empty form, which gets the fields' own error messages. */
+async function readForm(request: HonoRequest) {
+  return formSchema.parse(await request.parseBody().catch(() => ({})));
+}
 
 /** The rejections after which the visitor still holds a usable code. */
 const CODE_FORM_ERROR_CODES: SignInRejection['errorCode'][] = [
@@ -58,7 +63,7 @@ export function createDeletionRoutes(serverContext: ServerContext) {
 
   routes.post('/', async (context) => {
     const { page } = context.var;
-    const form = formSchema.parse(await context.req.parseBody());
+    const form = await readForm(context.req);
     const parsedPhone = normalizePhoneNumber(form.phone, form.country);
     if ('errorCode' in parsedPhone) {
       const error = page.text.inputErrors.phone[parsedPhone.errorCode];
@@ -91,7 +96,7 @@ export function createDeletionRoutes(serverContext: ServerContext) {
 
   routes.post('/confirm', async (context) => {
     const { page } = context.var;
-    const { phone, code } = formSchema.parse(await context.req.parseBody());
+    const { phone, code } = await readForm(context.req);
     const request = verifyCodeRequestSchema.safeParse({ phone, code: normalizeTypedText(code) });
     const rejection: SignInRejection | null = request.success
       ? await consumeSignInCode(serverContext, request.data)
