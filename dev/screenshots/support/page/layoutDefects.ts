@@ -18,6 +18,8 @@ export interface LayoutDefect {
 // The code field's digit boxes are not controls: its labelled input lies over them.
 const CONTROL_SELECTOR =
   ':is([tabindex="0"], button, input, textarea):not([data-testid="otp-input"])';
+// Icons, covered screens, and the poster's preview and off-screen copy.
+const UNCHECKED_TEXT_SELECTOR = '[role="img"], [aria-hidden="true"]';
 const MIN_LEGIBLE_FONT_SIZE = 10;
 
 function isInHorizontalScroller(element: HTMLElement | null): boolean {
@@ -90,7 +92,7 @@ export function findLayoutDefects(): LayoutDefect[] {
   return [
     ...findRenderedElements(CONTROL_SELECTOR).flatMap(findControlDefects),
     ...findRenderedElements(TEXT_SELECTOR)
-      .filter((element) => element.innerText !== '')
+      .filter((element) => element.innerText !== '' && !element.closest(UNCHECKED_TEXT_SELECTOR))
       .flatMap(findTextDefects),
   ];
 }
