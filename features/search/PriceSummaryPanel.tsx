@@ -15,9 +15,16 @@ interface PriceSummaryPanelProps {
   currency: string;
   /** Which results the summary covers: all of them, or the first ones in this order. */
   coverage: SearchSort | 'all';
+  /** True when some results, such as accessories, are not the product that was searched for. */
+  hasOmittedResults: boolean;
 }
 
-export function PriceSummaryPanel({ summary, currency, coverage }: PriceSummaryPanelProps) {
+export function PriceSummaryPanel({
+  summary,
+  currency,
+  coverage,
+  hasOmittedResults,
+}: PriceSummaryPanelProps) {
   const { t } = useTranslation();
   const isStacked =
     formatAmount(summary.highestPriceMinor, currency).length > MAX_COLUMN_CHARACTER_COUNT;
@@ -54,6 +61,7 @@ export function PriceSummaryPanel({ summary, currency, coverage }: PriceSummaryP
           itemCount: summary.itemCount,
           stores: t('search.summary.storeCount', { count: summary.storeCount }),
         })}
+        {hasOmittedResults && `\n${t('search.summary.omittedResults')}`}
       </Text>
     </Panel>
   );

@@ -7,6 +7,7 @@ import { ListingGrid, ListingGridSkeleton } from '@/components/listings/ListingG
 import { Button, SectionTitle, StateMessage, Text } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { City } from '@/domain/city';
+import { selectComparableListings } from '@/domain/comparableListings';
 import type { Listing } from '@/domain/listing';
 import { summarizePrices } from '@/domain/priceSummary';
 import type { SearchCriteria, SearchResponse } from '@/domain/searchRequest';
@@ -72,7 +73,9 @@ export function SearchResults(props: SearchResultsProps) {
   const [firstPage] = remote.data ?? [];
   const listings = useUnblockedListings(collectListings(remote.data ?? []));
   const stores = useUnblockedStores(firstPage?.stores ?? []);
-  const priceSummary = criteria.text === '' ? null : summarizePrices(listings);
+  const matchedText = firstPage?.correctedText ?? criteria.text;
+  const comparableListings = selectComparableListings(listings, matchedText);
+  const priceSummary = matchedText === '' ? null : summarizePrices(comparableListings);
 
   // Only a search with results is remembered, so that every recent search opens offline.
   const recentStore = useRecentSearchStore(criteria.cityId);
@@ -103,7 +106,7 @@ export function SearchResults(props: SearchResultsProps) {
                 ? null
                 : {
                     cityId: criteria.cityId,
-                    text: firstPage.correctedText ?? criteria.text,
+                    text: matchedText,
                     cursor: firstPage.storeCursor,
                   }
             }
@@ -116,6 +119,7 @@ export function SearchResults(props: SearchResultsProps) {
           summary={priceSummary}
           currency={props.city.currency}
           coverage={remote.data?.at(-1)?.cursor === null ? 'all' : criteria.sort}
+          hasOmittedResults={comparableListings.length < listings.length}
         />
       )}
     </View>

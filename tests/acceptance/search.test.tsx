@@ -68,6 +68,19 @@ test('text results show the lowest, typical and highest price and what they cove
   expect(screen.getByLabelText(`Highest, ${formatAmount(12_000, 'XOF')}`)).toBeOnTheScreen();
 });
 
+test('a case is a result for a phone, but not its lowest price', async () => {
+  const { city: phoneCity, store } = await seedStore();
+  await seedListedItem(store, { name: 'Coque iPhone 13', price_minor: 2000 });
+  for (const price_minor of [250_000, 260_000, 270_000]) {
+    await seedListedItem(store, { name: 'iPhone 13 128Go', price_minor });
+  }
+
+  await launchSearch('iphone 13', { city: phoneCity });
+
+  await screen.findByText('Coque iPhone 13');
+  expect(screen.getByLabelText(`Lowest, ${formatAmount(250_000, 'XOF')}`)).toBeOnTheScreen();
+});
+
 test('sort, category and price range combine with the text', async () => {
   await launchSearch('chemise');
 
