@@ -39,6 +39,7 @@ const TEXT_PAIRS = [
   ['textOnDark', 'textPrimary'],
   ['textOnFill', 'accentFill'],
   ['textOnFill', 'errorText'],
+  ['textOnFill', 'textSecondary'],
 ];
 
 test.each(TEXT_PAIRS)('%s text on %s meets WCAG AA', (text, background) => {

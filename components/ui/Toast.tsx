@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useState, type PropsWithChildren } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, radius, spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 
 import { Text } from './Text';
 
@@ -34,11 +34,13 @@ export function ToastProvider({ children }: PropsWithChildren) {
       {toast && (
         <KeyboardStickyView
           offset={{ opened: insets.bottom }}
-          style={[styles.toast, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
+          style={[styles.position, { bottom: insets.bottom + FOOTER_CLEARANCE }]}
         >
-          <Text variant="smallMedium" color="textOnFill" align="center">
-            {toast.message}
-          </Text>
+          <View style={styles.toast}>
+            <Text variant="small" color="textOnFill" align="center">
+              {toast.message}
+            </Text>
+          </View>
         </KeyboardStickyView>
       )}
     </ToastContext>
@@ -46,13 +48,18 @@ export function ToastProvider({ children }: PropsWithChildren) {
 }
 
 const styles = StyleSheet.create({
-  toast: {
+  position: {
     position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    padding: spacing.lg,
-    borderRadius: radius.button,
-    backgroundColor: colors.textPrimary,
+    left: spacing.xl,
+    right: spacing.xl,
+    alignItems: 'center',
     pointerEvents: 'none',
+  },
+  // Rounder and lighter than a button, so that it does not invite a tap.
+  toast: {
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.md,
+    borderRadius: spacing.xl,
+    backgroundColor: colors.textSecondary,
   },
 });

@@ -45,7 +45,7 @@ export const catalogue = {
     emptyTitle: 'No items online yet',
     emptyMessage: 'Ask this shop on WhatsApp what it offers.',
     blockedTitle: 'You blocked this shop',
-    blockedMessage: 'Its items are hidden on this phone. You can unblock it in Settings.',
+    blockedMessage: 'Its items are hidden on this phone. Tap Unblock to see them again.',
     unavailableTitle: 'This shop is not on Etala',
     unavailableMessage: 'It may have closed, or the link may be incomplete.',
   },

@@ -64,7 +64,7 @@ export const favourites = {
   block: {
     title: 'Block {{name}}?',
     message:
-      'You no longer see this shop or its items, and they leave your favourites. The shop is not told. You can unblock it in Settings.',
+      'You will no longer see this shop or its items, even in your favourites. The shop is not told. You can unblock it in Settings.',
     confirm: 'Block',
     unblock: 'Unblock',
     unblockNamed: 'Unblock {{name}}',

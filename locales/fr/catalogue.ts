@@ -47,7 +47,7 @@ export const catalogue = {
     emptyTitle: 'Pas encore d’articles en ligne',
     emptyMessage: 'Demandez à cette boutique sur WhatsApp ce qu’elle propose.',
     blockedTitle: 'Vous avez bloqué cette boutique',
-    blockedMessage: 'Ses articles sont masqués sur ce téléphone. Débloquez-la dans les paramètres.',
+    blockedMessage: 'Ses articles sont masqués sur ce téléphone. Débloquez-la pour les revoir.',
     unavailableTitle: 'Cette boutique n’est pas sur Etala',
     unavailableMessage: 'Elle a peut-être fermé, ou le lien est incomplet.',
   },
