@@ -77,7 +77,7 @@ test('a cancelled sale counts in no total', async () => {
   expect(row).toMatchObject({ Total: '0', Takings: '0', 'Cancelled amount': '1500.50' });
 });
 
-test('a payment counts in the takings and not in the total sold', async () => {
+test('a payment counts in the amount received and not in the total sold', async () => {
   const payment = { ...RECORD, amount_minor: 30_000 };
 
   const [row] = await exportSales([{ type: 'payment', payment }]);

@@ -42,7 +42,7 @@ export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, canFinishLater }
 
   if (!blockedAction) return null;
 
-  const leave = () => {
+  const leaveScreen = () => {
     isLeavingRef.current = true;
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
@@ -56,11 +56,11 @@ export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, canFinishLater }
       cancelLabel={t('seller.form.keepEditing')}
       onConfirm={() => {
         onDiscard?.();
-        leave();
+        leaveScreen();
       }}
       onCancel={() => setBlockedAction(null)}
     >
-      {canFinishLater && <Button label={t('seller.form.finishLater')} onPress={leave} />}
+      {canFinishLater && <Button label={t('seller.form.finishLater')} onPress={leaveScreen} />}
     </ConfirmDialog>
   );
 }

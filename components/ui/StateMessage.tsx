@@ -15,7 +15,7 @@ interface StateMessageProps extends PropsWithChildren {
   icon?: IconName;
 }
 
-/** An empty, error or refused state: a market stall, what happened, and the actions as children. */
+/** An empty, error or denied state: a market stall, what happened, and the actions as children. */
 export function StateMessage({ title, message, icon, children }: StateMessageProps) {
   return (
     <View style={styles.container}>

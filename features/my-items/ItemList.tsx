@@ -1,5 +1,5 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useMemo, useRef } from 'react';
+import { useDeferredValue, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
@@ -37,8 +37,7 @@ export function ItemList({ items, filter, searchText, onAction, onShowAll }: Ite
   const listRef = useRef<FlashListRef<Item>>(null);
   // Deferred, so that a typed character appears before the list is searched.
   const queryText = useDeferredValue(searchText);
-  // The filter splits the names on its first call, so it must outlive a keystroke.
-  const searchItems = useMemo(() => createTypeaheadFilter(items), [items]);
+  const searchItems = createTypeaheadFilter(items);
   const visibleItems = searchItems(queryText).filter((item) => matchesItemFilter(item, filter));
 
   useEffect(() => {

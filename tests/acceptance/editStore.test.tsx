@@ -33,7 +33,7 @@ test('a logo from the gallery is uploaded', async () => {
   await waitForStoredStore(store, { logo_url: expect.stringMatching(/\.jpg$/) });
 });
 
-test('a city with another currency is refused as soon as it is chosen', async () => {
+test('a city with another currency is rejected as soon as it is chosen', async () => {
   await launchSeller('/edit-store');
   await press(/^City/);
   await press('Change country');

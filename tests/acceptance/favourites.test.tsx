@@ -44,7 +44,7 @@ test('browsing without saving creates no account and reads no buyer data', async
   expect(requests.filter((text) => /accounts:|notices|favourites|devices/.test(text))).toEqual([]);
 });
 
-test('the heart fills while the network is stalled, with a haptic', async () => {
+test('FavouriteButton is selected while the network is stalled, with a haptic', async () => {
   const phone = await launchWithPushes();
   await screen.findByText('Robe wax');
   phone.setNetwork('stalled');
@@ -55,7 +55,7 @@ test('the heart fills while the network is stalled, with a haptic', async () => 
   expect(phone.device.hapticCount).toBe(1);
 });
 
-test('tapping a heart re-renders only that heart', async () => {
+test('tapping a FavouriteButton re-renders only that button', async () => {
   const phone = await launchWithPushes();
   await screen.findByText('Robe wax');
   // A render gives a host element a new props object.

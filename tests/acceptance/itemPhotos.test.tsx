@@ -35,7 +35,7 @@ test('the camera adds a photo', async () => {
   expect(await screen.findByText('1 of 5 photos')).toBeOnTheScreen();
 });
 
-test('a refused camera offers the gallery', async () => {
+test('a denied camera permission offers the gallery', async () => {
   const { phone } = await launchSeller('/items/new');
   phone.device.permissions.camera = 'denied';
 
@@ -58,7 +58,7 @@ test('the camera opens once it has been allowed in the settings', async () => {
   expect(await screen.findByRole('button', { name: 'Take the photo' })).toBeOnTheScreen();
 });
 
-test("a refused gallery leads to the phone's settings", async () => {
+test("a denied gallery permission leads to the phone's settings", async () => {
   const { phone } = await launchSeller('/items/new');
   phone.device.permissions.gallery = 'denied';
 
@@ -116,7 +116,7 @@ test('a photo picked while Android killed the app joins the restored form', asyn
   expect(screen.getByDisplayValue('Robe fleurie')).toBeOnTheScreen();
 });
 
-test('a camera that fails is not described as refused', async () => {
+test('a camera that fails is not described as a denied permission', async () => {
   const { phone } = await launchSeller('/items/new');
   phone.device.nextPhotos = [];
 

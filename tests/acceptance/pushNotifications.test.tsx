@@ -89,7 +89,7 @@ test("the channel is created at start, named in the phone's language", async () 
   expect(await waitUntil(() => phone.push.channelName)).toBe('Baisses de prix');
 });
 
-test('the bell and the list show a drop on a phone that refused pushes', async () => {
+test('the unread count and the list show a drop when the push permission is denied', async () => {
   const { city, item } = await seedStoreWithItem();
   const phone = await createAppPhone({ city });
   phone.push.permission = 'blocked';

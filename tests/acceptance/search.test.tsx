@@ -132,7 +132,7 @@ test('a trade finds a store that has no item, and opens its page', async () => {
   expect(await screen.findByText('No items online yet')).toBeOnTheScreen();
 });
 
-test('a text over the limit is refused without a request', async () => {
+test('a text over the limit is rejected without a request', async () => {
   const phone = await launchSearch('a'.repeat(101));
 
   await screen.findByText(/100 characters at most/);

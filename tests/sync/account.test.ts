@@ -105,7 +105,7 @@ describe('sign-in', () => {
 });
 
 describe('sign-out', () => {
-  test('is refused while a change is unsent', async () => {
+  test('is rejected while a change is unsent', async () => {
     const { phoneA } = await setUpAccount();
     await sellOffline(phoneA);
 

@@ -20,7 +20,7 @@ function payDebt({ session }, sale, amountMinor) {
   return session.recordPayment({ id: randomUUID(), customerId: sale.customer.id, amountMinor });
 }
 
-test('a payment counts in the takings of its own day', async () => {
+test('a payment counts in the amount received of its own day', async () => {
   const { phoneA } = await setUpStore();
   await phoneA.goOffline();
   const sale = await sellOnCredit(phoneA, 15_000, YAO, 5000);
@@ -125,7 +125,7 @@ test('cancelling an old payment offline reopens the debt that it settled', async
   });
 });
 
-test('an opening balance adds a debt and no takings or history', async () => {
+test('an opening balance adds a debt and no amount received or history', async () => {
   const { phoneA } = await setUpStore();
 
   const input = { id: randomUUID(), customer: YAO, amountMinor: 8000 };
@@ -206,7 +206,7 @@ describe('updateCustomer', () => {
     expect(entry.sale.customer.phone).toBe(phone);
   });
 
-  test("refuses another customer's number", async () => {
+  test("rejects another customer's number", async () => {
     const { phoneA } = await setUpStore();
     await sellOnCredit(phoneA, 1000, { name: 'Rose', phone });
     const sale = await sellOnCredit(phoneA, 1000);

@@ -116,7 +116,7 @@ test("the stock equals the server's", () => {
   expect(phone.getState().items[item.id].stock).toBe(17);
 });
 
-test("the takings of the last 7 days equal the server's", () => {
+test("the amounts received of the last 7 days equal the server's", () => {
   const expectedAmounts = history
     .slice(-7)
     .map(

@@ -202,7 +202,7 @@ describe('recordSale', () => {
     ['invalid_input', [{ ...line, qty: MAX_QUANTITY + 1, unit_minor: 1 }], MAX_QUANTITY + 1],
     ['invalid_input', [{ ...line, qty: 0.5 }], 50],
     ['invalid_input', [], 0],
-  ])('refuses a sale with %s', async (errorCode, lines, paidMinor) => {
+  ])('rejects a sale with %s', async (errorCode, lines, paidMinor) => {
     const result = await session.recordSale({ id: randomUUID(), lines, paidMinor, customer: null });
 
     expect(result).toEqual({ errorCode });

@@ -42,7 +42,7 @@ async function syncStocks({ itemId, readItem }, firstPhone, lastPhone) {
   return [(await readItem(itemId)).stock, ...phoneStocks];
 }
 
-test('a cancellation that is replayed reverses stock, takings and debt once', async () => {
+test('a cancellation that is replayed reverses stock, amount received and debt once', async () => {
   const { phoneA, itemId, readItem } = await setUpItem(15);
   const customer = { name: 'Yao', phone: null };
   const sale = await sellItem(phoneA, itemId, 3, { paidMinor: 1000, customer });

@@ -86,7 +86,7 @@ export function importPhoto({ phone, session }: SellerPhone): Promise<string> {
   return getValue(session.importPhoto(phone.fileStore.addCachedFile(new Uint8Array([1, 2, 3]))));
 }
 
-/** Returns the takings of `day`, by default today, as the Reports screen derives them. */
+/** Returns the amount received on `day`, by default today, as the Reports screen derives it. */
 export function getAmountReceived({ session, getState }: SellerPhone, day?: string): number {
   const { store, sales, payments } = getState();
   const businessDay = day ?? getBusinessDay(session.getNow(), store?.time_zone ?? 'UTC');

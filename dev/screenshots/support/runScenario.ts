@@ -55,7 +55,7 @@ export async function runScenario(browser: Browser, scenario: Scenario, options:
     deviceScaleFactor: screens.length === 1 ? 2 : 1,
     locale: `${language}-CI`,
     reducedMotion: 'reduce',
-    // The public web pages' policy would refuse the style that a capture adds.
+    // The public web pages' policy would block the style that a capture adds.
     bypassCSP: true,
     storageState: { cookies: [], origins: [{ origin: previewUrl, localStorage }] },
   });

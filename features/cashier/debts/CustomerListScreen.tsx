@@ -18,13 +18,11 @@ import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Store } from '@/domain/store';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
 
+import { filterCustomers } from '../shared/filterCustomers';
 import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCashierLabels } from '../shared/useCashierLabels';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
-import { useCustomerMatches } from '../shared/useCustomerMatches';
-
-const NO_CUSTOMERS: Customer[] = [];
 
 function CustomerRow({ customer, currency }: { customer: Customer; currency: string }) {
   const { describeBalance } = useCashierLabels();
@@ -42,13 +40,12 @@ function CustomerRow({ customer, currency }: { customer: Customer; currency: str
 function MatchingCustomers({ queryText, currency }: { queryText: string; currency: string }) {
   const { t } = useTranslation();
   const { data: customers, isError, refetch } = useCustomers();
-  const matches = useCustomerMatches(customers ?? NO_CUSTOMERS, queryText);
 
   if (isError) return <ReadFailure onRetry={() => void refetch()} />;
   if (!customers) return <ListSkeleton photoSize={44} />;
   return (
     <RecordList
-      data={matches}
+      data={filterCustomers(customers, queryText)}
       keyExtractor={(customer) => customer.id}
       renderItem={({ item }) => <CustomerRow customer={item} currency={currency} />}
       ListEmptyComponent={

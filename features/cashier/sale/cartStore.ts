@@ -10,7 +10,7 @@ import type { PersistedStoreDefinition } from '@/state/persistedStore';
 import { customerDraftSchema, EMPTY_CUSTOMER_DRAFT } from '../shared/customerDraft';
 
 const cartSchema = z.object({
-  /** The idempotency key of the sale. It changes whenever `lines` does, and when a screen opens the cart. */
+  /** The sale's idempotency key. It changes with `lines`, and when a screen opens the cart. */
   saleId: z.string(),
   lines: z.array(saleSchema.shape.lines.element.extend({ id: z.string() })),
   mode: z.enum(PAYMENT_MODES),

@@ -15,7 +15,7 @@ export function useSaleItems(queryText: string, pinnedItemIds: readonly string[]
   const items = useSellerItems();
   const bestSellers = useBestSellers();
 
-  // The filter indexes every name on first use, so it must outlive each keystroke.
+  // The items are ranked once, not on each keystroke.
   const filterItems = useMemo(() => {
     const rankedItemIds = bestSellers.map(({ itemId }) => itemId);
     return createTypeaheadFilter(sortRankedItemsFirst(items, rankedItemIds));

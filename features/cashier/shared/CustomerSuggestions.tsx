@@ -6,7 +6,7 @@ import type { Customer } from '@/domain/customer';
 import { useRecentCustomers } from '@/hooks/seller/useCashierFigures';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
 
-import { useCustomerMatches } from './useCustomerMatches';
+import { filterCustomers } from './filterCustomers';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -29,8 +29,8 @@ function getChipLabel(customer: Customer, suggestions: readonly Customer[]): str
 export function CustomerSuggestions({ queryText, onSelect }: CustomerSuggestionsProps) {
   const recentCustomers = useRecentCustomers();
   const { data: customers = recentCustomers } = useCustomers();
-  const matches = useCustomerMatches(customers, queryText);
-  const candidates = queryText.trim() === '' ? recentCustomers : matches;
+  const candidates =
+    queryText.trim() === '' ? recentCustomers : filterCustomers(customers, queryText);
   const suggestions = candidates.slice(0, MAX_SUGGESTION_COUNT);
 
   if (suggestions.length === 0) return null;

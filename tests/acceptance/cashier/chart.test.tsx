@@ -34,7 +34,7 @@ test('a screen reader gets the figure of each of the 7 bars', async () => {
   );
 });
 
-test("tapping a bar shows that day's takings", async () => {
+test("tapping a bar shows that day's amount received", async () => {
   await openChart();
 
   await performGesture('chart-tap', [YESTERDAY_X, YESTERDAY_X]);
@@ -50,7 +50,7 @@ test('a drag that leaves the chart keeps the last day it crossed', async () => {
   await expectFigure(/^Takings on \w+day/, '500 F');
 });
 
-test("Previous day shows yesterday's takings", async () => {
+test("Previous day shows yesterday's amount received", async () => {
   await openChart();
 
   await press('Previous day');

@@ -39,7 +39,7 @@ test('a cancelled sale stays in the history as cancelled', async () => {
   expect(await findButton(/^3 × Charger, 22 500 F, .*, Cancelled$/)).toBeOnTheScreen();
 });
 
-test('cancelling a sale reverses its takings and its stock', async () => {
+test('cancelling a sale reverses its amount received and its stock', async () => {
   await sellThenCancel();
 
   await press('Back');

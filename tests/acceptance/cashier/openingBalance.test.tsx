@@ -20,7 +20,7 @@ function fillDaysAgo(store, dayCount: number) {
   return fill(/^Owed since/, day.split('-').reverse().join('/'));
 }
 
-test("an old debt is owed without changing today's takings", async () => {
+test("an opening balance is owed without changing today's amount received", async () => {
   await fillOpeningBalance();
 
   await press('Save the debt');

@@ -22,13 +22,13 @@ async function openCashierWithSale() {
   return openCashier({ sales: [buildSaleInput({ unit_minor: 9000 })], network: 'offline' });
 }
 
-test("today's takings are compared with yesterday's in words", async () => {
+test("today's amount received is compared with yesterday's in words", async () => {
   await openCashierWithSale();
 
   expect(await screen.findByText('1 sale · 9 000 F more than yesterday')).toBeOnTheScreen();
 });
 
-test("today's takings roll over at midnight with the app open", async () => {
+test("today's amount received rolls over at midnight with the app open", async () => {
   const { phone, store } = await openCashierWithSale();
   await expectFigure('Today’s takings', '9 000 F');
 

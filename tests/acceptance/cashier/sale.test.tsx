@@ -20,7 +20,7 @@ import {
 } from './support';
 
 describe.each(NETWORK_MODES)('%s', (network) => {
-  test("acceptance 7: selling the last 2 units sells the item out and raises today's takings", async () => {
+  test("acceptance 7: selling the last 2 units sells the item out and raises today's amount received", async () => {
     const seeded = await seedCashier({ items: [{ ...CHARGER, stock: 2 }] });
     const [item] = seeded.items;
     await waitUntil(() => readListing(item.id));

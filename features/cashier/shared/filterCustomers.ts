@@ -1,5 +1,3 @@
-import { useMemo } from 'react';
-
 import type { Customer } from '@/domain/customer';
 import { createTypeaheadFilter } from '@/domain/search';
 import { normalizeTypedText } from '@/domain/typedText';
@@ -7,11 +5,9 @@ import { normalizeTypedText } from '@/domain/typedText';
 const PHONE_QUERY_PATTERN = /^\+?[\d .-]{4,}$/;
 
 /** Returns the customers whose name, or any run of whose number's digits, matches `queryText`. */
-export function useCustomerMatches(customers: readonly Customer[], queryText: string): Customer[] {
-  // The filter indexes every name on first use, so it must outlive each keystroke.
-  const filterByName = useMemo(() => createTypeaheadFilter(customers), [customers]);
+export function filterCustomers(customers: readonly Customer[], queryText: string): Customer[] {
   const text = normalizeTypedText(queryText);
-  if (!PHONE_QUERY_PATTERN.test(text)) return filterByName(queryText);
+  if (!PHONE_QUERY_PATTERN.test(text)) return createTypeaheadFilter(customers)(queryText);
   // Most countries drop the leading zero of a national number in its E.164 form.
   const digits = text.replace(/\D/g, '').replace(/^0+/, '');
   return customers.filter(({ phone }) => phone?.includes(digits));
