@@ -11,10 +11,11 @@ interface ChipProps {
   label: string;
   onPress: () => void;
   isSelected?: boolean;
+  icon?: IconName;
   trailingIcon?: IconName;
 }
 
-export function Chip({ label, onPress, isSelected = false, trailingIcon }: ChipProps) {
+export function Chip({ label, onPress, isSelected = false, icon, trailingIcon }: ChipProps) {
   const color = isSelected ? 'textOnFill' : 'textPrimary';
   return (
     <Touchable
@@ -24,6 +25,7 @@ export function Chip({ label, onPress, isSelected = false, trailingIcon }: ChipP
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
+        {icon && <Icon name={icon} size={18} color={isSelected ? color : 'accentText'} />}
         <Text variant="smallMedium" color={color} numberOfLines={1} style={styles.label}>
           {label}
         </Text>
@@ -53,7 +55,7 @@ const styles = StyleSheet.create({
   chip: {
     minHeight: sizes.chip,
     minWidth: sizes.touchTarget,
-    maxWidth: 260,
+    maxWidth: 288,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

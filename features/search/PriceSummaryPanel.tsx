@@ -9,6 +9,7 @@ import type { SearchSort } from '@/domain/searchRequest';
 
 /** Three longer amounts do not fit side by side on a 320 dp screen. */
 const MAX_COLUMN_CHARACTER_COUNT = 9;
+const MAX_COLUMN_TEXT_SCALE = 1.1;
 
 interface PriceSummaryPanelProps {
   summary: PriceSummary;
@@ -28,6 +29,7 @@ export function PriceSummaryPanel({
   const { t } = useTranslation();
   const isStacked =
     formatAmount(summary.highestPriceMinor, currency).length > MAX_COLUMN_CHARACTER_COUNT;
+  const maxTextScale = isStacked ? undefined : MAX_COLUMN_TEXT_SCALE;
   const figures = [
     { name: 'lowest', amountMinor: summary.lowestPriceMinor, alignItems: 'flex-start' },
     { name: 'typical', amountMinor: summary.medianPriceMinor, alignItems: 'center' },
@@ -44,13 +46,14 @@ export function PriceSummaryPanel({
             accessibilityLabel={`${t(`search.summary.${name}`)}, ${formatAmount(amountMinor, currency)}`}
             style={isStacked ? styles.row : [styles.column, { alignItems }]}
           >
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" maxFontSizeMultiplier={maxTextScale}>
               {t(`search.summary.${name}`)}
             </Text>
             <Amount
               amountMinor={amountMinor}
               currency={currency}
               variant="bodyBold"
+              maxFontSizeMultiplier={maxTextScale}
               color={name === 'lowest' ? 'successText' : 'textPrimary'}
             />
           </View>
@@ -74,8 +77,8 @@ const styles = StyleSheet.create({
     marginTop: spacing.md,
     padding: spacing.md,
   },
-  columns: { flexDirection: 'row', gap: spacing.xs },
-  column: { flex: 1 },
+  columns: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.sm },
+  column: { flexShrink: 1 },
   rows: { gap: 2 },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
 });

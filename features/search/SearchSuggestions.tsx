@@ -3,14 +3,30 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { Chip, ListRow, SectionTitle } from '@/components/ui';
+import { Chip, ListRow, SectionTitle, type IconName } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { City } from '@/domain/city';
 import type { SearchCriteria } from '@/domain/searchRequest';
-import { CATEGORIES } from '@/domain/taxonomy';
+import { CATEGORIES, type Category } from '@/domain/taxonomy';
 
 import { useRecentSearchStore } from './recentSearches';
 import { RecentSearchList } from './RecentSearchList';
+
+const CATEGORY_ICONS: Record<Category, IconName> = {
+  phones: 'phone-portrait-outline',
+  fashion: 'shirt-outline',
+  food: 'restaurant-outline',
+  shoes: 'footsteps-outline',
+  beauty: 'sparkles-outline',
+  computers: 'laptop-outline',
+  appliances: 'tv-outline',
+  furniture: 'bed-outline',
+  spare_parts: 'car-outline',
+  building_materials: 'hammer-outline',
+  real_estate: 'home-outline',
+  services: 'construct-outline',
+  other: 'pricetags-outline',
+};
 
 interface SearchSuggestionsProps {
   city: City;
@@ -51,6 +67,7 @@ export function SearchSuggestions({ city, text, onSearch }: SearchSuggestionsPro
             {CATEGORIES.map((category) => (
               <Chip
                 key={category}
+                icon={CATEGORY_ICONS[category]}
                 label={t(`categories.${category}`)}
                 onPress={() => onSearch({ category })}
               />
