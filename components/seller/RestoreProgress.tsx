@@ -1,13 +1,13 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radius, spacing } from '@/constants/theme';
 import { formatCount } from '@/domain/money';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
 
-import { Button, StateMessage, Text } from '../ui';
+import { Button, ScrollingStateMessage, Text } from '../ui';
 
 function ProgressBar({ restoredCount, totalCount }: { restoredCount: number; totalCount: number }) {
   const { t } = useTranslation();
@@ -31,13 +31,13 @@ function ProgressBar({ restoredCount, totalCount }: { restoredCount: number; tot
 function SignInRequiredMessage() {
   const { t } = useTranslation();
   return (
-    <StateMessage
+    <ScrollingStateMessage
       icon="key-outline"
       title={t('seller.backup.headings.sign_in_required')}
       message={t('seller.restore.signInRequired')}
     >
       <Button label={t('seller.signIn.againHeader')} onPress={() => router.push('/open-store')} />
-    </StateMessage>
+    </ScrollingStateMessage>
   );
 }
 
@@ -60,29 +60,26 @@ export function RestoreProgress() {
   };
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
-      <StateMessage
-        icon={isPaused ? 'cloud-offline-outline' : 'cloud-download-outline'}
-        {...(isPaused ? pausedState : activeState)}
-      >
-        {progress && <ProgressBar {...progress} />}
-        {!progress && !isPaused && (
-          <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accentFill} />
-        )}
-        {isPaused && (
-          <Button
-            label={t('common.retry')}
-            icon="refresh"
-            onPress={() => void sellerSession.syncNow()}
-          />
-        )}
-      </StateMessage>
-    </ScrollView>
+    <ScrollingStateMessage
+      icon={isPaused ? 'cloud-offline-outline' : 'cloud-download-outline'}
+      {...(isPaused ? pausedState : activeState)}
+    >
+      {progress && <ProgressBar {...progress} />}
+      {!progress && !isPaused && (
+        <ActivityIndicator accessibilityLabel={t('common.loading')} color={colors.accentFill} />
+      )}
+      {isPaused && (
+        <Button
+          label={t('common.retry')}
+          icon="refresh"
+          onPress={() => void sellerSession.syncNow()}
+        />
+      )}
+    </ScrollingStateMessage>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1 },
   progress: { gap: spacing.sm, marginBottom: spacing.sm },
   track: {
     height: 8,

@@ -45,8 +45,8 @@ export function SellerOffer({ tab }: { tab: SellerTab }) {
   return (
     <>
       <DeletionNotice />
-      <ScrollView contentContainerStyle={styles.content}>
-        <View style={styles.card}>
+      <View style={styles.content}>
+        <ScrollView style={styles.card}>
           <Awning stripeCount={9} />
           <View style={styles.cardBody}>
             <Text variant="heading" role="heading">
@@ -61,21 +61,22 @@ export function SellerOffer({ tab }: { tab: SellerTab }) {
               </View>
             ))}
           </View>
-        </View>
+        </ScrollView>
         <Button label={t('common.openStore')} icon="storefront-outline" onPress={openStore} />
         {isSignedOut && (
           <Button label={t('seller.offer.signIn')} variant="link" onPress={openStore} />
         )}
-      </ScrollView>
+      </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.lg },
+  content: { flex: 1, justifyContent: 'center', gap: spacing.xs, padding: spacing.lg },
+  // The card scrolls when it does not fit, so that the buttons stay on screen.
   card: {
+    flexGrow: 0,
     marginBottom: spacing.md,
-    overflow: 'hidden',
     borderWidth: 1,
     borderColor: colors.divider,
     borderRadius: radius.panel,

@@ -1,7 +1,7 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { CameraPermissionButtons } from '@/components/CameraPermissionButtons';
 import {
@@ -11,7 +11,7 @@ import {
   IconButton,
   Screen,
   ScreenModal,
-  StateMessage,
+  ScrollingStateMessage,
   Touchable,
 } from '@/components/ui';
 import { colors, radius, sizes, spacing } from '@/constants/theme';
@@ -91,26 +91,24 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
           />
         )}
         {(isDenied || hasFailed) && (
-          <ScrollView contentContainerStyle={styles.message}>
-            <StateMessage
-              icon="camera-outline"
-              title={t(isDenied ? 'common.scanner.deniedTitle' : 'common.scanner.failedTitle')}
-              message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
-            >
-              <Button
-                label={t('items.camera.useGallery')}
-                icon="images-outline"
-                onPress={onOpenGallery}
+          <ScrollingStateMessage
+            icon="camera-outline"
+            title={t(isDenied ? 'common.scanner.deniedTitle' : 'common.scanner.failedTitle')}
+            message={t(isDenied ? 'items.camera.deniedMessage' : 'items.camera.failedMessage')}
+          >
+            <Button
+              label={t('items.camera.useGallery')}
+              icon="images-outline"
+              onPress={onOpenGallery}
+            />
+            {isDenied && (
+              <CameraPermissionButtons
+                canAskAgain={permission.canAskAgain}
+                requestPermission={requestPermission}
+                variant="outline"
               />
-              {isDenied && (
-                <CameraPermissionButtons
-                  canAskAgain={permission.canAskAgain}
-                  requestPermission={requestPermission}
-                  variant="outline"
-                />
-              )}
-            </StateMessage>
-          </ScrollView>
+            )}
+          </ScrollingStateMessage>
         )}
       </Screen>
     </ScreenModal>
@@ -118,7 +116,6 @@ export function PhotoCamera({ onCapture, onOpenGallery, onClose }: PhotoCameraPr
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1 },
   viewfinder: {
     flex: 1,
     justifyContent: 'center',

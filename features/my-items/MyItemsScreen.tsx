@@ -11,7 +11,7 @@ import {
   IconButton,
   Screen,
   SearchField,
-  StateMessage,
+  ScrollingStateMessage,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import { MAX_SEARCH_TEXT_LENGTH } from '@/domain/limits';
@@ -83,7 +83,10 @@ export function MyItemsScreen({ addedItemId }: MyItemsScreenProps) {
     return (
       <Screen header={header} footer={footer}>
         <SyncBanner />
-        <StateMessage title={t('items.list.emptyTitle')} message={t('items.list.emptyMessage')} />
+        <ScrollingStateMessage
+          title={t('items.list.emptyTitle')}
+          message={t('items.list.emptyMessage')}
+        />
       </Screen>
     );
   }

@@ -36,9 +36,7 @@ export function ShareCatalogueScreen({ store }: { store: Store }) {
   if (!isPublished) {
     return (
       <Screen header={header}>
-        <ScrollView contentContainerStyle={styles.fill}>
-          <UnpublishedStoreMessage />
-        </ScrollView>
+        <UnpublishedStoreMessage />
       </Screen>
     );
   }
@@ -72,7 +70,6 @@ export function ShareCatalogueScreen({ store }: { store: Store }) {
 }
 
 const styles = StyleSheet.create({
-  fill: { flexGrow: 1 },
   content: { gap: spacing.lg, padding: spacing.lg },
   preview: { alignSelf: 'center', borderWidth: 1, borderColor: colors.divider },
 });

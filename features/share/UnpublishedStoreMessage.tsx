@@ -1,7 +1,8 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { Button, StateMessage } from '@/components/ui';
+import { Button, ScrollingStateMessage } from '@/components/ui';
+import { useExternalLinks } from '@/components/useExternalLinks';
 import { useSellerState } from '@/hooks/seller/useSellerState';
 import { useServices } from '@/hooks/useServices';
 
@@ -9,6 +10,7 @@ import { useServices } from '@/hooks/useServices';
 export function UnpublishedStoreMessage() {
   const { t } = useTranslation();
   const { config, sellerSession } = useServices();
+  const { contactSupport } = useExternalLinks();
   const accessIssue = useSellerState((state) => state.accessIssue);
   const isSyncing = useSellerState((state) => state.isSyncing);
   const isStoreRejected = useSellerState((state) =>
@@ -19,26 +21,28 @@ export function UnpublishedStoreMessage() {
 
   if (accessIssue === 'suspended') {
     return (
-      <StateMessage
+      <ScrollingStateMessage
         icon="lock-closed-outline"
         title={t('share.suspended.title')}
         message={t('share.suspended.message', { email: config.supportEmail })}
-      />
+      >
+        <Button label={t('seller.backup.contactSupport')} onPress={contactSupport} />
+      </ScrollingStateMessage>
     );
   }
   if (isStoreRejected || accessIssue === 'sign_in_required') {
     return (
-      <StateMessage
+      <ScrollingStateMessage
         icon="alert-circle-outline"
         title={t('share.rejected.title')}
         message={t('share.rejected.message')}
       >
         <Button label={t('share.rejected.openBackup')} onPress={() => router.push('/backup')} />
-      </StateMessage>
+      </ScrollingStateMessage>
     );
   }
   return (
-    <StateMessage
+    <ScrollingStateMessage
       icon="cloud-offline-outline"
       title={t('share.unsynced.title')}
       message={t('share.unsynced.message')}
@@ -48,6 +52,6 @@ export function UnpublishedStoreMessage() {
         isLoading={isSyncing}
         onPress={() => void sellerSession.syncNow()}
       />
-    </StateMessage>
+    </ScrollingStateMessage>
   );
 }

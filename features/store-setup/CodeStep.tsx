@@ -4,7 +4,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
 import { Button, ErrorMessage, FormScreen, Text, useBackButton } from '@/components/ui';
-import { colors, radius, sizes, spacing, typography } from '@/constants/theme';
+import { colors, radius, spacing, typography } from '@/constants/theme';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { formatPhoneNumber } from '@/domain/phone';
 import { useServices } from '@/hooks/useServices';
@@ -48,7 +48,9 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
       <View>
         <StepIntro title={t('seller.signIn.codeTitle')}>{t('seller.signIn.codeMessage')}</StepIntro>
         <View style={[styles.numberRow, styles.sentNumber]}>
-          <Text variant="bodyMedium">{formatPhoneNumber(sentCode.phone)}</Text>
+          <Text variant="bodyMedium" style={styles.number}>
+            {formatPhoneNumber(sentCode.phone)}
+          </Text>
           {canChangeNumber && (
             <Button
               label={t('seller.signIn.changeNumber')}
@@ -95,7 +97,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     columnGap: spacing.md,
   },
-  sentNumber: { minHeight: sizes.touchTarget, marginTop: -spacing.sm },
+  sentNumber: { marginTop: -spacing.sm },
+  // About as tall as the link beside it, so that it stays in place when the link wraps.
+  number: { paddingVertical: spacing.md },
   digits: { gap: spacing.sm },
   digitBox: {
     flex: 1,

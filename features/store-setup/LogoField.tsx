@@ -40,9 +40,11 @@ export function LogoField({ control, logoImport }: LogoFieldProps) {
             <Text variant="bodyMedium" color="accentText">
               {label}
             </Text>
-            <Text variant="caption" color="textSecondary">
-              {t('seller.storeForm.logoHint')}
-            </Text>
+            {!logo && (
+              <Text variant="caption" color="textSecondary">
+                {t('seller.storeForm.logoHint')}
+              </Text>
+            )}
           </View>
         </Touchable>
         {logo && (

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ErrorMessage, FormScreen, TextField } from '@/components/ui';
+import { Button, ErrorMessage, FormScreen, StateMessage, TextField } from '@/components/ui';
 import {
   formatNoBreakPhoneNumber,
   normalizePhoneNumber,
@@ -59,11 +59,13 @@ export function PhoneStep({
   if (accountPhone) {
     return (
       <FormScreen header={header} actions={sendButton}>
-        <StepIntro title={t('seller.signIn.phoneTitle')}>
-          {t('seller.signIn.againMessage', {
+        <StateMessage
+          icon="key-outline"
+          title={t('seller.signIn.againTitle')}
+          message={t('seller.signIn.againMessage', {
             phone: formatNoBreakPhoneNumber(accountPhone),
           })}
-        </StepIntro>
+        />
         {codeRequest.error && <ErrorMessage message={codeRequest.error} />}
       </FormScreen>
     );

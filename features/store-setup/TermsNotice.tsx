@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 
 import { Button, Text } from '@/components/ui';
 import { useExternalLinks } from '@/components/useExternalLinks';
@@ -7,9 +8,12 @@ import { spacing } from '@/constants/theme';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 
+/** Hidden while the keyboard is open, when a small phone has no room for it and the field. */
 export function TermsNotice() {
   const { t } = useTranslation();
   const { openLegalPage } = useExternalLinks();
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  if (isKeyboardVisible) return null;
 
   return (
     <View>

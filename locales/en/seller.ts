@@ -63,6 +63,7 @@ export const seller = {
     againHeader: 'Sign in again',
     phoneTitle: 'Your phone number',
     phoneMessage: 'We send you a code by SMS. If you already have a store, it comes back.',
+    againTitle: 'Confirm your number',
     againMessage: 'We send a code to {{phone}}. Everything on this phone is kept.',
     country: 'Country',
     countryTitle: 'Your number’s country',
@@ -165,7 +166,7 @@ export const seller = {
       failed: 'Not sent yet',
       rejected: 'Something was refused',
       suspended: 'Your store is suspended',
-      sign_in_required: 'Sign in again',
+      sign_in_required: 'You were signed out',
       unreadable: 'Some data cannot be read',
     },
     explanations: {

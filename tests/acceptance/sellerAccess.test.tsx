@@ -10,6 +10,11 @@ import { readSignInCode, seedStore } from '@/tests/support/fixtures';
 import { launchSeller } from '@/tests/support/sellerActions';
 import { fill, press, waitForAbsence } from '@/tests/support/userActions';
 
+function suspendSeller(seller) {
+  const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
+  return sellerDocument.update({ suspended: true });
+}
+
 test('signing in again returns to a working backup', async () => {
   const { phone, seller } = await launchSeller('/backup');
   await screen.findByText('Everything is backed up');
@@ -26,8 +31,7 @@ test('signing in again returns to a working backup', async () => {
 test('a suspended seller’s store is still restored', async () => {
   const { seller, store, city } = await seedStore();
   const phone = await createAppPhone({ city, sellerId: seller.id });
-  const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
-  await sellerDocument.update({ suspended: true });
+  await suspendSeller(seller);
 
   await phone.launch('/my-store');
 
@@ -37,8 +41,7 @@ test('a suspended seller’s store is still restored', async () => {
 test('a suspended seller is told so on My store', async () => {
   const { phone, seller, store } = await launchSeller('/my-store');
   await screen.findByText(store.name);
-  const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
-  await sellerDocument.update({ suspended: true });
+  await suspendSeller(seller);
 
   phone.returnToForeground();
 
@@ -74,4 +77,15 @@ describe('a store deleted from another phone', () => {
     await screen.findByText('Your free online store');
     expect(screen.queryByText(NOTICE)).toBeNull();
   });
+});
+
+test('Share catalogue lets a suspended seller write to support', async () => {
+  const { phone, seller } = await launchSeller('/share-catalogue');
+  await screen.findByText('Save poster to gallery');
+  await suspendSeller(seller);
+  phone.returnToForeground();
+
+  await press('Write to Etala');
+
+  expect(phone.device.openedUrls).toEqual([`mailto:${phone.dependencies.config.supportEmail}`]);
 });
