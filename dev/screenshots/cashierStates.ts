@@ -1,3 +1,4 @@
+import { FAKE_CAMERA_SCRIPT } from './support/fakeCamera';
 import type { Scenario, ScenarioContext } from './support/scenario';
 
 /** Matches the storage keys that a cashier screen reads when it opens, and start-up does not. */
@@ -9,18 +10,6 @@ const LAZY_SCREEN_PATHS = {
   statement: '/customers/unknown',
   receipt: '/receipts/unknown?day=2020-01-01',
 };
-
-// The browser has no camera and no barcode detector, so a canvas and a fixed code replace them.
-const FAKE_CAMERA_SCRIPT = `
-  navigator.mediaDevices.getUserMedia = async () => {
-    const canvas = document.createElement('canvas');
-    setInterval(() => canvas.getContext('2d').fillRect(0, 0, 300, 150), 100);
-    return canvas.captureStream();
-  };
-  window.BarcodeDetector = class {
-    detect = async () =>
-      [{ format: 'ean_13', rawValue: '4006381333931', boundingBox: {}, cornerPoints: [] }];
-  };`;
 
 /** From the next launch, reading a lazy key runs the JavaScript `statement` instead. */
 async function replaceLazyReads({ page, setNetwork }: ScenarioContext, statement: string) {
