@@ -122,6 +122,9 @@ export default [
       await capture('payment-recorded');
       await openPath('/customers');
       await capture('customers');
+      await fill(t('cashier.customer.find'), 'Zoé');
+      await capture('customers-no-match');
+      await fill(t('cashier.customer.find'), 'Ibra');
       await press('Ibrahim');
       await capture('settled');
       await openPath('/debts/new');

@@ -25,7 +25,7 @@ export default [
       const { page, t, press, fill, capture, openPath, scrollDown, setNetwork } = context;
       await setNetwork('offline');
       await addLongItem(context);
-      await page.getByText(t('items.form.saved')).waitFor();
+      await page.getByRole('heading', { name: t('items.list.title') }).waitFor();
       await openPath('/sales/new');
       await press(t('cashier.sale.addLine', { name: 'Résidence' }));
       await press(t('cashier.otherAmount'));

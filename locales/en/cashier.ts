@@ -142,7 +142,9 @@ export const cashier = {
     listTitle: 'Customers',
     find: 'Find a customer',
     noMatchTitle: 'No customer found',
-    noMatchMessage: 'Customers appear here once you give their name on a sale or a debt.',
+    noMatchMessage: 'Check the spelling, or type part of their number.',
+    emptyTitle: 'No customers yet',
+    emptyMessage: 'Customers appear here once you give their name on a sale or a debt.',
   },
   debts: {
     title: 'Debts',

@@ -77,7 +77,7 @@ export const cashier = {
   },
   sale: {
     title: 'Nouvelle vente',
-    findItem: 'Chercher un article',
+    findItem: 'Nom de l’article',
     addLine: 'Ajouter {{name}}',
     increase: 'Un de plus\u00a0: {{name}}',
     decrease: 'Un de moins\u00a0: {{name}}',
@@ -145,7 +145,9 @@ export const cashier = {
     listTitle: 'Clients',
     find: 'Chercher un client',
     noMatchTitle: 'Aucun client trouvé',
-    noMatchMessage: 'Un client apparaît ici dès que son nom est sur une vente ou une dette.',
+    noMatchMessage: 'Vérifiez l’orthographe, ou tapez une partie de son numéro.',
+    emptyTitle: 'Pas encore de client',
+    emptyMessage: 'Un client apparaît ici dès que son nom est sur une vente ou une dette.',
   },
   debts: {
     title: 'Dettes',

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from 'react';
+import { useDeferredValue, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -16,6 +16,7 @@ import { spacing } from '@/constants/theme';
 import type { Customer } from '@/domain/customer';
 import { MAX_NAME_LENGTH } from '@/domain/limits';
 import type { Store } from '@/domain/store';
+import { foldCaseAndAccents } from '@/domain/typedText';
 import { useCustomers } from '@/hooks/seller/useCashierHistory';
 
 import { filterCustomers } from '../shared/filterCustomers';
@@ -23,6 +24,14 @@ import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCashierLabels } from '../shared/useCashierLabels';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
+
+/** Compares folded names, because each `localeCompare` is a slow native call on Hermes. */
+function sortByName(customers: readonly Customer[]): Customer[] {
+  return customers
+    .map((customer) => ({ customer, sortKey: foldCaseAndAccents(customer.name) }))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .map(({ customer }) => customer);
+}
 
 function CustomerRow({ customer, currency }: { customer: Customer; currency: string }) {
   const { describeBalance } = useCashierLabels();
@@ -40,17 +49,28 @@ function CustomerRow({ customer, currency }: { customer: Customer; currency: str
 function MatchingCustomers({ queryText, currency }: { queryText: string; currency: string }) {
   const { t } = useTranslation();
   const { data: customers, isError, refetch } = useCustomers();
+  // The sort must outlive each keystroke.
+  const sortedCustomers = useMemo(() => sortByName(customers ?? []), [customers]);
 
   if (isError) return <ReadFailure onRetry={() => void refetch()} />;
   if (!customers) return <ListSkeleton photoSize={44} />;
+  if (customers.length === 0) {
+    return (
+      <StateMessage
+        icon="people-outline"
+        title={t('cashier.customer.emptyTitle')}
+        message={t('cashier.customer.emptyMessage')}
+      />
+    );
+  }
   return (
     <RecordList
-      data={filterCustomers(customers, queryText)}
+      data={filterCustomers(sortedCustomers, queryText)}
       keyExtractor={(customer) => customer.id}
       renderItem={({ item }) => <CustomerRow customer={item} currency={currency} />}
       ListEmptyComponent={
         <StateMessage
-          icon="people-outline"
+          icon="search-outline"
           title={t('cashier.customer.noMatchTitle')}
           message={t('cashier.customer.noMatchMessage')}
         />
@@ -59,7 +79,7 @@ function MatchingCustomers({ queryText, currency }: { queryText: string; currenc
   );
 }
 
-/** Every customer, including those who owe nothing. */
+/** Every customer by name, including those who owe nothing. */
 export function CustomerListScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const [queryText, setQueryText] = useState('');

@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import { AmountField } from '@/components/AmountField';
 import { LeaveGuard } from '@/components/forms/LeaveGuard';
@@ -55,6 +56,7 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
   const [amountText, setAmountText] = useState('');
   const [dayText, setDayText] = useState('');
   const [hasSubmitted, setHasSubmitted] = useState(false);
+  const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const isSavedRef = useRef(false);
   const amount = parseAmount(amountText, currency);
   const day = parsePastDay(dayText, today);
@@ -64,7 +66,9 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
 
   function submitBalance(onSaved: () => void) {
     setHasSubmitted(true);
-    if ('errorCode' in amount || 'errorCode' in day || 'errors' in customer) return;
+    // A small screen cannot show all fields, so it scrolls to the first one with an error.
+    if ('errors' in customer) return scrollRef.current?.scrollTo({ y: 0 });
+    if ('errorCode' in amount || 'errorCode' in day) return scrollRef.current?.scrollToEnd();
     const balance = {
       id,
       customer: customer.value,
@@ -95,7 +99,11 @@ function OpeningBalanceForm({ store, initialCustomer, onAddAnother }: OpeningBal
   );
 
   return (
-    <FormScreen header={<Header title={t('cashier.kinds.opening_balance')} />} actions={actions}>
+    <FormScreen
+      header={<Header title={t('cashier.kinds.opening_balance')} />}
+      actions={actions}
+      scrollRef={scrollRef}
+    >
       <Note icon="book-outline" message={t('cashier.debts.openingBalanceNote')} />
       <CustomerPicker
         store={store}

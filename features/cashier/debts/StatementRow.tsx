@@ -29,7 +29,8 @@ export function StatementRow({ entry, currency }: { entry: StatementEntry; curre
           ? describeLines(line_summary, line_summary.line_count)
           : t(`cashier.kinds.${kind}`)
       }
-      subtitle={!isPayment && paid_minor > 0 ? `${day}\n${paidAtSale}` : day}
+      detail={!isPayment && paid_minor > 0 ? paidAtSale : undefined}
+      subtitle={day}
       amountMinor={isPayment ? -paid_minor : total_minor}
       currency={currency}
       amountColor={isPayment ? 'successText' : 'textPrimary'}

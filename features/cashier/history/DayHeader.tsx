@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Amount, Text } from '@/components/ui';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { countDaysBetween } from '@/domain/businessDay';
 import { formatBusinessDay } from '@/domain/dayFormat';
 import type { DayTotal } from '@/domain/salesFigures';
@@ -49,8 +49,14 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.xl,
-    paddingBottom: spacing.xs,
+    paddingVertical: spacing.sm,
+    backgroundColor: colors.panelBackground,
   },
-  total: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.xs },
+  total: {
+    flexShrink: 1,
+    flexWrap: 'wrap',
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    columnGap: spacing.xs,
+  },
 });

@@ -39,8 +39,13 @@ export function ReceiptPaper({ content }: { content: ReceiptContent }) {
           {content.storeName}
         </Text>
         <Text variant="caption" color="textSecondary" align="center">
-          {[content.dateTime, content.customerName].filter(Boolean).join(' · ')}
+          {content.dateTime}
         </Text>
+        {content.customerName && (
+          <Text variant="smallMedium" align="center">
+            {content.customerName}
+          </Text>
+        )}
         {isCancelled && (
           <Badge label={t('cashier.statuses.cancelled')} tone="neutral" icon="ban-outline" />
         )}

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 
 import { Button, Footer, Header, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
@@ -16,10 +16,9 @@ import { useLanguage } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 
 import { AmountCallout } from '../shared/AmountCallout';
-import { openCustomer } from '../shared/openCustomer';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
-import { CancelEntryButton } from './CancelEntryButton';
+import { ReceiptActions } from './ReceiptActions';
 import { buildReceiptContent } from './receiptContent';
 import { formatReceiptMessage } from './receiptMessage';
 import { ReceiptPaper } from './ReceiptPaper';
@@ -80,16 +79,7 @@ function Receipt({ store, changeMinor, entry }: ReceiptProps & { entry: CashierE
           />
         )}
         <ReceiptPaper content={content} />
-        <View>
-          {customer && (
-            <Button
-              label={t('cashier.receipt.seeCustomer')}
-              variant="link"
-              onPress={() => openCustomer(customer.id)}
-            />
-          )}
-          {!content.isCancelled && <CancelEntryButton entry={entry} currency={store.currency} />}
-        </View>
+        <ReceiptActions entry={entry} currency={store.currency} />
       </ScrollView>
     </Screen>
   );

@@ -1,4 +1,4 @@
-import { Canvas, RoundedRect } from '@shopify/react-native-skia';
+import { Canvas, Group, RoundedRect } from '@shopify/react-native-skia';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -15,8 +15,9 @@ const CHART_HEIGHT = 72;
 const MIN_BAR_HEIGHT = 3;
 const BAR_RADIUS = 3;
 const BAR_GAP = spacing.sm;
+const TRACK_OPACITY = 0.15;
 const DRAG_THRESHOLD = 10;
-const MAX_LABEL_FONT_SCALE = 1.3;
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 interface DailyChartProps {
   /** Today is last. */
@@ -34,16 +35,19 @@ function Bars({ dayTotals, selectedIndex, width }: DailyChartProps & { width: nu
     <Canvas style={{ width, height: CHART_HEIGHT }}>
       {dayTotals.map(({ businessDay, amountReceivedMinor }, index) => {
         const height = Math.max(MIN_BAR_HEIGHT, (amountReceivedMinor / maxMinor) * CHART_HEIGHT);
+        const column = {
+          x: index * columnWidth + BAR_GAP / 2,
+          width: columnWidth - BAR_GAP,
+          r: BAR_RADIUS,
+        };
         return (
-          <RoundedRect
+          <Group
             key={businessDay}
-            x={index * columnWidth + BAR_GAP / 2}
-            y={CHART_HEIGHT - height}
-            width={columnWidth - BAR_GAP}
-            height={height}
-            r={BAR_RADIUS}
             color={index === selectedIndex ? colors.accentOnDark : colors.mutedOnDark}
-          />
+          >
+            <RoundedRect {...column} y={0} height={CHART_HEIGHT} opacity={TRACK_OPACITY} />
+            <RoundedRect {...column} y={CHART_HEIGHT - height} height={height} />
+          </Group>
         );
       })}
     </Canvas>

@@ -44,5 +44,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.panel,
     backgroundColor: colors.panelBackground,
   },
-  figure: { flex: 1 },
+  figure: { flex: 1, justifyContent: 'flex-start' },
 });

@@ -53,6 +53,6 @@ export function SaleFooter({ store, cart }: SaleProps) {
 const styles = StyleSheet.create({
   // A long total or large text moves the Paid button to a row of its own.
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  secondary: { flexBasis: 104, flexGrow: 3 },
+  secondary: { flexBasis: 104, flexGrow: 3, paddingHorizontal: spacing.xs },
   primary: { flexGrow: 1, minWidth: '52%' },
 });

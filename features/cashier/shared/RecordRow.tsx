@@ -14,6 +14,8 @@ interface RecordRowProps {
   currency: string;
   onPress: () => void;
   leading?: ReactNode;
+  /** A full-width line between the title and the subtitle. */
+  detail?: string;
   amountColor?: ColorName;
   isCancelled?: boolean;
   /** Shown under the amount: as a badge when it has a tone, else as plain text. */
@@ -22,10 +24,11 @@ interface RecordRowProps {
 
 /** A debt, a sale or a payment in a list: its title and amount, then its subtitle and note. */
 export function RecordRow(props: RecordRowProps) {
-  const { title, subtitle, amountMinor, currency, isCancelled, note } = props;
+  const { title, detail, subtitle, amountMinor, currency, isCancelled, note } = props;
   const accessibilityLabelParts = [
     title,
     formatAmount(amountMinor, currency),
+    detail,
     subtitle,
     note?.label,
   ];
@@ -39,11 +42,7 @@ export function RecordRow(props: RecordRowProps) {
       isStruckThrough={isCancelled}
     />
   );
-  const details = (
-    <Text variant="caption" color="textSecondary">
-      {subtitle}
-    </Text>
-  );
+  const subtitleText = <Caption text={subtitle} />;
 
   return (
     <Touchable
@@ -54,11 +53,24 @@ export function RecordRow(props: RecordRowProps) {
       {props.leading}
       <View style={styles.body}>
         <SplitLine trailing={amount} style={styles.line}>
-          <Text numberOfLines={2}>{title}</Text>
+          <Text numberOfLines={3}>{title}</Text>
         </SplitLine>
-        {note ? <SplitLine trailing={<RowNote {...note} />}>{details}</SplitLine> : details}
+        {detail && <Caption text={detail} />}
+        {note ? (
+          <SplitLine trailing={<RowNote {...note} />}>{subtitleText}</SplitLine>
+        ) : (
+          subtitleText
+        )}
       </View>
     </Touchable>
+  );
+}
+
+function Caption({ text }: { text: string }) {
+  return (
+    <Text variant="caption" color="textSecondary">
+      {text}
+    </Text>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { spacing } from '@/constants/theme';
@@ -6,11 +6,14 @@ import { spacing } from '@/constants/theme';
 /** Wide enough for a long word at 130% text size. */
 const MIN_LABEL_WIDTH = 112;
 
-type SplitLineProps = PropsWithChildren<ViewProps & { trailing: ReactNode }>;
+interface SplitLineProps extends ViewProps {
+  trailing: ReactNode;
+}
 
 /**
  * A label (`children`) with `trailing` at the far end. `trailing` keeps its whole width, and wraps
- * to a line of its own when it would leave the label less than `MIN_LABEL_WIDTH`.
+ * to a line of its own when it would leave the label less than `MIN_LABEL_WIDTH`. The
+ * `justifyContent` of `style` aligns it there.
  */
 export function SplitLine({ trailing, children, style, ...viewProps }: SplitLineProps) {
   return (
@@ -22,7 +25,13 @@ export function SplitLine({ trailing, children, style, ...viewProps }: SplitLine
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md },
+  line: {
+    justifyContent: 'flex-end',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+  },
   label: { flexGrow: 1, flexBasis: MIN_LABEL_WIDTH },
-  trailing: { maxWidth: '100%', marginLeft: 'auto' },
+  trailing: { maxWidth: '100%' },
 });

@@ -174,3 +174,14 @@ test('a customer who owes nothing is found by their number', async () => {
 
   expect(await findButton('Mariam, Owes nothing')).toBeOnTheScreen();
 });
+
+test('customers are listed by name, whatever its case and accents', async () => {
+  const names = ['Yao', 'Élodie', 'adjoua', 'Fatou'];
+  await openDebts(names.map((name) => buildCreditSale({ name, phone: null }, 2000)));
+
+  await press('Find a customer');
+
+  const rows = await screen.findAllByRole('button', { name: /, Owes 2 000 F$/ });
+  const listedNames = rows.map((row) => row.props.accessibilityLabel.split(',')[0]);
+  expect(listedNames).toEqual(['adjoua', 'Élodie', 'Fatou', 'Yao']);
+});

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import { addDays, getBusinessDay } from '@/domain/businessDay';
 import { fill, press } from '@/tests/support/userActions';
@@ -71,4 +72,15 @@ test('Back asks before dropping what was typed', async () => {
   await pressInOrder(['Back', 'Keep editing']);
 
   expect(screen.getByLabelText('Amount owed')).toHaveDisplayValue('18 500');
+});
+
+test('a missing amount scrolls its error into view', async () => {
+  await openCashier();
+  await pressInOrder([/^Still owed/, 'Add an old debt']);
+  await fill('Customer’s name', ROSE.name);
+  const scrollToEnd = jest.spyOn(ScrollView.prototype, 'scrollToEnd').mockClear();
+
+  await press('Save the debt');
+
+  expect(scrollToEnd).toHaveBeenCalledTimes(1);
 });

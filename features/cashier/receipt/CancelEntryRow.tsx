@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ConfirmDialog, ErrorMessage } from '@/components/ui';
+import { ConfirmDialog, ErrorMessage, ListRow } from '@/components/ui';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import { useServices } from '@/hooks/useServices';
@@ -13,7 +13,7 @@ function hasLaterPayments(entry: CashierEntry): boolean {
   return entry.balanceDueMinor < entry.sale.total_minor - entry.sale.paid_minor;
 }
 
-export function CancelEntryButton({ entry, currency }: { entry: CashierEntry; currency: string }) {
+export function CancelEntryRow({ entry, currency }: { entry: CashierEntry; currency: string }) {
   const { t } = useTranslation();
   const { sellerSession } = useServices();
   const { save, isSaving, saveError } = useSave(currency);
@@ -36,9 +36,11 @@ export function CancelEntryButton({ entry, currency }: { entry: CashierEntry; cu
 
   return (
     <>
-      <Button
-        label={t(`cashier.receipt.cancel.${kind}.action`)}
-        variant="link"
+      <ListRow
+        icon="ban-outline"
+        title={t(`cashier.receipt.cancel.${kind}.action`)}
+        color="errorText"
+        hasChevron={false}
         onPress={() => setIsConfirming(true)}
       />
       {isConfirming && (
