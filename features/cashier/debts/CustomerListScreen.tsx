@@ -9,6 +9,7 @@ import {
   ListSkeleton,
   RecordList,
   Screen,
+  ScrollingStateMessage,
   SearchField,
   StateMessage,
 } from '@/components/ui';
@@ -56,7 +57,7 @@ function MatchingCustomers({ queryText, currency }: { queryText: string; currenc
   if (!customers) return <ListSkeleton photoSize={44} />;
   if (customers.length === 0) {
     return (
-      <StateMessage
+      <ScrollingStateMessage
         icon="people-outline"
         title={t('cashier.customer.emptyTitle')}
         message={t('cashier.customer.emptyMessage')}

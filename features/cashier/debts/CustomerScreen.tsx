@@ -7,15 +7,17 @@ import {
   Footer,
   Header,
   IconButton,
-  ListSkeleton,
   RecordList,
   Screen,
   SectionTitle,
+  SkeletonBlock,
 } from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
+import { radius } from '@/constants/theme';
 import type { Store } from '@/domain/store';
 import { useCustomerStatement } from '@/hooks/seller/useCashierHistory';
 
+import { AmountRowsSkeleton } from '../shared/AmountRowsSkeleton';
 import { ReadFailure } from '../shared/ReadFailure';
 import { CustomerSummary } from './CustomerSummary';
 import { DebtPaymentSheet } from './DebtPaymentSheet';
@@ -43,7 +45,14 @@ export function CustomerScreen({ store, customerId }: { store: Store; customerId
   if (!statement) {
     return (
       <Screen header={<Header title={title} />}>
-        {isError ? <ReadFailure onRetry={() => void refetch()} /> : <ListSkeleton />}
+        {isError ? (
+          <ReadFailure onRetry={() => void refetch()} />
+        ) : (
+          <AmountRowsSkeleton rowCount={4}>
+            <SkeletonBlock width={56} height={56} borderRadius={radius.full} />
+            <SkeletonBlock height={92} borderRadius={radius.panel} />
+          </AmountRowsSkeleton>
+        )}
       </Screen>
     );
   }

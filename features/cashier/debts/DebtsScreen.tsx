@@ -11,7 +11,7 @@ import {
   IconButton,
   RecordList,
   Screen,
-  StateMessage,
+  ScrollingStateMessage,
   Text,
 } from '@/components/ui';
 import { spacing } from '@/constants/theme';
@@ -86,7 +86,7 @@ export function DebtsScreen({ store }: { store: Store }) {
     >
       {paymentId && <PaymentBanner paymentId={paymentId} currency={store.currency} />}
       {debts.length === 0 ? (
-        <StateMessage
+        <ScrollingStateMessage
           icon="wallet-outline"
           title={t('cashier.debts.emptyTitle')}
           message={t('cashier.debts.emptyMessage')}

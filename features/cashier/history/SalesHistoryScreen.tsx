@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Header, ListSkeleton, RecordList, Screen, StateMessage } from '@/components/ui';
+import { Header, RecordList, Screen, ScrollingStateMessage } from '@/components/ui';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import type { DayTotal } from '@/domain/salesFigures';
@@ -8,6 +8,7 @@ import type { Store } from '@/domain/store';
 import { useToday } from '@/hooks/seller/useCashierFigures';
 import { useSalesHistory } from '@/hooks/seller/useCashierHistory';
 
+import { AmountRowsSkeleton } from '../shared/AmountRowsSkeleton';
 import { ExportButton } from '../shared/ExportButton';
 import { NewSaleButton } from '../shared/NewSaleButton';
 import { ReadFailure } from '../shared/ReadFailure';
@@ -26,16 +27,16 @@ function SalesHistoryList({ store }: { store: Store }) {
   const { data: days, isError, refetch, hasNextPage, fetchNextPage } = useSalesHistory();
   const failure = isError ? <ReadFailure onRetry={() => void refetch()} /> : null;
 
-  if (!days) return failure ?? <ListSkeleton photoSize={40} />;
+  if (!days) return failure ?? <AmountRowsSkeleton rowCount={8} />;
   if (days.length === 0 && !hasNextPage) {
     return (
-      <StateMessage
+      <ScrollingStateMessage
         icon="receipt-outline"
         title={t('cashier.history.emptyTitle')}
         message={t('cashier.history.emptyMessage')}
       >
         <NewSaleButton />
-      </StateMessage>
+      </ScrollingStateMessage>
     );
   }
 

@@ -2,10 +2,10 @@ import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { Button, Footer, Header, Screen, Skeleton, SkeletonBlock } from '@/components/ui';
+import { Button, Footer, Header, Screen } from '@/components/ui';
 import { UnavailableScreen } from '@/components/UnavailableScreen';
 import { useShareMessage } from '@/components/useShareMessage';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { getEntryOverview } from '@/domain/cashierEntry';
 import type { CashierEntry } from '@/domain/ledger';
 import { buildStoreUrl } from '@/domain/links';
@@ -16,6 +16,7 @@ import { useLanguage } from '@/hooks/usePreferences';
 import { useServices } from '@/hooks/useServices';
 
 import { AmountCallout } from '../shared/AmountCallout';
+import { AmountRowsSkeleton } from '../shared/AmountRowsSkeleton';
 import { ReadFailure } from '../shared/ReadFailure';
 import { useCustomerBalance } from '../shared/useCustomerBalance';
 import { ReceiptActions } from './ReceiptActions';
@@ -109,12 +110,13 @@ export function ReceiptScreen({
       {isError ? (
         <ReadFailure onRetry={() => void refetch()} />
       ) : (
-        <Skeleton style={styles.content}>
-          <SkeletonBlock height={280} />
-        </Skeleton>
+        <AmountRowsSkeleton rowCount={4} style={styles.skeleton} />
       )}
     </Screen>
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.md, padding: spacing.lg } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.md, padding: spacing.lg },
+  skeleton: { margin: spacing.lg, backgroundColor: colors.inputBackground },
+});

@@ -10,15 +10,15 @@ import {
   ErrorMessage,
   FormScreen,
   Header,
-  ListSkeleton,
   Screen,
-  StateMessage,
+  ScrollingStateMessage,
 } from '@/components/ui';
 import { parseTender, type PaymentMode } from '@/domain/cart';
 import { calculateSaleTotal } from '@/domain/sale';
 import type { Store } from '@/domain/store';
 
 import { AmountCallout } from '../shared/AmountCallout';
+import { AmountRowsSkeleton } from '../shared/AmountRowsSkeleton';
 import { isCustomerDraftBlank, parseCustomerDraft } from '../shared/customerDraft';
 import { CustomerPicker } from '../shared/CustomerPicker';
 import { NewSaleButton } from '../shared/NewSaleButton';
@@ -38,13 +38,13 @@ function PaymentHeader() {
 function EmptyCartMessage() {
   const { t } = useTranslation();
   return (
-    <StateMessage
+    <ScrollingStateMessage
       icon="basket-outline"
       title={t('cashier.payment.emptyTitle')}
       message={t('cashier.payment.emptyMessage')}
     >
       <NewSaleButton onPress={() => router.dismissTo('/sales/new')} />
-    </StateMessage>
+    </ScrollingStateMessage>
   );
 }
 
@@ -151,7 +151,7 @@ export function PaymentScreen({ store }: { store: Store }) {
   if (cart) return <PaymentForm store={store} cart={cart} />;
   return (
     <Screen header={<PaymentHeader />}>
-      <ListSkeleton />
+      <AmountRowsSkeleton rowCount={3} />
     </Screen>
   );
 }
