@@ -180,4 +180,4 @@ export default [
       await capture('cart');
     },
   },
-];
+] satisfies Scenario[];
