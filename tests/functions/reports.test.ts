@@ -96,9 +96,9 @@ test.each([
   const { server, store, item, reportFrom, deliver, readStatus } = await createReportServer();
   for (let index = 0; index < earlierCount; index += 1) {
     const otherItem = await server.publishItem(store, { photo_urls: item.photo_urls });
-    await deliver(await server.createReport('rival', otherItem));
+    await deliver(await server.createReport('reporter', otherItem));
   }
-  await deliver(...(await reportFrom('a', 'b', 'rival')));
+  await deliver(...(await reportFrom('a', 'b', 'reporter')));
   expect(await readStatus()).toBe(status);
 });
 

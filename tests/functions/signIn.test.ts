@@ -121,10 +121,15 @@ describe('requestCode', () => {
 });
 
 describe('verifyCode', () => {
-  test('returns a token with the seller claim and creates the seller', async () => {
+  test('returns a token with the seller claim', async () => {
     const server = createSignInServer();
-    const { uid, claims } = readTokenPayload(await server.submitCode(await server.sendCode()));
+    const { claims } = readTokenPayload(await server.submitCode(await server.sendCode()));
     expect(claims).toEqual({ seller: true });
+  });
+
+  test('creates the seller', async () => {
+    const server = createSignInServer();
+    const { uid } = readTokenPayload(await server.submitCode(await server.sendCode()));
     expect(await server.readDocument(`sellers/${uid}`)).toMatchObject({
       phone: PHONE,
       suspended: false,
