@@ -74,7 +74,7 @@ export const typography = {
 } as const;
 export type TextVariant = keyof typeof typography;
 
-const MIN_LARGE_FONT_SIZE = 27;
+const MIN_LARGE_FONT_SIZE = 23;
 const MAX_LARGE_TEXT_SCALE = 1.1;
 
 /** Headings and figures are already large, so the system's text size enlarges them only a little. */

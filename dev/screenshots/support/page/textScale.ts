@@ -2,6 +2,7 @@ import type { TextProps } from 'react-native';
 
 const STYLE_ID = 'text-scale';
 export const TEXT_SELECTOR = '[dir="auto"], [dir="auto"] span, input, textarea';
+const WEB_PAGE_SELECTOR = 'body:not(:has(#root)) *';
 const MIN_FITTED_FONT_SIZE = 4;
 const FIT_STEP = 0.96;
 
@@ -42,7 +43,9 @@ export function resetTextScale(): void {
  */
 export function applyTextScale(textScale: number): void {
   resetTextScale();
-  const texts = [...document.querySelectorAll<HTMLElement>(TEXT_SELECTOR)].map((element) => {
+  const texts = [
+    ...document.querySelectorAll<HTMLElement>(`${TEXT_SELECTOR}, ${WEB_PAGE_SELECTOR}`),
+  ].map((element) => {
     const { fontSize, lineHeight } = getComputedStyle(element);
     const props = getTextProps(element);
     const multiplier = getMultiplier(props, textScale);

@@ -52,7 +52,7 @@ export const frPages: typeof enPages = {
       'Pour effacer aussi la copie sur votre téléphone, désinstallez l’appli.',
     ],
     countryLabel: 'Pays',
-    countryPlaceholder: 'Mon numéro commence par +',
+    countryPlaceholder: 'Numéro écrit avec +',
     phoneLabel: 'Le numéro qui sert à vous connecter',
     sendCode: 'Recevoir un code',
     buyerNote:
