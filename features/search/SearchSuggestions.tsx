@@ -12,7 +12,7 @@ import { CATEGORIES, type Category } from '@/domain/taxonomy';
 import { useRecentSearchStore } from './recentSearches';
 import { RecentSearchList } from './RecentSearchList';
 
-const CATEGORY_ICONS: Record<Category, IconName> = {
+const ICONS_BY_CATEGORY: Record<Category, IconName> = {
   phones: 'phone-portrait-outline',
   fashion: 'shirt-outline',
   food: 'restaurant-outline',
@@ -67,7 +67,7 @@ export function SearchSuggestions({ city, text, onSearch }: SearchSuggestionsPro
             {CATEGORIES.map((category) => (
               <Chip
                 key={category}
-                icon={CATEGORY_ICONS[category]}
+                icon={ICONS_BY_CATEGORY[category]}
                 label={t(`categories.${category}`)}
                 onPress={() => onSearch({ category })}
               />

@@ -28,7 +28,7 @@ function createImage(width, height, background = 'red') {
   return sharp({ create: { width, height, channels: 4, background } });
 }
 
-async function compressImage(image) {
+async function compressAndOpen(image) {
   const result = await compressPhoto(fileStore, fileStore.addCachedFile(await image.toBuffer()));
   return sharp(await fileStore.readBytes(result.value));
 }
@@ -44,11 +44,11 @@ describe.each(['png', 'webp'])('compressPhoto of a %s logo with a transparent ma
       .toFormat(format);
 
   test('makes the margin white', async () => {
-    expect(await readPixel(await compressImage(createLogo()), 0, 0)).toEqual([255, 255, 255]);
+    expect(await readPixel(await compressAndOpen(createLogo()), 0, 0)).toEqual([255, 255, 255]);
   });
 
   test('keeps the drawing', async () => {
-    expect(await readPixel(await compressImage(createLogo()), 100, 100)).toEqual([0, 0, 0]);
+    expect(await readPixel(await compressAndOpen(createLogo()), 100, 100)).toEqual([0, 0, 0]);
   });
 });
 
@@ -58,7 +58,7 @@ test.each([
   [6000, 1, { width: 1280, height: 1 }],
   [400, 300, { width: 400, height: 300 }],
 ])('compressPhoto resizes %i × %i to %j', async (width, height, expectedSize) => {
-  const photo = await compressImage(createImage(width, height).jpeg());
+  const photo = await compressAndOpen(createImage(width, height).jpeg());
 
   expect(await photo.metadata()).toMatchObject(expectedSize);
 });
