@@ -14,6 +14,9 @@ import { useLabels } from '@/hooks/useLabels';
 import { NextStepCard } from './NextStepCard';
 import { StoreMenu } from './StoreMenu';
 
+/** A longer word would be split in the large face at 320 dp with 130% text. */
+const MAX_LARGE_NAME_LENGTH = 11;
+
 export function MyStoreHeader() {
   const { t } = useTranslation();
   return (
@@ -48,7 +51,10 @@ export function MyStoreScreen({ store }: { store: Store }) {
         <View style={styles.identity}>
           <Avatar name={store.name} logoUri={logoUri} size={64} />
           <View style={styles.identityText}>
-            <Text variant={store.name.length > 24 ? 'price' : 'title'} numberOfLines={3}>
+            <Text
+              variant={store.name.length > MAX_LARGE_NAME_LENGTH ? 'price' : 'title'}
+              numberOfLines={3}
+            >
               {store.name}
             </Text>
             <Text variant="caption" color="textSecondary" numberOfLines={2}>
