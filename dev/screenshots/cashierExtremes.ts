@@ -59,8 +59,6 @@ export default [
       await capture('payment-recorded');
       await openPath('/customers');
       await press('Adjoua');
-      await capture('customer');
-      await scrollDown(2000);
       await capture('statement');
     },
   },

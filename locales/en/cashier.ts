@@ -162,7 +162,7 @@ export const cashier = {
     takePayment: 'Take a payment',
     recordPayment: 'Record payment',
     paymentRecorded: '{{amount}} received from {{name}}',
-    seeReceipt: 'See the receipt',
+    seeReceipt: 'Receipt',
     seeStatement: 'See the statement',
     remind: 'Remind on WhatsApp',
     reminder:

@@ -29,7 +29,12 @@ export function SavedHeader() {
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'center', gap: spacing.sm, paddingTop: spacing.lg },
+  header: {
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.lg,
+    paddingBottom: spacing.xs,
+  },
   circle: {
     width: 56,
     height: 56,

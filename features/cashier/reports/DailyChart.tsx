@@ -93,17 +93,18 @@ export function DailyChart(props: DailyChartProps) {
         <View style={styles.labels}>
           {dayTotals.map(({ businessDay }, index) => (
             <View key={businessDay} style={styles.column}>
-              <Text
-                variant="tabLabel"
-                color={index === selectedIndex ? 'textOnFill' : 'textOnDark'}
-                align="center"
-                maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-                style={styles.label}
-              >
-                {index === todayIndex
-                  ? t('cashier.reports.todayShort')
-                  : formatBusinessDay(businessDay, language, 'weekday')}
-              </Text>
+              <View style={styles.label}>
+                <Text
+                  variant="tabLabel"
+                  color={index === selectedIndex ? 'textOnFill' : 'textOnDark'}
+                  align="center"
+                  maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+                >
+                  {index === todayIndex
+                    ? t('cashier.reports.todayShort')
+                    : formatBusinessDay(businessDay, language, 'weekday')}
+                </Text>
+              </View>
             </View>
           ))}
         </View>

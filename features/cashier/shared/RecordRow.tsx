@@ -42,7 +42,11 @@ export function RecordRow(props: RecordRowProps) {
       isStruckThrough={isCancelled}
     />
   );
-  const subtitleText = <Caption text={subtitle} />;
+  const subtitleText = (
+    <Text variant="caption" color="textSecondary" numberOfLines={2}>
+      {subtitle}
+    </Text>
+  );
 
   return (
     <Touchable
@@ -55,7 +59,11 @@ export function RecordRow(props: RecordRowProps) {
         <SplitLine trailing={amount} style={styles.line}>
           <Text numberOfLines={3}>{title}</Text>
         </SplitLine>
-        {detail && <Caption text={detail} />}
+        {detail && (
+          <Text variant="caption" color="textSecondary">
+            {detail}
+          </Text>
+        )}
         {note ? (
           <SplitLine trailing={<RowNote {...note} />}>{subtitleText}</SplitLine>
         ) : (
@@ -63,14 +71,6 @@ export function RecordRow(props: RecordRowProps) {
         )}
       </View>
     </Touchable>
-  );
-}
-
-function Caption({ text }: { text: string }) {
-  return (
-    <Text variant="caption" color="textSecondary">
-      {text}
-    </Text>
   );
 }
 

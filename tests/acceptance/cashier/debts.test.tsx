@@ -104,7 +104,7 @@ test('a payment that settles a debt offers its receipt for WhatsApp', async () =
   await press(/^Mariam/);
   await recordPayment('10000');
 
-  await pressInOrder(['See the receipt', 'Share on WhatsApp']);
+  await pressInOrder(['Receipt', 'Share on WhatsApp']);
 
   expect((await readWhatsAppChat(phone)).text).toContain('Payment received: 10 000 F');
 });

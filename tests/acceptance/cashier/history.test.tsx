@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { parse } from 'papaparse';
 
+import { getBusinessDay } from '@/domain/businessDay';
+import { DAY_MS } from '@/domain/duration';
 import { press } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
