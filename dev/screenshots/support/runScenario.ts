@@ -43,12 +43,12 @@ function findControl(page: Page, name: string | RegExp) {
 }
 
 /**
- * Runs `scenario` on a fresh phone of the default size, which is resized for each picture.
+ * Runs `scenario` on a fresh phone with the first of `screens`, which is resized for the others.
  * Resolves to its pictures, with those of a last state if it failed.
  */
 export async function runScenario(browser: Browser, scenario: Scenario, options: CaptureOptions) {
   const { previewUrl, language, screens } = options;
-  const { viewport } = DEFAULT_SCREEN;
+  const { viewport } = screens[0] ?? DEFAULT_SCREEN;
   const localStorage = await buildInitialStorage(scenario);
   const browserContext = await browser.newContext({
     viewport,
