@@ -113,7 +113,10 @@ const STORE_RULES = `
 .card img { width: 100%; height: auto; aspect-ratio: 1; margin-bottom: 8px; background: ${colors.divider}; object-fit: cover; }
 .card h3 { font-size: .875rem; font-weight: 400; }
 .card .long { font-size: .8125rem; }
-.card .button { min-height: 48px; padding: 4px 8px; border-color: ${colors.inputBorder}; font-size: .875rem; }
+.card .button {
+  flex-wrap: wrap; row-gap: 0; min-height: 48px; padding: 4px 8px;
+  border-color: ${colors.inputBorder}; font-size: .875rem;
+}
 .drop {
   position: absolute; top: 8px; left: 8px; padding: 2px 8px; border-radius: 4px;
   background: ${colors.successTint}; color: ${colors.successText}; font-size: .8125rem; font-weight: 700;

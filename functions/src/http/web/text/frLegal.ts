@@ -63,7 +63,7 @@ const terms: LegalDocument = {
       heading: 'Ce que fait Etala',
       points: [
         'Etala montre ce que proposent les commerces de votre ville et vous met en contact sur WhatsApp. Etala ne vend rien, ne garde pas d’argent et ne prend aucune commission.',
-        'Le prix, la livraison et le paiement se règlent entre l’acheteur et le vendeur. Nous ne contrôlons ni les vendeurs ni les produits : voyez l’article avant de payer.',
+        'Le prix, la livraison et le paiement se règlent entre l’acheteur et le vendeur. Nous ne contrôlons ni les vendeurs ni les produits\u00a0: voyez l’article avant de payer.',
       ],
     },
     {
