@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { createTypeaheadFilter, matchesQuery } from './search';
+import { filterByTypedText, matchesQuery } from './search';
 
 describe.each([
   ['RÉFRIGÉRATEUR 2PORTES', ['refrigerateur', 'réfri', 'frigo', 'fridge', '2 portes'], ['four']],
@@ -78,33 +78,33 @@ test('matchesQuery finds any name that has a word by the name itself', () => {
   );
 });
 
-describe('createTypeaheadFilter', () => {
-  const filterItems = createTypeaheadFilter([{ name: 'Riz parfumé' }, { name: 'Savon noir' }]);
+describe('filterByTypedText', () => {
+  const items = [{ name: 'Riz parfumé' }, { name: 'Savon noir' }];
 
   test.each(['r', 'ri', 'riz', 'riz p', 'riz pa', 'riz par', 'rice'])(
     'keeps the item at the keystroke %s',
     (queryText) => {
-      expect(filterItems(queryText)).toEqual([{ name: 'Riz parfumé' }]);
+      expect(filterByTypedText(items, queryText)).toEqual([{ name: 'Riz parfumé' }]);
     },
   );
 
   test('keeps an item while the typed start of its name is another word', () => {
-    expect(createTypeaheadFilter([{ name: 'Laitue' }])('lait')).toHaveLength(1);
+    expect(filterByTypedText([{ name: 'Laitue' }], 'lait')).toHaveLength(1);
   });
 
   test('keeps an item whose name starts with a complete word', () => {
-    expect(createTypeaheadFilter([{ name: 'Fanta' }])('fan')).toHaveLength(1);
+    expect(filterByTypedText([{ name: 'Fanta' }], 'fan')).toHaveLength(1);
   });
 
   test('splits the name of an unchanged record once across lists', () => {
     const getName = jest.fn(() => 'Riz');
     const record = Object.defineProperty({}, 'name', { get: getName });
-    createTypeaheadFilter([record])('riz');
-    createTypeaheadFilter([record, { name: 'Savon' }])('riz');
+    filterByTypedText([record], 'riz');
+    filterByTypedText([record, { name: 'Savon' }], 'riz');
     expect(getName).toHaveBeenCalledTimes(1);
   });
 
   test('keeps every item for a blank query', () => {
-    expect(filterItems('')).toHaveLength(2);
+    expect(filterByTypedText(items, '')).toHaveLength(2);
   });
 });

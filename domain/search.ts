@@ -44,16 +44,15 @@ function getNameWords(record: { name: string }): NameWord[] {
 }
 
 /**
- * Returns a function that filters `records` by name on every keystroke. It keeps all that
- * `matchesQuery` accepts, and also treats any query word as the start of a word, so that the list
- * is not empty while a word is being typed.
+ * Filters `records` by name on each keystroke. It keeps all that `matchesQuery` accepts, and also
+ * treats any query word as the start of a word, so that the list is not empty while a word is
+ * being typed.
  */
-export function createTypeaheadFilter<NamedRecord extends { name: string }>(
+export function filterByTypedText<NamedRecord extends { name: string }>(
   records: readonly NamedRecord[],
-): (queryText: string) => NamedRecord[] {
-  return (queryText) => {
-    if (queryText.trim() === '') return [...records];
-    const matchesWords = compileQuery(queryText, 'typeahead');
-    return records.filter((record) => matchesWords(getNameWords(record)));
-  };
+  queryText: string,
+): NamedRecord[] {
+  if (queryText.trim() === '') return [...records];
+  const matchesWords = compileQuery(queryText, 'typeahead');
+  return records.filter((record) => matchesWords(getNameWords(record)));
 }

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useSyncRefresh } from '@/components/seller/useSyncRefresh';
 import { Button, RecordList, StateMessage } from '@/components/ui';
 import type { Item } from '@/domain/item';
-import { createTypeaheadFilter } from '@/domain/search';
+import { filterByTypedText } from '@/domain/search';
 
 import type { ItemActionRequest } from './ItemAction';
 import { matchesItemFilter, type ItemFilter } from './itemFilters';
@@ -37,8 +37,9 @@ export function ItemList({ items, filter, searchText, onAction, onShowAll }: Ite
   const listRef = useRef<FlashListRef<Item>>(null);
   // Deferred, so that a typed character appears before the list is searched.
   const queryText = useDeferredValue(searchText);
-  const searchItems = createTypeaheadFilter(items);
-  const visibleItems = searchItems(queryText).filter((item) => matchesItemFilter(item, filter));
+  const visibleItems = filterByTypedText(items, queryText).filter((item) =>
+    matchesItemFilter(item, filter),
+  );
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { Icon, IconButton, SectionTitle, sharedStyles, Text, Touchable } from '@/components/ui';
 import { spacing } from '@/constants/theme';
-import { createTypeaheadFilter } from '@/domain/search';
+import { filterByTypedText } from '@/domain/search';
 import type { SearchCriteria } from '@/domain/searchRequest';
 
 import { describePriceRange } from './criteria';
@@ -21,10 +21,10 @@ interface RecentSearchListProps {
 export function RecentSearchList({ store, text, currency, onSelect }: RecentSearchListProps) {
   const { t } = useTranslation();
   const searches = useStore(store, (state) => state.searches);
-  const filterRows = createTypeaheadFilter(
+  const rows = filterByTypedText(
     searches.map((criteria) => ({ name: criteria.text, criteria })),
+    text,
   );
-  const rows = filterRows(text);
   if (rows.length === 0) return null;
 
   return (

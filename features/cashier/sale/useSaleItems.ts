@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { normalizeBarcode } from '@/domain/barcode';
 import { sortRankedItemsFirst } from '@/domain/cart';
 import type { Item } from '@/domain/item';
-import { createTypeaheadFilter } from '@/domain/search';
+import { filterByTypedText } from '@/domain/search';
 import { useBestSellers } from '@/hooks/seller/useCashierFigures';
 import { useSellerItems } from '@/hooks/seller/useSellerItems';
 
@@ -16,14 +16,14 @@ export function useSaleItems(queryText: string, pinnedItemIds: readonly string[]
   const bestSellers = useBestSellers();
 
   // The items are ranked once, not on each keystroke.
-  const filterItems = useMemo(() => {
+  const rankedItems = useMemo(() => {
     const rankedItemIds = bestSellers.map(({ itemId }) => itemId);
-    return createTypeaheadFilter(sortRankedItemsFirst(items, rankedItemIds));
+    return sortRankedItemsFirst(items, rankedItemIds);
   }, [items, bestSellers]);
 
-  if (queryText.trim() === '') return sortRankedItemsFirst(filterItems(''), pinnedItemIds);
+  if (queryText.trim() === '') return sortRankedItemsFirst(rankedItems, pinnedItemIds);
   // Two offline phones can give the same barcode to different items.
   const typedBarcode = normalizeBarcode(queryText);
   const barcodeMatches = items.filter(({ barcode }) => barcode === typedBarcode);
-  return barcodeMatches.length > 0 ? barcodeMatches : filterItems(queryText);
+  return barcodeMatches.length > 0 ? barcodeMatches : filterByTypedText(rankedItems, queryText);
 }
