@@ -1,6 +1,7 @@
 import { getDemoItemId } from '../demo/demoIds';
-import { LONG_ITEM_NAME, seedEditableStore } from './support/editableStore';
+import { seedEditableStore } from './support/editableStore';
 import type { Scenario } from './support/scenario';
+import { LONG_ITEM_NAME } from './support/sellerFixtures';
 
 const DRESS_PATH = `/i/${getDemoItemId('chez-awa', 'Robe wax manches courtes')}`;
 
@@ -93,7 +94,7 @@ export default [
       const { store, addItem, editItem } = await seedEditableStore();
       await openPath(`/s/${store.slug}`);
       await capture('empty-shop');
-      const item = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'hotel');
+      const item = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'kimono');
       await editItem(item, { price_minor: 2_500_000_000 });
       await openPath(`/i/${item.id}`);
       await capture('item');

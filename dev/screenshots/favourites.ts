@@ -1,6 +1,7 @@
 import { getDemoItemId } from '../demo/demoIds';
-import { LONG_ITEM_NAME, seedEditableStore } from './support/editableStore';
+import { seedEditableStore } from './support/editableStore';
 import type { Scenario } from './support/scenario';
+import { LONG_ITEM_NAME } from './support/sellerFixtures';
 
 export default [
   {
@@ -20,7 +21,7 @@ export default [
     async run({ t, press, capture, openPath, setNetwork, waitForIdle, scrollDown }) {
       const { store, addItem, editItem } = await seedEditableStore();
       const shoes = await addItem('Baskets noires 42', 14_000, 'running-shoe');
-      const building = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'hotel');
+      const outfit = await addItem(LONG_ITEM_NAME, 2_750_000_000, 'kimono');
       const dress = await addItem('Robe wax manches courtes', 15_000, 'dress');
 
       await press(t('favourites.save', { name: 'Tecno Spark 20 128 Go' }));
@@ -31,7 +32,7 @@ export default [
       await openPath(`/s/${store.slug}`);
       await press(t('favourites.follow'));
       await scrollDown(200);
-      for (const { name } of [shoes, building, dress]) await press(t('favourites.save', { name }));
+      for (const { name } of [shoes, outfit, dress]) await press(t('favourites.save', { name }));
       await capture('store');
 
       await setNetwork('offline');
@@ -43,7 +44,7 @@ export default [
       await setNetwork('online');
       await waitForIdle();
 
-      await editItem(building, { price_minor: 2_500_000_000 });
+      await editItem(outfit, { price_minor: 2_500_000_000 });
       await editItem(dress, { price_minor: 12_500 });
       await editItem(shoes, { deleted_at: Date.now() });
       await openPath('/');

@@ -1,11 +1,11 @@
 import { getAdminClient } from '@/tests/support/admin';
 import {
-  buildListing,
   createBuyer,
   listDeviceDocuments,
   waitForDeviceDocuments,
   waitForDeviceId,
 } from '@/tests/support/buyerFixtures';
+import { buildListing } from '@/tests/support/searchFixtures';
 
 const countSignUps = (phone) =>
   phone.network.requests.filter(({ path }) => path.includes('accounts:signUp')).length;

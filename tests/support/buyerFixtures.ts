@@ -6,36 +6,10 @@ import type { Listing } from '@/domain/listing';
 import { startBuyerSession } from '@/services/buyer/buyerSession';
 
 import { createIsolatedProject, getAdminClient } from './admin';
+import { buildListing } from './searchFixtures';
 import { createPhone, type SimulatedPhone } from './simulatedPhone';
 import { addTeardownTask } from './teardown';
 import { waitUntil } from './waitUntil';
-
-export function buildListing(fields: Partial<Listing> = {}): Listing {
-  return {
-    id: randomUUID(),
-    name: 'Robe wax',
-    price_minor: 10_000,
-    previous_price_minor: null,
-    price_updated_at: 0,
-    currency: 'XOF',
-    category: 'fashion',
-    description: null,
-    photo_urls: ['https://etala.example/m/store/photo.jpg'],
-    listed_at: 0,
-    city_id: 'city',
-    city_name: 'Abidjan',
-    store: {
-      id: 'store',
-      name: 'Chez Awa',
-      slug: 'chez-awa',
-      business_type: 'tailor',
-      district: null,
-      whatsapp: '+2250701234567',
-      logo_url: null,
-    },
-    ...fields,
-  };
-}
 
 export function buildNotice(deviceId: string, fields: Partial<Notice> = {}): Notice {
   return {
@@ -93,7 +67,7 @@ export async function createBuyer() {
     },
     /** Publishes a listing, saves it, and waits until the server has the favourite. */
     async saveListing(fields: Partial<Listing> = {}) {
-      const listing = buildListing(fields);
+      const listing = buildListing({ price_minor: 10_000, ...fields });
       await firestore.doc(`listings/${listing.id}`).set(listing);
       await buyer.session.toggleFavourite(listing);
       await buyer.session.syncNow();

@@ -1,6 +1,6 @@
 import type { Firestore } from 'firebase-admin/firestore';
 
-import type { Listing, PublicStore } from '@/domain/listing';
+import { listingSchema, type Listing, type PublicStore } from '@/domain/listing';
 import { buildSearchKeys, buildStoreSearchKeys } from '@/domain/searchKeys';
 import { COLLECTIONS } from '@/functions/src/collections';
 
@@ -42,7 +42,7 @@ export function buildListing(fields: Partial<Listing> = {}): Listing {
     listed_at: recordCount,
     city_id: store.city_id,
     city_name: store.city_name,
-    store,
+    store: listingSchema.shape.store.parse(store),
     ...fields,
   };
 }

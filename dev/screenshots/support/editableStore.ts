@@ -14,11 +14,7 @@ import {
 } from '../../demo/writeRecords';
 import { createDevServerContext } from '../../functions/createDevServerContext';
 import { waitUntil } from '../../scripts/waitUntil';
-
-const LONG_STORE_NAME =
-  'Établissements Kouassi Yao et Frères : import, export et immobilier de prestige';
-export const LONG_ITEM_NAME =
-  'Immeuble de bureaux R+6 avec parking souterrain et groupe électrogène au Plateau';
+import { LONG_STORE_NAME } from './sellerFixtures';
 
 /** A store outside the demo's cities, so that its edits show in no other scenario. */
 export async function seedEditableStore() {
