@@ -144,6 +144,13 @@ describe('similar listings', () => {
     expect(await findSimilarNames(listings)).toEqual(['iPhone 13']);
   });
 
+  test('the same model is found behind many cheaper models of its range', async () => {
+    const cheaperModels = Array(12).fill({ name: 'Samsung Galaxy A03', price_minor: 70_000 });
+    const listings = [...cheaperModels, { name: 'Samsung Galaxy A15', price_minor: 290_000 }];
+    const names = await findSimilarNames(listings, { name: 'Samsung Galaxy A15' });
+    expect(names).toContain('Samsung Galaxy A15');
+  });
+
   test('wider queries do not read again what a narrow one has read', async () => {
     const search = await seedCity({
       listings: Array(3).fill({ name: 'iPhone 13 128Go', price_minor: 290_000 }),

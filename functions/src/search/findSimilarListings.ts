@@ -2,7 +2,7 @@ import { findProductPhrase } from '@/domain/category';
 import type { Listing } from '@/domain/listing';
 import { createQueryMatcher, matchesWholeWords } from '@/domain/search';
 import type { SimilarListingsRequest } from '@/domain/searchRequest';
-import { splitSignificantTokens } from '@/domain/searchWords';
+import { isNumeric, MIN_PREFIX_LENGTH, splitSignificantTokens } from '@/domain/searchWords';
 
 import { selectListingKeys } from './findListings';
 import type { ListingFilter, SearchIndex } from './searchIndex';
@@ -15,17 +15,32 @@ const MAX_QUALIFIER_COUNT = 3;
 /** Beyond this ratio a price belongs to another kind of item, such as a part or a whole carton. */
 const MAX_PRICE_RATIO = 5;
 
+/**
+ * Selects by the first number and the word before it, when there is one. The keys of "samsung
+ * galaxy a 15" would select the whole range, whose cheapest models fill a batch.
+ */
+function selectModelKeys(productTokens: string[], qualifiers: string[]): string[] {
+  const numberIndex = qualifiers.findIndex(isNumeric);
+  if (numberIndex < 0) return selectListingKeys([...productTokens, ...qualifiers].join(' '));
+  const words = qualifiers.slice(0, numberIndex).filter((word) => word.length >= MIN_PREFIX_LENGTH);
+  return selectListingKeys(`${words.at(-1) ?? productTokens.join(' ')} ${qualifiers[numberIndex]}`);
+}
+
 /** Returns queries for `name` from the narrowest to the product alone: "tv samsung 43" … "tv". */
-function listWideningQueries(name: string, productPhrase: string | null): string[] {
+function listWideningQueries(name: string, productPhrase: string | null) {
   const tokens = splitSignificantTokens(name);
   const productTokens = productPhrase?.split(' ') ?? tokens.slice(0, 1);
   const qualifiers = tokens
     .filter((token) => !productTokens.includes(token))
     .slice(0, MAX_QUALIFIER_COUNT);
   if (productTokens.length === 0) return [];
-  return Array.from({ length: qualifiers.length + 1 }, (_value, removedCount) =>
-    [...productTokens, ...qualifiers.slice(0, qualifiers.length - removedCount)].join(' '),
-  );
+  return Array.from({ length: qualifiers.length + 1 }, (_value, removedCount) => {
+    const keptQualifiers = qualifiers.slice(0, qualifiers.length - removedCount);
+    return {
+      text: [...productTokens, ...keptQualifiers].join(' '),
+      keys: selectModelKeys(productTokens, keptQualifiers),
+    };
+  });
 }
 
 /** Reads one batch, and more only while too few are candidates, as when the own store fills it. */
@@ -76,8 +91,7 @@ export async function findSimilarListings(
     }
   }
 
-  for (const text of listWideningQueries(name, productPhrase)) {
-    const keys = selectListingKeys(text);
+  for (const { text, keys } of listWideningQueries(name, productPhrase)) {
     addMatches(text);
     if (keys.length === 0) continue;
     if (resultsById.size < SUFFICIENT_RESULT_COUNT && !candidatesByKeys.has(keys.join())) {
