@@ -37,6 +37,8 @@ describe.each([
   ['Téléphone Itel', ['télép', 'tel'], ['télé']],
   ['Tablette Samsung', ['tabl', 'tablet'], ['table']],
   ['Fanta orange', ['fanta', 'fant'], ['fan']],
+  ['Motocyclette Apsonic', ['moto', 'motorbike'], ['motor']],
+  ['Batterie automobile', ['auto', 'car battery'], ['moto']],
   ['Yamaha Crypton', ['yama'], ['yam', 'yams']],
   ['Enceinte Bluetooth', ['bluet'], ['blue']],
   ['Frigo Hisense', ['fri'], ['fries']],

@@ -71,8 +71,8 @@ welding machine, poste à souder
 compressor, compresseur
 gun, pistolet
 tarpaulin, tarp, bâche
-car, voiture, auto, vehicle, véhicule, سيارة
-motorcycle, motorbike, moto, okada, boda boda, pikipiki
+car, voiture, auto, automobile, vehicle, véhicule, سيارة
+motorcycle, motorbike, moto, motocyclette, okada, boda boda, pikipiki
 bike > moto, motorbike, motorcycle
 tricycle, keke, tuk tuk
 bicycle, bike, vélo, baiskeli
