@@ -9,7 +9,10 @@ function deriveIdFromName(name: string) {
 test.each([
   ['case and accents', 'aicha n’guessan'],
   ['spaces', ' Aïcha  N’Guessan '],
-  ['the kind of apostrophe', "Aïcha N'Guessan"],
+  ['a straight apostrophe', "Aïcha N'Guessan"],
+  ['an opening quote for an apostrophe', 'Aïcha N‘Guessan'],
+  ['an accent for an apostrophe', 'Aïcha N`Guessan'],
+  ['a hyphen for a space', 'Aïcha-N’Guessan'],
   ['the direction marks of pasted text', '\u202aAïcha N’Guessan\u202c'],
 ])('deriveCustomerId ignores %s in a name', (_difference, name) => {
   expect(deriveIdFromName(name)).toBe(deriveIdFromName('Aïcha N’Guessan'));

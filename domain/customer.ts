@@ -23,11 +23,14 @@ export const customerRecordSchema = customerSchema.extend({
 });
 export type CustomerRecord = z.infer<typeof customerRecordSchema>;
 
-/** The number identifies a customer. Without one the name does, ignoring case and accents. */
+/**
+ * The number identifies a customer. Without one the name does, ignoring case, accents, hyphens and
+ * the kind of apostrophe. Stored customer ids are derived from the result, so it must never change.
+ */
 export function getCustomerIdentity({ name, phone }: CustomerInput): string {
   if (phone !== null) return phone;
-  // iOS types a curly apostrophe and Android a straight one.
-  return `name:${foldCaseAndAccents(normalizeTypedText(name)).replaceAll('’', "'")}`;
+  const plainName = name.replace(/[‘’ʼ`´]/g, "'").replace(/-/g, ' ');
+  return `name:${foldCaseAndAccents(normalizeTypedText(plainName))}`;
 }
 
 /** Derives the id from the identity, so that two offline phones create the same customer. */
