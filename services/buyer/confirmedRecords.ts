@@ -6,10 +6,12 @@ import { savedFavouriteSchema } from '@/domain/savedFavourite';
 
 import type { KeyValueStorage } from '../dependencies';
 import { createTaskQueue } from '../taskQueue';
-import { readVersionedOrNull, writeVersioned } from '../versionedStorage';
+import { readVersioned, readVersionedOrNull, writeVersioned } from '../versionedStorage';
 import type { BuyerRecords } from './records';
 
 const FAVOURITE_KEY_PREFIX = 'buyer/favourites/';
+/** Can also list removed favourites, whose keys are missing. */
+const FAVOURITE_IDS_KEY = 'buyer/favourite-ids';
 
 // Favourites have one key each, because a list of listings can pass Android's limit on a value.
 const SINGLE_KEYS = {
@@ -24,8 +26,16 @@ interface ConfirmedState extends BuyerRecords {
   deviceId: string | null;
 }
 
+/** `getAllKeys` grows with a seller's history, so only an unreadable list of ids calls for it. */
+async function listFavouriteKeys(storage: KeyValueStorage): Promise<string[]> {
+  const read = await readVersioned(storage, FAVOURITE_IDS_KEY, z.array(z.string()));
+  if ('value' in read) return read.value.map((id) => FAVOURITE_KEY_PREFIX + id);
+  if (read.errorCode === 'missing') return [];
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(FAVOURITE_KEY_PREFIX));
+}
+
 async function readConfirmedState(storage: KeyValueStorage): Promise<ConfirmedState> {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(FAVOURITE_KEY_PREFIX));
+  const keys = await listFavouriteKeys(storage);
   const [favourites, deviceId, device, reportedItemIds, notices] = await Promise.all([
     Promise.all(keys.map((key) => readVersionedOrNull(storage, key, savedFavouriteSchema))),
     readVersionedOrNull(storage, SINGLE_KEYS.deviceId, z.string()),
@@ -50,7 +60,12 @@ async function writeChanges(
   previous: ConfirmedState,
   next: ConfirmedState,
 ) {
-  for (const id of Object.keys({ ...previous.favourites, ...next.favourites })) {
+  const ids = Object.keys({ ...previous.favourites, ...next.favourites });
+  // The ids come first, so that no stored favourite is ever missing from them.
+  if (ids.some((id) => !previous.favourites[id])) {
+    await writeVersioned(storage, FAVOURITE_IDS_KEY, ids);
+  }
+  for (const id of ids) {
     const favourite = next.favourites[id];
     if (favourite === previous.favourites[id]) continue;
     const key = FAVOURITE_KEY_PREFIX + id;

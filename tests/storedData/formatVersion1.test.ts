@@ -2,8 +2,12 @@ import { Timestamp } from 'firebase-admin/firestore';
 
 import { createFakeMediaStore } from '@/dev/fakes/fakeMediaStore';
 import { cityDocumentSchema } from '@/domain/city';
+import { deriveCustomerId } from '@/domain/customer';
 import { favouriteSchema, noticeSchema } from '@/domain/engagement';
 import { listingSchema, publicStoreSchema } from '@/domain/listing';
+import { getCartDefinition } from '@/features/cashier/sale/cartStore';
+import { itemFormStateSchema } from '@/features/item-form/itemFormState';
+import { editedStoreStateSchema } from '@/features/store-setup/storeFormState';
 import { startBuyerSession } from '@/services/buyer/buyerSession';
 import { loadPersistedStore } from '@/state/persistedStore';
 import { preferencesDefinition } from '@/state/preferences';
@@ -16,6 +20,12 @@ import fixture from './formatVersion1.json';
 // The fixture is what a released phone and its server hold. Never edit or regenerate it: a new
 // format adds a migration and a new fixture. Its outbox has a committed sale whose result is not
 // copied yet, then ten unsent changes.
+
+const STORE_ID = '4363eaf2-ef4a-4e81-8567-d1b954faa98e';
+const CUSTOMER_IDS = {
+  yao: 'a18e349d-4cd8-5b06-9f4e-d7cec210aa5b',
+  rose: '24d9fb29-bd67-5572-aef5-f7e0780e2c07',
+};
 
 const EXPECTED_CONTENTS = {
   description: 'Couture sur mesure',
@@ -78,6 +88,46 @@ test("the seller's outbox syncs, and a new phone restores the same data", async 
   expect(mediaStore.files.size).toBe(1);
   const newPhone = await createSellerPhone(sellerPhone.getState().account, { projectId });
   expect(await readContents(newPhone)).toEqual(EXPECTED_CONTENTS);
+});
+
+test("a customer's statement names what was sold", async () => {
+  const { session } = await startSellerPhone((await loadFixture()).phone);
+
+  const { entries } = await session.loadStatement(CUSTOMER_IDS.yao);
+
+  expect(entries.at(-1).line_summary).toMatchObject({ label: 'Robe wax' });
+});
+
+test.each([
+  ['number', { name: 'Yao', phone: '+2250707654321' }, CUSTOMER_IDS.yao],
+  ['name', { name: 'Tantie Rose', phone: null }, CUSTOMER_IDS.rose],
+])("a stored customer's %s still derives the same id", (_field, customer, expectedId) => {
+  expect(deriveCustomerId(fixture.seller_id, customer)).toBe(expectedId);
+});
+
+test('the unfinished sale opens', async () => {
+  const { storage } = (await loadFixture()).phone;
+  const definition = getCartDefinition({ id: STORE_ID, owner_id: fixture.seller_id });
+
+  const cart = await loadPersistedStore(storage, definition);
+
+  expect(cart.getState()).toMatchObject({ lines: [{ label: 'Robe wax' }], amountText: '3 000' });
+});
+
+test.each([
+  [`item-forms/${STORE_ID}`, itemFormStateSchema],
+  ['store-forms/edited', editedStoreStateSchema],
+])('the unfinished form in %s is valid', (key, schema) => {
+  const [form] = Object.values(fixture.storage[`account/${fixture.seller_id}/${key}`].state);
+
+  expect(schema.safeParse(form).error).toBeUndefined();
+});
+
+test("the buyer's choice to turn alerts off opens", async () => {
+  const session = await startBuyerSession((await loadFixture()).phone.context, () => 'fr');
+  session.stop();
+
+  expect(session.priceAlerts.state.getState().choice).toBe('off');
 });
 
 test("the buyer's favourite, notice and unsent report open", async () => {

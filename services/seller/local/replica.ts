@@ -30,9 +30,9 @@ const metadataSchema = z.object({
   restored_count: z.int(),
   is_suspended: z.boolean(),
   /** Set by unreadable data that no pull repairs: an invalid document, or the list of photos. */
-  has_unreadable_data: z.boolean().default(false),
+  has_unreadable_data: z.boolean(),
   /** By the key of each page that was found unreadable. */
-  page_repairs: z.record(z.string(), z.enum(['needed', 'running', 'done'])).default({}),
+  page_repairs: z.record(z.string(), z.enum(['needed', 'running', 'done'])),
   clock_offset_ms: z.number(),
   /** The server's time when the offset was measured. */
   clock_measured_at: z.number(),
