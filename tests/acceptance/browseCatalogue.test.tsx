@@ -40,6 +40,14 @@ describe('an unchanged catalogue', () => {
     expect(names.map((name) => name.props.children)).toEqual(['Sandales cuir', 'Robe wax']);
   });
 
+  test('the first page of Home takes one Firestore request', async () => {
+    const { network } = await launchAtHome(city);
+
+    const requests = network.requests.filter(({ path }) => path.startsWith('/v1/projects/'));
+
+    expect(requests.map(({ path }) => path)).toEqual([expect.stringContaining(':runQuery')]);
+  });
+
   test('a category chip shows only that category', async () => {
     await launchAtHome(city);
 

@@ -94,6 +94,8 @@ const STEPS = {
     const operation = buildOperation(server, action);
     if (operation) mergeChanges(server, applyOperation(server, operation));
   },
+  pull: ({ replica, server }) =>
+    replica.saveChanges(recordChangesSchema.parse(listRecords(server))),
   discard: ({ outbox }, { action }) =>
     outbox.discard(outbox.state.getState().entries[action.index]?.id ?? ''),
   async syncWithoutRemoval(phone, { outcomes }) {
@@ -142,11 +144,16 @@ test(
       async (steps) => {
         const phone = await setUpPhone();
         const pairs = [];
-        phone.onChange = () => {
+        function captureViews() {
           const newView = buildView(phone.replica, phone.outbox.state.getState().entries);
           pairs.push([phone.getView(), newView].map(describeView));
-        };
-        for (const step of steps) await STEPS[step.name](phone, step);
+        }
+        phone.onChange = captureViews;
+        for (const step of steps) {
+          await STEPS[step.name](phone, step);
+          // Also catches a change that the view did not report.
+          captureViews();
+        }
         phone.outbox.stop();
 
         for (const [actual, expected] of pairs) expect(actual).toEqual(expected);
