@@ -5,6 +5,8 @@ name: credit-sale
 - runFlow: ../subflows/sign-in.yaml
 - tapOn: Cashier
 - tapOn: New sale
+- tapOn: Find an item
+- inputText: retouche
 - tapOn: Add Retouche et ourlet.*
 - tapOn: Credit or edit
 - tapOn: On credit

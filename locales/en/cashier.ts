@@ -81,6 +81,8 @@ export const cashier = {
     decrease: 'One less {{name}}',
     editLine: 'Change {{name}}',
     paid: 'Paid',
+    continue: 'Continue',
+    longPressHint: 'Press and hold an item to change its price.',
     creditOrEdit: 'Credit or edit',
     clear: 'Clear the sale',
     clearTitle: 'Clear this sale?',
@@ -133,7 +135,7 @@ export const cashier = {
     overpaid: 'Overpaid',
     overpaidBy: 'Overpaid by {{amount}}',
     overpaidNote:
-      'This credit goes towards their next sale on credit. If a payment was recorded twice, open it below and cancel it.',
+      'This amount goes towards their next purchase on credit. If a payment was recorded twice, open it below and cancel it.',
     statement: 'Statement',
     paidAtSale: '{{amount}} paid that day',
     edit: 'Edit the customer',
@@ -193,13 +195,13 @@ export const cashier = {
     missingTitle: 'Receipt not found',
     missingMessage: 'This receipt is not in your records on this phone.',
     keep: 'Keep it',
-    laterPaymentsNote: 'What the customer paid afterwards stays to their credit.',
+    laterPaymentsNote: 'What the customer paid afterwards stays on their account, in their favour.',
     cancel: {
       sale: {
         action: 'Cancel this sale',
         title: 'Cancel this sale?',
         message:
-          'It stays in your history as cancelled. The stock, the debt and that day’s takings are put back.',
+          'It stays in your history as cancelled. The stock, the debt and that day’s takings are corrected.',
         confirm: 'Yes, cancel the sale',
       },
       opening_balance: {

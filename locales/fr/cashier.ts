@@ -83,6 +83,8 @@ export const cashier = {
     decrease: 'Un de moins\u00a0: {{name}}',
     editLine: 'Modifier {{name}}',
     paid: 'Payé',
+    continue: 'Continuer',
+    longPressHint: 'Appuyez longtemps pour changer un prix.',
     creditOrEdit: 'Crédit ou avance',
     clear: 'Effacer la vente',
     clearTitle: 'Effacer cette vente\u00a0?',
@@ -90,7 +92,7 @@ export const cashier = {
     keep: 'Non, garder',
     noItemsTitle: 'Vendez sans catalogue',
     noItemsMessage:
-      'Touchez «\u00a0Autre montant\u00a0» pour un travail, un service ou un article non publié.',
+      'Appuyez sur «\u00a0Autre montant\u00a0» pour un travail, un service ou un article qui n’est pas dans la liste.',
     noMatchTitle: 'Aucun article trouvé',
     noMatchMessage: 'Vérifiez l’orthographe, ou vendez-le avec «\u00a0Autre montant\u00a0».',
     amount: 'Montant',

@@ -1,8 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { RecordList, StateMessage } from '@/components/ui';
+import { RecordList, StateMessage, Text } from '@/components/ui';
+import { spacing } from '@/constants/theme';
 import type { CartLine } from '@/domain/cart';
 import type { Item } from '@/domain/item';
 import { useServices } from '@/hooks/useServices';
@@ -47,6 +49,17 @@ export function SaleItemList({
     />
   );
 
+  const header = (
+    <>
+      {freeAmountRows}
+      {items.length > 0 && (
+        <Text variant="caption" color="textSecondary" style={styles.hint}>
+          {t('cashier.sale.longPressHint')}
+        </Text>
+      )}
+    </>
+  );
+
   return (
     <RecordList
       ref={ref}
@@ -61,7 +74,7 @@ export function SaleItemList({
           defaultLine={createEmptyLine(item)}
         />
       )}
-      ListHeaderComponent={areMatchesFirst ? null : freeAmountRows}
+      ListHeaderComponent={areMatchesFirst ? null : header}
       ListFooterComponent={areMatchesFirst ? freeAmountRows : null}
       ListEmptyComponent={
         <StateMessage
@@ -73,3 +86,7 @@ export function SaleItemList({
     />
   );
 }
+
+const styles = StyleSheet.create({
+  hint: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+});

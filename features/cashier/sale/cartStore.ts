@@ -7,7 +7,11 @@ import type { Store } from '@/domain/store';
 import { getAccountKeyPrefix } from '@/services/storageKeys';
 import type { PersistedStoreDefinition } from '@/state/persistedStore';
 
-import { customerDraftSchema, EMPTY_CUSTOMER_DRAFT } from '../shared/customerDraft';
+import {
+  customerDraftSchema,
+  EMPTY_CUSTOMER_DRAFT,
+  isCustomerDraftBlank,
+} from '../shared/customerDraft';
 
 const cartSchema = z.object({
   /** The sale's idempotency key. It changes with `lines`, and when a screen opens the cart. */
@@ -34,6 +38,11 @@ export const EMPTY_CART: Cart = {
   amountText: '',
   customer: EMPTY_CUSTOMER_DRAFT,
 };
+
+/** Whether the seller has chosen a deposit or credit, or entered a customer. */
+export function hasPaymentDetails({ mode, customer }: Cart): boolean {
+  return mode !== 'paid' || !isCustomerDraftBlank(customer);
+}
 
 export function getCartDefinition(store: Store): PersistedStoreDefinition<Cart> {
   const key = `${getAccountKeyPrefix(store.owner_id)}cart/${store.id}`;

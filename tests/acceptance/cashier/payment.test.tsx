@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import { fill, press, waitForAbsence } from '@/tests/support/userActions';
 
@@ -134,4 +134,26 @@ test('typing a name suggests the customers that match it', async () => {
 
   await waitForAbsence('Yao');
   expect(await findButton('Mariam')).toBeOnTheScreen();
+});
+
+test('a credit sale stays on credit after the seller goes back for another item', async () => {
+  await openCashier({ sales: [buildCreditSale(MARIAM, 1000)] });
+  await startSale();
+  await pressInOrder(['Credit or edit', 'On credit', 'Mariam', 'Back', /^Add Charger/]);
+
+  await pressInOrder(['Continue, 15 000 F', 'Save sale']);
+
+  await screen.findByText('Sale saved');
+  await expectFigure('Balance due', '15 000 F');
+});
+
+test('a long press on an item changes its price for the sale', async () => {
+  await openCashier();
+  await press('New sale');
+
+  fireEvent(await findButton(/^Add Charger/), 'longPress');
+  await fill('Price for one', '7 000');
+  await press('Save');
+
+  expect(await findButton('Paid, 7 000 F')).toBeEnabled();
 });
