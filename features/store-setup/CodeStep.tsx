@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { OtpInput, type OtpInputRef } from 'react-native-otp-entry';
 
-import { Button, ErrorMessage, FormScreen, Text, useBackButton } from '@/components/ui';
+import { Button, ErrorMessage, FormScreen, Text, Touchable, useBackButton } from '@/components/ui';
 import { colors, radius, spacing, typography } from '@/constants/theme';
 import { SIGN_IN_CODE_LENGTH } from '@/domain/limits';
 import { formatPhoneNumber } from '@/domain/phone';
@@ -26,6 +26,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
   const { sellerSession } = useServices();
   const describeError = useSignInErrorText();
   const inputRef = useRef<OtpInputRef>(null);
+  const [typedCode, setTypedCode] = useState('');
   const [isChecking, setIsChecking] = useState(false);
   const [failure, setFailure] = useState<{ message: string; retryCode?: string } | null>(null);
 
@@ -36,7 +37,7 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
     setIsChecking(false);
     if ('value' in result) return;
     const isRetryable = result.errorCode === 'offline' || result.errorCode === 'unknown';
-    if (!isRetryable) inputRef.current?.clear();
+    if (!isRetryable) inputRef.current?.setValue('');
     setFailure({ message: describeError(result), retryCode: isRetryable ? code : undefined });
   }
 
@@ -60,21 +61,31 @@ export function CodeStep({ header, sentCode, codeRequest, canChangeNumber }: Cod
           )}
         </View>
       </View>
-      <OtpInput
-        ref={inputRef}
-        numberOfDigits={SIGN_IN_CODE_LENGTH}
-        focusColor={colors.textPrimary}
-        hideStick
-        onFilled={(code) => void verifyCode(code)}
-        textInputProps={{ accessibilityLabel: t('seller.signIn.codeLabel') }}
-        textProps={{ maxFontSizeMultiplier: 1.3 }}
-        theme={{
-          containerStyle: styles.digits,
-          pinCodeContainerStyle: styles.digitBox,
-          focusedPinCodeContainerStyle: styles.focusedDigitBox,
-          pinCodeTextStyle: styles.digit,
-        }}
-      />
+      {/* One control for screen readers, because the library's boxes cannot be labelled. */}
+      <Touchable
+        accessibilityLabel={t('seller.signIn.codeLabel')}
+        aria-valuetext={[...typedCode].join(' ')}
+        onPress={() => inputRef.current?.focus()}
+      >
+        <View aria-hidden>
+          <OtpInput
+            ref={inputRef}
+            numberOfDigits={SIGN_IN_CODE_LENGTH}
+            focusColor={colors.textPrimary}
+            hideStick
+            onTextChange={setTypedCode}
+            onFilled={(code) => void verifyCode(code)}
+            textInputProps={{ accessibilityLabel: t('seller.signIn.codeLabel') }}
+            textProps={{ maxFontSizeMultiplier: 1.3 }}
+            theme={{
+              containerStyle: styles.digits,
+              pinCodeContainerStyle: styles.digitBox,
+              focusedPinCodeContainerStyle: styles.focusedDigitBox,
+              pinCodeTextStyle: styles.digit,
+            }}
+          />
+        </View>
+      </Touchable>
       {isChecking && (
         <View style={styles.numberRow}>
           <ActivityIndicator color={colors.accentFill} />

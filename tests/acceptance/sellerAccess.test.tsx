@@ -8,7 +8,7 @@ import { getAdminClient } from '@/tests/support/admin';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { readSignInCode, seedStore } from '@/tests/support/fixtures';
 import { launchSeller } from '@/tests/support/sellerActions';
-import { fill, press, waitForAbsence } from '@/tests/support/userActions';
+import { fillSignInCode, press, waitForAbsence } from '@/tests/support/userActions';
 
 function suspendSeller(seller) {
   const sellerDocument = getAdminClient().firestore.doc(`${COLLECTIONS.sellers}/${seller.id}`);
@@ -23,7 +23,7 @@ test('signing in again returns to a working backup', async () => {
 
   await press('Sign in again');
   await press('Send the code');
-  await fill('6-digit code', await readSignInCode(seller.phone));
+  await fillSignInCode(await readSignInCode(seller.phone));
 
   expect(await screen.findByText('Everything is backed up')).toBeOnTheScreen();
 });

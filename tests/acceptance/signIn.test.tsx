@@ -14,7 +14,7 @@ import {
   seedStore,
 } from '@/tests/support/fixtures';
 import { fillItemForm } from '@/tests/support/sellerActions';
-import { fill, press } from '@/tests/support/userActions';
+import { fill, fillSignInCode, press } from '@/tests/support/userActions';
 import { waitUntil } from '@/tests/support/waitUntil';
 
 afterEach(() => jest.restoreAllMocks());
@@ -34,7 +34,7 @@ async function submitNumber(text) {
 
 async function signIn(phoneNumber) {
   await submitNumber(phoneNumber);
-  await fill('6-digit code', await readSignInCode(phoneNumber));
+  await fillSignInCode(await readSignInCode(phoneNumber));
 }
 
 /** Launches sign-in, requests a code, and resolves to a code that differs from it. */
@@ -54,7 +54,7 @@ test('a new seller signs in with a national number, opens a store and publishes'
   const phoneNumber = createUniquePhoneNumber();
 
   await submitNumber(phoneNumber.replace('+225', ''));
-  await fill('6-digit code', await readSignInCode(phoneNumber));
+  await fillSignInCode(await readSignInCode(phoneNumber));
   await fill('Store name', 'Atelier Koné');
   await press(/^Type of business/);
   await press('Tailor');
@@ -95,7 +95,7 @@ test('an 8-digit Ivorian number is told that numbers now have 10', async () => {
 test('a wrong code says how many tries are left', async () => {
   const wrongCode = await requestWrongCode();
 
-  await fill('6-digit code', wrongCode);
+  await fillSignInCode(wrongCode);
 
   expect(await screen.findByText(/not the right code.*4 tries left/)).toBeOnTheScreen();
 });
@@ -106,7 +106,7 @@ test('a code typed without a network can be retried without retyping', async () 
   await submitNumber(phoneNumber);
   await screen.findByText('Enter your code');
   phone.setNetwork('offline');
-  await fill('6-digit code', await readSignInCode(phoneNumber));
+  await fillSignInCode(await readSignInCode(phoneNumber));
   await screen.findByText(/^No network/);
 
   phone.setNetwork('online');
@@ -150,11 +150,11 @@ test("the system's back button returns from the code to the typed number", async
 test('the last wrong code says to ask for a new one', async () => {
   const wrongCode = await requestWrongCode();
   for (let remainingCount = MAX_SIGN_IN_ATTEMPTS - 1; remainingCount > 0; remainingCount -= 1) {
-    await fill('6-digit code', wrongCode);
+    await fillSignInCode(wrongCode);
     await screen.findByText(new RegExp(`You have ${remainingCount} tr`));
   }
 
-  await fill('6-digit code', wrongCode);
+  await fillSignInCode(wrongCode);
 
   expect(await screen.findByText(/^Too many wrong codes/)).toBeOnTheScreen();
 });
@@ -164,7 +164,7 @@ test('an expired code says to ask for a new one', async () => {
   await screen.findByText('Enter your code');
   rejectNextCall({ errorCode: 'code_expired' });
 
-  await fill('6-digit code', wrongCode);
+  await fillSignInCode(wrongCode);
 
   expect(await screen.findByText(/^This code is no longer valid/)).toBeOnTheScreen();
 });
@@ -193,4 +193,14 @@ test.each([
   await submitNumber(createUniquePhoneNumber());
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
+});
+
+test('a screen reader gets the code as one control with its digits', async () => {
+  await requestWrongCode();
+
+  await fillSignInCode('48');
+
+  const control = screen.getByRole('button', { name: '6-digit code' });
+  expect(control).toHaveAccessibilityValue({ text: '4 8' });
+  expect(screen.queryAllByTestId('otp-input')).toEqual([]);
 });

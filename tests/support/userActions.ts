@@ -28,3 +28,9 @@ export async function waitForAbsence(text: string | RegExp): Promise<void> {
     if (screen.queryAllByText(text).length > 0) throw new Error(`${text} is still on the screen`);
   });
 }
+
+/** Replaces the sign-in code, whose input is hidden from screen readers behind one button. */
+export async function fillSignInCode(code: string): Promise<void> {
+  const input = await screen.findByTestId('otp-input-hidden', { includeHiddenElements: true });
+  fireEvent.changeText(input, code);
+}

@@ -15,7 +15,7 @@ export interface LayoutDefect {
   text: string;
 }
 
-// The code field's digit boxes are not controls: its labelled input lies over them.
+// The code field's digit boxes are not controls: one labelled button contains them.
 const CONTROL_SELECTOR =
   ':is([tabindex="0"], button, input, textarea):not([data-testid="otp-input"])';
 // Icons, covered screens, and the poster's preview and off-screen copy.
