@@ -11,13 +11,14 @@ import {
   type ListingFilter,
 } from '@/services/catalogue/listings';
 import { fetchStoreBySlug } from '@/services/catalogue/stores';
+import { LISTINGS_QUERY_KEY } from '@/state/queryClient';
 
 import { useRemoteData, useRemotePages, type RemoteData } from './useRemoteData';
 import { useServices } from './useServices';
 
 const catalogueKeys = {
   cities: (countryCode: string) => ['cities', countryCode] as const,
-  listings: (filter: ListingFilter) => ['listings', filter] as const,
+  listings: (filter: ListingFilter) => [...LISTINGS_QUERY_KEY, filter] as const,
   listing: (itemId: string) => ['listing', itemId] as const,
   store: (slug: string) => ['store', slug] as const,
 };

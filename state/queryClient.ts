@@ -3,6 +3,8 @@ import { QueryClient, type InfiniteData, type QueryState } from '@tanstack/react
 const STALE_TIME_MS = 30_000;
 const FAILED_QUERY_RETRY_MS = 30_000;
 
+export const LISTINGS_QUERY_KEY = ['listings'] as const;
+
 type StatefulQuery = { state: Pick<QueryState, 'data' | 'status'> };
 
 /** A refetch requests every loaded page again, so a scrolled list is refreshed only by hand. */

@@ -1,8 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
+import { COLLECTIONS } from '@/domain/collections';
+import { getAdminClient } from '@/tests/support/admin';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { createUniqueCity } from '@/tests/support/fixtures';
+import { fillItemForm, launchSeller, waitForStoredItem } from '@/tests/support/sellerActions';
 import { fill, press } from '@/tests/support/userActions';
+import { waitUntil } from '@/tests/support/waitUntil';
 
 const EMPTY_CITY_MESSAGE = 'No items here yet — be the first to publish';
 
@@ -37,4 +41,18 @@ test('Home loads by itself when the network returns', async () => {
   phone.setNetwork('online');
 
   expect(await screen.findByText(EMPTY_CITY_MESSAGE)).toBeOnTheScreen();
+});
+
+test('Home shows the first item of the city to the seller who just published it', async () => {
+  const { store } = await launchSeller('/');
+  await press('Add an item');
+  await fillItemForm('Robe fleurie');
+  await press('Publish');
+  const item = await waitForStoredItem(store, { status: 'active' });
+  const listing = getAdminClient().firestore.collection(COLLECTIONS.listings).doc(item.id);
+  await waitUntil(async () => (await listing.get()).exists);
+
+  await press('Back');
+
+  expect(await screen.findByRole('button', { name: /^Robe fleurie, 5 000 F/ })).toBeOnTheScreen();
 });
