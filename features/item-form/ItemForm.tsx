@@ -10,6 +10,7 @@ import { Button, ErrorMessage, FormScreen, useToast } from '@/components/ui';
 import { spacing } from '@/constants/theme';
 import type { ItemInput } from '@/domain/item';
 import { isLargePriceChange, type ItemFormValues } from '@/domain/itemForm';
+import { useSellerState } from '@/hooks/seller/useSellerState';
 
 import { CategoryField } from './CategoryField';
 import { DetailFields } from './DetailFields';
@@ -29,8 +30,11 @@ export function ItemForm({ header, ...options }: ItemFormProps) {
   const { form, photoImport, saveItem, saveError, leaveGuardProps } = useItemForm(options);
   const { control, handleSubmit, setValue } = form;
   const { isSubmitting } = useFormState({ control });
+  const isStoreTrackingStock = useSellerState((state) =>
+    Object.values(state.items).some(({ stock }) => stock !== null),
+  );
   const [areDetailsOpen, setAreDetailsOpen] = useState(
-    Boolean(values.stock || values.description || values.barcode),
+    isStoreTrackingStock || Boolean(values.stock || values.description || values.barcode),
   );
   const [unconfirmedInput, setUnconfirmedInput] = useState<ItemInput | null>(null);
   const isBusy = isSubmitting || photoImport.pendingCount > 0;

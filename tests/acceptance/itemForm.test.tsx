@@ -56,6 +56,12 @@ test('the optional fields are saved, with a scanned barcode', async () => {
   });
 });
 
+test('a store that tracks stock gets the stock field without More details', async () => {
+  await launchSeller('/items/new', { items: [{ stock: 4 }] });
+
+  expect(await screen.findByLabelText('In stock')).toBeOnTheScreen();
+});
+
 test("a form opened with the cashier's barcode saves it and goes back", async () => {
   const { store } = await launchSeller('/items/new?barcode=6181100320014');
   await fill('Price', '500');
