@@ -48,7 +48,8 @@ export function BackupSummary({ timeZone }: { timeZone: string }) {
   const { config } = useServices();
   const language = useLanguage();
   const { status, tone, icon } = useSyncSummary();
-  const lastSyncedAt = useSellerState((state) => state.lastSyncedAt);
+  // A sync before the store reached the server backed up nothing.
+  const lastSyncedAt = useSellerState((state) => (state.isStoreSynced ? state.lastSyncedAt : null));
   const { text: color, background } = tones[tone];
 
   return (

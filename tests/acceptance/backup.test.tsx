@@ -3,6 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createFakeMediaStore } from '@/dev/fakes/fakeMediaStore';
 import { MediaRejectedError } from '@/domain/media';
 import { getAccountKeyPrefix } from '@/services/storageKeys';
+import { createAppPhone } from '@/tests/support/appPhone';
+import { createUniqueCity, seedSeller } from '@/tests/support/fixtures';
 import { fillItemForm, launchSeller } from '@/tests/support/sellerActions';
 import { fill, press } from '@/tests/support/userActions';
 
@@ -26,6 +28,21 @@ test('Backup lists a change that waits for the network', async () => {
   await press(/^No network\. 1 change will be sent later/);
 
   expect(await screen.findByText('New item · Retouche')).toBeOnTheScreen();
+});
+
+test('a store opened offline has no time of last backup', async () => {
+  const seller = await seedSeller();
+  const phone = await createAppPhone({ city: createUniqueCity(), sellerId: seller.id });
+  await phone.launch('/open-store?from=cashier');
+  await fill('Store name', 'Chez Fanta');
+  phone.setNetwork('offline');
+  await press('Open my store');
+  await screen.findByText('Your store is open.');
+
+  await phone.launch('/backup');
+
+  await screen.findByText('New store · Chez Fanta');
+  expect(screen.queryByText(/^Last backup/)).toBeNull();
 });
 
 test('Backup gives the reason of a rejected change', async () => {
