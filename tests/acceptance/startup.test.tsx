@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import * as money from '@/domain/money';
 import { createAppPhone } from '@/tests/support/appPhone';
 import { saveItemOnNewPhone, seedStoreWithItem } from '@/tests/support/buyerActions';
 import { createUniqueCity, seedListedItem } from '@/tests/support/fixtures';
@@ -30,6 +31,35 @@ describe('when storage cannot be read', () => {
     await press('Retry');
 
     expect(await screen.findByText(`Search in ${city.name}`)).toBeOnTheScreen();
+  });
+});
+
+describe('when a screen throws', () => {
+  async function launchWithFailingRender() {
+    const { city, item } = await seedStoreWithItem();
+    const phone = await createAppPhone({ city });
+    jest.spyOn(console, 'error').mockImplementation();
+    const formatAmount = jest.spyOn(money, 'formatAmount').mockImplementation(() => {
+      throw new Error('render_failed');
+    });
+    await phone.launch();
+    await screen.findByText('Something went wrong');
+    return { item, formatAmount };
+  }
+
+  test("the error's own text is not shown", async () => {
+    await launchWithFailingRender();
+
+    expect(screen.queryByText(/render_failed/)).toBeNull();
+  });
+
+  test('Retry renders the screen again', async () => {
+    const { item, formatAmount } = await launchWithFailingRender();
+    formatAmount.mockRestore();
+
+    await press('Retry');
+
+    expect(await screen.findByText(item.name)).toBeOnTheScreen();
   });
 });
 
