@@ -29,7 +29,7 @@ export const items = {
     camera: 'Camera',
     gallery: 'Gallery',
     count: '{{count}} of {{maxCount}} photos',
-    countWithHint: '{{count}} of {{maxCount}} photos. Tap one to make it the cover.',
+    countWithHint: '{{count}} of {{maxCount}} photos. Tap one to make it the cover or remove it.',
     none: 'Up to {{maxCount}} photos. Daylight works best.',
     photo: 'Photo {{position}}',
     cover: 'Cover',

@@ -38,7 +38,7 @@ export const search = {
     highest: 'Highest',
     storeCount_one: '{{count}} shop',
     storeCount_other: '{{count}} shops',
-    omittedResults: 'Without accessories or other products',
+    omittedResults: 'Not counting accessories or other products',
     coverage: {
       all: 'Among these {{itemCount}} items from {{stores}}',
       newest: 'Among the {{itemCount}} newest items, from {{stores}}',

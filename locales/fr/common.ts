@@ -15,7 +15,7 @@ export const common = {
   noLongerAvailable: 'Plus disponible',
   itemCount_one: '{{formattedCount}}\u00A0article',
   itemCount_other: '{{formattedCount}}\u00A0articles',
-  savedResults: 'Résultats enregistrés',
+  savedResults: 'Derniers résultats gardés sur ce téléphone',
   saveFailed: 'Impossible d’enregistrer sur le téléphone. Libérez de la place et réessayez.',
   offline: {
     title: 'Pas de réseau',

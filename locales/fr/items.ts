@@ -11,7 +11,7 @@ export const items = {
     moreDetailsHint: 'Stock, description, code-barres',
     stock: 'En stock',
     stockHint: 'Laissez vide si vous ne comptez pas cet article.',
-    lowStockThreshold: 'Stock faible à partir de',
+    lowStockThreshold: 'Me prévenir quand il en reste',
     description: 'Description',
     barcode: 'Code-barres',
     publish: 'Publier',
@@ -29,7 +29,8 @@ export const items = {
     camera: 'Caméra',
     gallery: 'Galerie',
     count: '{{count}} photo sur {{maxCount}}',
-    countWithHint: '{{count}} photos sur {{maxCount}}. Touchez-en une pour la mettre en premier.',
+    countWithHint:
+      '{{count}} photos sur {{maxCount}}. Appuyez sur une photo pour la mettre en premier ou la retirer.',
     none: 'Jusqu’à {{maxCount}} photos. C’est mieux à la lumière du jour.',
     photo: 'Photo {{position}}',
     cover: 'Principale',

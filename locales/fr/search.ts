@@ -38,7 +38,7 @@ export const search = {
     highest: 'Plus cher',
     storeCount_one: '{{count}} boutique',
     storeCount_other: '{{count}} boutiques',
-    omittedResults: 'Sans les accessoires ni les autres produits',
+    omittedResults: 'Sans compter les accessoires et autres produits',
     coverage: {
       all: 'Parmi ces {{itemCount}} articles, dans {{stores}}',
       newest: 'Parmi les {{itemCount}} articles les plus récents, dans {{stores}}',

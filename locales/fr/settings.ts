@@ -36,15 +36,15 @@ export const settings = {
     confirm: 'Oui, me déconnecter',
     unsentTitle: 'Tout n’est pas sauvegardé',
     unsentMessage_one:
-      '{{count}} modification n’existe que sur ce téléphone. Si vous vous déconnectez maintenant, elle est perdue pour de bon.',
+      '{{count}} changement n’existe que sur ce téléphone. Si vous vous déconnectez maintenant, il est perdu pour de bon.',
     unsentMessage_other:
-      '{{count}} modifications n’existent que sur ce téléphone. Si vous vous déconnectez maintenant, elles sont perdues pour de bon.',
+      '{{count}} changements n’existent que sur ce téléphone. Si vous vous déconnectez maintenant, ils sont perdus pour de bon.',
     uncountedMessage:
-      'Des modifications n’existent que sur ce téléphone. Si vous vous déconnectez maintenant, elles sont perdues pour de bon.',
+      'Des changements n’existent que sur ce téléphone. Si vous vous déconnectez maintenant, ils sont perdus pour de bon.',
     openBackup: 'Sauvegarder d’abord',
-    discard: 'Quitter quand même',
+    discard: 'Me déconnecter quand même',
     failed: 'La déconnexion n’a pas abouti. Libérez de la place sur le téléphone et réessayez.',
-    done: 'Vous avez quitté votre compte.',
+    done: 'Déconnexion terminée.',
   },
   deletion: {
     store: {
