@@ -17,10 +17,18 @@ interface LeaveGuardProps {
   onDiscard?: () => void;
   /** Adds a button that leaves without calling `onDiscard`. */
   canFinishLater?: boolean;
+  /** Holds that button back, because the stored form does not have the photo yet. */
+  isImportingPhoto?: boolean;
 }
 
 /** Asks before the back button or gesture leaves a form that has unsaved changes. */
-export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, canFinishLater }: LeaveGuardProps) {
+export function LeaveGuard({
+  hasChanges,
+  isSavedRef,
+  onDiscard,
+  canFinishLater,
+  isImportingPhoto,
+}: LeaveGuardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const route = useRoute();
@@ -60,7 +68,13 @@ export function LeaveGuard({ hasChanges, isSavedRef, onDiscard, canFinishLater }
       }}
       onCancel={() => setBlockedAction(null)}
     >
-      {canFinishLater && <Button label={t('seller.form.finishLater')} onPress={leaveScreen} />}
+      {canFinishLater && (
+        <Button
+          label={t('seller.form.finishLater')}
+          isLoading={isImportingPhoto}
+          onPress={leaveScreen}
+        />
+      )}
     </ConfirmDialog>
   );
 }

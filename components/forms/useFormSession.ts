@@ -32,8 +32,9 @@ export function useFormSession<
   const { t } = useTranslation();
   const [saveError, setSaveError] = useState<string | null>(null);
   const isSavedRef = useRef(false);
-  const hasChanges = useWatch({ control, compute: isEdited });
   const photoImport = usePhotoImport(onPhotoImport);
+  const isImportingPhoto = photoImport.pendingCount > 0;
+  const hasChanges = useWatch({ control, compute: isEdited }) || isImportingPhoto;
 
   function storeForm(isGalleryOpen: boolean) {
     const values = getValues();
@@ -75,6 +76,6 @@ export function useFormSession<
     photoImport: { ...photoImport, pickPhotos },
     handleSaveResult,
     saveError,
-    leaveGuardProps: { hasChanges, isSavedRef, onDiscard: session.clearState },
+    leaveGuardProps: { hasChanges, isImportingPhoto, isSavedRef, onDiscard: session.clearState },
   };
 }

@@ -125,3 +125,21 @@ test('a camera that fails is not described as a denied permission', async () => 
 
   expect(await screen.findByText('The camera did not respond')).toBeOnTheScreen();
 });
+
+test('Finish later keeps a photo that was still being prepared', async () => {
+  const { phone } = await launchSeller('/items/new');
+  const { persistFile } = phone.fileStore;
+  let finishImport;
+  const importDelay = new Promise((resolve) => (finishImport = resolve));
+  phone.fileStore.persistFile = (...args) => importDelay.then(() => persistFile(...args));
+  await press('Gallery');
+  await screen.findByLabelText('Preparing the photo');
+
+  await press('Back');
+  await screen.findByText('Finish later');
+  finishImport();
+  await press('Finish later');
+  await press('Sell');
+
+  expect(await screen.findByText('1 of 5 photos')).toBeOnTheScreen();
+});
