@@ -41,7 +41,10 @@ describe('setCartLine', () => {
 
 describe('findStockShortages', () => {
   test('reports a quantity above the stock', () => {
-    const shortages = findStockShortages([buildLine('a', { qty: 3 })], { a: { stock: 2 } });
+    const shortages = findStockShortages(
+      [buildLine('a', { qty: 3 })],
+      new Map([['a', { stock: 2 }]]),
+    );
 
     expect(shortages).toEqual([{ name: 'a', quantity: 3, stock: 2 }]);
   });
@@ -51,7 +54,9 @@ describe('findStockShortages', () => {
     ['an untracked stock', { a: { stock: null } }],
     ['a deleted item', {}],
   ])('ignores %s', (_case, items) => {
-    expect(findStockShortages([buildLine('a', { qty: 3 })], items)).toEqual([]);
+    expect(
+      findStockShortages([buildLine('a', { qty: 3 })], new Map(Object.entries(items))),
+    ).toEqual([]);
   });
 });
 

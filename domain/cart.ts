@@ -36,10 +36,10 @@ export function setCartLine(
 
 export function findStockShortages(
   lines: readonly SaleLine[],
-  items: Record<string, Pick<Item, 'stock'>>,
+  items: ReadonlyMap<string, Pick<Item, 'stock'>>,
 ): StockShortage[] {
   return lines.flatMap(({ item_id, label, qty }) => {
-    const stock = item_id === null ? null : (items[item_id]?.stock ?? null);
+    const stock = item_id === null ? null : (items.get(item_id)?.stock ?? null);
     return stock !== null && qty > stock ? [{ name: label, quantity: qty, stock }] : [];
   });
 }

@@ -45,7 +45,7 @@ test.each([
   [[], 5, 'cancelled'],
 ])('the ledger %j with cancelled_at %s makes a sale %s', (amounts, cancelled_at, status) => {
   const sale = { id: 'entry-0', lines: [], total_minor: 1000, customer: CUSTOMER, cancelled_at };
-  const debts = { yao: calculateDebt(CUSTOMER, buildEntries(amounts)) };
+  const debts = new Map([['yao', calculateDebt(CUSTOMER, buildEntries(amounts))]]);
 
   expect(toCashierEntry(sale, debts).status).toBe(status);
 });

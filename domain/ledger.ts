@@ -128,16 +128,19 @@ export function buildStatement(entries: readonly LedgerEntry[]): StatementEntry[
     .reverse();
 }
 
-function summarizeSale(sale: Sale, debts: Record<string, Debt>): SaleSummary {
+function summarizeSale(sale: Sale, debts: ReadonlyMap<string, Debt>): SaleSummary {
   if (sale.cancelled_at !== null) return { sale, status: 'cancelled', balanceDueMinor: 0 };
-  const debt = sale.customer ? debts[sale.customer.id] : undefined;
+  const debt = sale.customer ? debts.get(sale.customer.id) : undefined;
   const balanceDueMinor = debt?.unpaidSales.find(({ id }) => id === sale.id)?.balanceDueMinor ?? 0;
   if (balanceDueMinor === 0) return { sale, status: 'paid', balanceDueMinor };
   const status = balanceDueMinor < sale.total_minor ? 'partial' : 'credit';
   return { sale, status, balanceDueMinor };
 }
 
-export function toCashierEntry(record: Sale | Payment, debts: Record<string, Debt>): CashierEntry {
+export function toCashierEntry(
+  record: Sale | Payment,
+  debts: ReadonlyMap<string, Debt>,
+): CashierEntry {
   return 'lines' in record
     ? { type: 'sale', ...summarizeSale(record, debts) }
     : { type: 'payment', payment: record };

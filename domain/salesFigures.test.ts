@@ -30,11 +30,9 @@ test('best sellers leave out free amounts, cancelled sales and sales older than 
 test('recent customers are the latest first, then the other debtors', () => {
   const [ada, rose, yao] = ['ada', 'rose', 'yao'].map((id) => ({ id, name: id, phone: null }));
   const sales = [ada, yao, ada].map((customer, created_at) => ({ id: '', created_at, customer }));
+  const debts = new Map([rose, yao].map((customer) => [customer.id, { customer }]));
 
-  const customers = listRecentCustomers(sales, {
-    rose: { customer: rose },
-    yao: { customer: yao },
-  });
+  const customers = listRecentCustomers(sales, debts);
 
   expect(customers).toEqual([ada, yao, rose]);
 });

@@ -65,13 +65,13 @@ export function rankBestSellers(sales: readonly Sale[], today: string): BestSell
 /** Returns the customers of `records`, latest first, then the other customers with a balance. */
 export function listRecentCustomers(
   records: readonly (Sale | Payment)[],
-  debts: Record<string, Debt>,
+  debts: ReadonlyMap<string, Debt>,
 ): Customer[] {
   const customers = new Map<string, Customer>();
   for (const { customer } of [...records].sort(compareOldestFirst).reverse()) {
     if (customer && !customers.has(customer.id)) customers.set(customer.id, customer);
   }
-  for (const { customer } of Object.values(debts)) customers.set(customer.id, customer);
+  for (const { customer } of debts.values()) customers.set(customer.id, customer);
   return [...customers.values()];
 }
 

@@ -26,7 +26,7 @@ export function useCashierExport() {
     const csv =
       kind === 'sales'
         ? buildSalesCsv(await sellerSession.loadAllEntries(), context)
-        : buildDebtsCsv(Object.values(debts), context);
+        : buildDebtsCsv([...debts.values()], context);
     const fileName = `etala-${t(`cashier.export.fileNames.${kind}`)}-${today}.csv`;
     await shareAsync(await fileStore.writeTemporaryFile(fileName, csv), CSV_FILE_TYPE);
   }

@@ -31,7 +31,7 @@ export function ItemForm({ header, ...options }: ItemFormProps) {
   const { control, handleSubmit, setValue } = form;
   const { isSubmitting } = useFormState({ control });
   const isStoreTrackingStock = useSellerState((state) =>
-    Object.values(state.items).some(({ stock }) => stock !== null),
+    [...state.items.values()].some(({ stock }) => stock !== null),
   );
   const [areDetailsOpen, setAreDetailsOpen] = useState(
     isStoreTrackingStock || Boolean(values.stock || values.description || values.barcode),

@@ -26,7 +26,7 @@ export function ItemFormLoader({ store, onSaved, ...props }: ItemFormLoaderProps
       storageKey={`${getAccountKeyPrefix(store.owner_id)}item-forms/${store.id}`}
       schema={itemFormStateSchema}
       isAlreadySaved={({ original, itemId }) =>
-        original === null && itemId in sellerSession.state.getState().items
+        original === null && sellerSession.state.getState().items.has(itemId)
       }
     >
       {(session) => (

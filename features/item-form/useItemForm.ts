@@ -28,7 +28,7 @@ export function useItemForm({ store, session, onSaved }: ItemFormOptions) {
     : session.blankState.values;
 
   const getOtherItems = () =>
-    Object.values(sellerSession.state.getState().items).filter((item) => item.id !== itemId);
+    [...sellerSession.state.getState().items.values()].filter((item) => item.id !== itemId);
   const form = useForm({
     defaultValues: initialValues,
     resolver: createItemResolver(t, store.currency, getOtherItems),

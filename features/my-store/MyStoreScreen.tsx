@@ -38,7 +38,7 @@ export function MyStoreScreen({ store }: { store: Store }) {
   const { t } = useTranslation();
   const { describeStore } = useLabels();
   const refresh = useSyncRefresh();
-  const items = Object.values(useSellerState((state) => state.items));
+  const items = [...useSellerState((state) => state.items).values()];
   const logoUri = usePhotoUri(getStoreLogo(store));
 
   return (

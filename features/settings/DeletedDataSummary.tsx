@@ -19,7 +19,7 @@ export function DeletedDataRow({ icon, text }: { icon: IconName; text: string })
 
 export function DeletedDataSummary({ store }: { store: Store }) {
   const { t } = useTranslation();
-  const itemCount = useSellerState((state) => Object.keys(state.items).length);
+  const itemCount = useSellerState((state) => state.items.size);
   const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
 
   return (

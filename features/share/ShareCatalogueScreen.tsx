@@ -29,7 +29,7 @@ export function ShareCatalogueScreen({ store }: { store: Store }) {
     (state) => state.isStoreSynced && state.accessIssue !== 'suspended',
   );
   const hasActiveItem = useSellerState((state) =>
-    Object.values(state.items).some((item) => getItemStatus(item) === 'active'),
+    [...state.items.values()].some((item) => getItemStatus(item) === 'active'),
   );
 
   const header = <Header title={t('share.title')} />;

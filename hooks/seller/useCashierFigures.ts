@@ -52,7 +52,7 @@ export function useToday(): string {
 function useRecentRecords() {
   const sales = useSellerState((state) => state.sales);
   const payments = useSellerState((state) => state.payments);
-  return [...Object.values(sales), ...Object.values(payments)];
+  return [...sales.values(), ...payments.values()];
 }
 
 /** Returns the last 7 days, with today last. */
@@ -65,14 +65,14 @@ export function useDailyTotals(): DayTotal[] {
 export function useBestSellers(): BestSeller[] {
   const sales = useSellerState((state) => state.sales);
   const today = useToday();
-  return rankBestSellers(Object.values(sales), today);
+  return rankBestSellers([...sales.values()], today);
 }
 
 /** Returns the debts, largest first and overpaid last, with the age of the oldest unpaid sale. */
 export function useDebts() {
   const debtsById = useSellerState((state) => state.debts);
   const today = useToday();
-  return Object.values(debtsById)
+  return [...debtsById.values()]
     .map((debt) => {
       const oldestDay = getOldestUnpaidDay(debt) ?? today;
       return { ...debt, ageDays: Math.max(0, countDaysBetween(oldestDay, today)) };
@@ -82,7 +82,7 @@ export function useDebts() {
 
 export function useDebtTotals() {
   const debtsById = useSellerState((state) => state.debts);
-  const debts = Object.values(debtsById);
+  const debts = [...debtsById.values()];
   const debtorCount = debts.filter(({ balanceMinor }) => balanceMinor > 0).length;
   return { debtorCount, outstandingBalanceMinor: calculateOutstandingBalance(debts) };
 }

@@ -17,7 +17,7 @@ export function useCashierEntry(id: string, businessDay: string) {
     queryFn: () => sellerSession.loadEntry(id, businessDay),
     initialData() {
       const { sales, payments, debts } = sellerSession.state.getState();
-      const record = sales[id] ?? payments[id];
+      const record = sales.get(id) ?? payments.get(id);
       return record && toCashierEntry(record, debts);
     },
   });

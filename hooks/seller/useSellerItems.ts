@@ -6,9 +6,9 @@ import { useSellerState } from './useSellerState';
 /** Returns the store's items, newest first. */
 export function useSellerItems(): Item[] {
   const items = useSellerState((state) => state.items);
-  return Object.values(items).sort((first, second) => compareOldestFirst(second, first));
+  return [...items.values()].sort((first, second) => compareOldestFirst(second, first));
 }
 
 export function useSellerItem(id: string): Item | undefined {
-  return useSellerState((state) => state.items[id]);
+  return useSellerState((state) => state.items.get(id));
 }

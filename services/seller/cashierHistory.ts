@@ -100,7 +100,9 @@ export async function loadEntry(
     payments.get(id) ??
     (await loadDayRecords(session, businessDay)).find((candidate) => candidate.id === id);
   if (!record) return null;
-  return record.customer ? (await loadEntryBuilder(session))(record) : toCashierEntry(record, {});
+  return record.customer
+    ? (await loadEntryBuilder(session))(record)
+    : toCashierEntry(record, new Map());
 }
 
 /** Resolves to every sale, opening balance and payment, oldest first. */
@@ -117,7 +119,7 @@ export async function loadStatement(
   const knownCustomer = (await loadCustomers(session)).find(({ id }) => id === customerId);
   await session.replica.loadLedger(customerId);
   const { getDisplayedRecords, getLedgerEntries } = session.getView();
-  const customer = knownCustomer ?? getDisplayedRecords().debts[customerId]?.customer;
+  const customer = knownCustomer ?? getDisplayedRecords().debts.get(customerId)?.customer;
   if (!customer) return null;
   const entries = buildStatement(getLedgerEntries(customerId));
   return { customer, balanceMinor: entries[0]?.balanceAfterMinor ?? 0, entries };

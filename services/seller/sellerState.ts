@@ -59,12 +59,12 @@ export interface SellerState {
   store: Store | null;
   /** The store's slug is final only once this is true. */
   isStoreSynced: boolean;
-  items: Record<string, Item>;
+  items: ReadonlyMap<string, Item>;
   /** The sales of at least the last 7 days, and those with a pending operation. */
-  sales: Record<string, Sale>;
-  payments: Record<string, Payment>;
+  sales: ReadonlyMap<string, Sale>;
+  payments: ReadonlyMap<string, Payment>;
   /** By customer id, for each balance other than 0. */
-  debts: Record<string, Debt>;
+  debts: ReadonlyMap<string, Debt>;
   /** The URI to display for each local photo reference that this phone holds. */
   localPhotoUris: Record<string, string>;
   pendingChanges: PendingChange[];
@@ -84,10 +84,10 @@ export const SIGNED_OUT_STATE: SellerState = {
   deletionNotice: null,
   store: null,
   isStoreSynced: false,
-  items: {},
-  sales: {},
-  payments: {},
-  debts: {},
+  items: new Map(),
+  sales: new Map(),
+  payments: new Map(),
+  debts: new Map(),
   localPhotoUris: {},
   pendingChanges: [],
   revision: 0,

@@ -60,9 +60,9 @@ async function readContents({ session, getState }) {
   const { store, items, debts, hasUnreadableData } = getState();
   return {
     description: store.description,
-    stocks: Object.fromEntries(Object.values(items).map((item) => [item.name, item.stock])),
+    stocks: Object.fromEntries([...items.values()].map((item) => [item.name, item.stock])),
     balances: Object.fromEntries(
-      Object.values(debts).map((debt) => [debt.customer.name, debt.balanceMinor]),
+      [...debts.values()].map((debt) => [debt.customer.name, debt.balanceMinor]),
     ),
     entryCount: (await session.loadAllEntries()).length,
     hasUnreadableData,

@@ -54,7 +54,7 @@ describe('one number entered in two spellings', () => {
 
     await getValue(payDebt(phoneA, newestSale, 6000));
 
-    expect(phoneA.getState().debts[newestSale.customer.id].unpaidSales).toMatchObject([
+    expect(phoneA.getState().debts.get(newestSale.customer.id).unpaidSales).toMatchObject([
       { id: newestSale.id, balanceDueMinor: 1000 },
     ]);
   });
@@ -148,7 +148,7 @@ test('an opening balance with an earlier day leaves a settled sale paid', async 
   await getValue(phoneA.session.addOpeningBalance(input));
   await phoneA.session.syncNow();
 
-  expect(phoneA.getState().debts[sale.customer.id].unpaidSales).toEqual([
+  expect(phoneA.getState().debts.get(sale.customer.id).unpaidSales).toEqual([
     { id: input.id, kind: 'opening_balance', business_day: businessDay, balanceDueMinor: 8000 },
   ]);
 });
@@ -201,7 +201,7 @@ describe('updateCustomer', () => {
     await phoneA.session.syncNow();
     await phoneB.session.syncNow();
 
-    expect(phoneB.getState().debts[sale.customer.id].customer.phone).toBe(phone);
+    expect(phoneB.getState().debts.get(sale.customer.id).customer.phone).toBe(phone);
     const entry = await phoneB.session.loadEntry(sale.id, sale.business_day);
     expect(entry.sale.customer.phone).toBe(phone);
   });

@@ -102,7 +102,7 @@ test('a replayed creation does not bring back an item that another phone deleted
   await phoneA.goOnline();
 
   expect((await readItem(itemId)).deleted_at).toEqual(expect.any(Number));
-  expect(phoneA.getState().items).toEqual({});
+  expect(phoneA.getState().items).toEqual(new Map());
 });
 
 test('an item sells out at a stock of 0 and is active again after a restock', async () => {
@@ -145,7 +145,7 @@ test('editing and restocking a hidden item leaves it hidden', async () => {
   await editAndSync(phoneA, itemId, { photos: [PHOTO_URL], is_draft: false });
 
   expect(phoneA.getState().pendingChanges).toEqual([]);
-  expect(getItemStatus(phoneA.getState().items[itemId])).toBe('hidden');
+  expect(getItemStatus(phoneA.getState().items.get(itemId))).toBe('hidden');
 });
 
 test('a review of a hidden item can be requested', async () => {
@@ -170,7 +170,7 @@ test('discarding a rejected creation also drops the edits of that item', async (
   await getValue(phoneA.session.discardChange(creation.id));
 
   expect(phoneA.getState().pendingChanges).toEqual([]);
-  expect(phoneA.getState().items).toEqual({});
+  expect(phoneA.getState().items).toEqual(new Map());
 });
 
 test('a pull that brings nothing new does not refresh the screens', async () => {
@@ -192,6 +192,6 @@ test('a change to one item keeps the identity of the others', async () => {
   await editAndSync(phoneA, editedId, { price_minor: 2000 });
 
   const { items } = phoneA.getState();
-  expect(items[confirmedId]).toBe(itemsBefore[confirmedId]);
-  expect(items[pendingId]).toBe(itemsBefore[pendingId]);
+  expect(items.get(confirmedId)).toBe(itemsBefore.get(confirmedId));
+  expect(items.get(pendingId)).toBe(itemsBefore.get(pendingId));
 });

@@ -41,7 +41,7 @@ test('an item added offline displays its local file, also after a restart', asyn
 
   await phoneA.restart();
 
-  const item = phoneA.getState().items[itemId];
+  const item = phoneA.getState().items.get(itemId);
   expect(item.status).toBe('pending_upload');
   const uris = getItemPhotos(item).map(phoneA.session.getPhotoUri);
   expect(uris).toEqual([...phoneA.phone.fileStore.files.keys()]);
@@ -68,7 +68,7 @@ test('a slow upload does not delay a sale', async () => {
   await getValue(phoneA.session.recordSale(buildSaleInput({ item_id: itemId })));
 
   await waitUntil(async () => (await readRecords('sales')).length === 1);
-  expect(phoneA.getState().items[itemId].status).toBe('pending_upload');
+  expect(phoneA.getState().items.get(itemId).status).toBe('pending_upload');
   finishUpload('fake://photo');
 });
 

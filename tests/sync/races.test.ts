@@ -51,5 +51,5 @@ test('a write that is stamped before a pull and commits after it is pulled', asy
   await firestore.doc(`items/${itemId}`).update({ price_minor: 900, synced_at });
   await phoneA.session.syncNow();
 
-  expect(phoneA.getState().items[itemId].price_minor).toBe(900);
+  expect(phoneA.getState().items.get(itemId).price_minor).toBe(900);
 });

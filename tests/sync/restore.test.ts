@@ -104,16 +104,13 @@ test("the debts equal the server's", () => {
     if (expectedBalances[customer.id] === 0) delete expectedBalances[customer.id];
   }
 
-  const balances = Object.entries(phone.getState().debts).map(([id, debt]) => [
-    id,
-    debt.balanceMinor,
-  ]);
+  const balances = [...phone.getState().debts].map(([id, debt]) => [id, debt.balanceMinor]);
 
   expect(Object.fromEntries(balances)).toEqual(expectedBalances);
 });
 
 test("the stock equals the server's", () => {
-  expect(phone.getState().items[item.id].stock).toBe(17);
+  expect(phone.getState().items.get(item.id).stock).toBe(17);
 });
 
 test("the amounts received of the last 7 days equal the server's", () => {

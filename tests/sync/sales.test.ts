@@ -42,7 +42,7 @@ test('a sale whose response is lost counts once after a restart', async () => {
   setup.phoneA.phone.network.setMode('offline');
 
   await setup.phoneA.restart();
-  expect(setup.phoneA.getState().items[setup.itemId].stock).toBe(8);
+  expect(setup.phoneA.getState().items.get(setup.itemId).stock).toBe(8);
   await setup.phoneA.goOnline();
 
   await expectOneSaleOfTwoUnits(setup);

@@ -38,7 +38,9 @@ async function syncStocks({ itemId, readItem }, firstPhone, lastPhone) {
   await firstPhone.goOnline();
   await lastPhone.goOnline();
   await firstPhone.goOnline();
-  const phoneStocks = [firstPhone, lastPhone].map((phone) => phone.getState().items[itemId].stock);
+  const phoneStocks = [firstPhone, lastPhone].map(
+    (phone) => phone.getState().items.get(itemId).stock,
+  );
   return [(await readItem(itemId)).stock, ...phoneStocks];
 }
 
@@ -67,10 +69,10 @@ test('cancelling a sale above the stock returns only the units that it removed',
   const { phoneA, itemId, readItem } = await setUpItem(1);
   await phoneA.goOffline();
   const sale = await sellItem(phoneA, itemId, 3);
-  expect(phoneA.getState().items[itemId].stock).toBe(0);
+  expect(phoneA.getState().items.get(itemId).stock).toBe(0);
 
   await getValue(phoneA.session.cancelSale(sale));
-  expect(phoneA.getState().items[itemId].stock).toBe(1);
+  expect(phoneA.getState().items.get(itemId).stock).toBe(1);
   await phoneA.goOnline();
   expect((await readItem(itemId)).stock).toBe(1);
 });
@@ -151,7 +153,7 @@ test('a sale of an item that another phone deleted is kept and removes no stock'
   await phoneA.goOnline();
 
   expect(await readRecords('sales')).toMatchObject([{ total_minor: 3000, stock_removed: {} }]);
-  expect(phoneA.getState().items).toEqual({});
+  expect(phoneA.getState().items).toEqual(new Map());
 });
 
 test('a sale with the maximum line count updates every item in one transaction', async () => {

@@ -90,10 +90,10 @@ export function importPhoto({ phone, session }: SellerPhone): Promise<string> {
 export function getAmountReceived({ session, getState }: SellerPhone, day?: string): number {
   const { store, sales, payments } = getState();
   const businessDay = day ?? getBusinessDay(session.getNow(), store?.time_zone ?? 'UTC');
-  const records = [...Object.values(sales), ...Object.values(payments)];
+  const records = [...sales.values(), ...payments.values()];
   return calculateDayTotal(businessDay, records).amountReceivedMinor;
 }
 
 export function listBalances({ getState }: SellerPhone): number[] {
-  return Object.values(getState().debts).map((debt) => debt.balanceMinor);
+  return [...getState().debts.values()].map((debt) => debt.balanceMinor);
 }

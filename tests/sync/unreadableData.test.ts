@@ -43,7 +43,7 @@ async function setUpCorruptPhone(keyPattern) {
 
 async function readContents({ phoneA, itemId, customerId }) {
   return {
-    stock: phoneA.getState().items[itemId]?.stock,
+    stock: phoneA.getState().items.get(itemId)?.stock,
     statementBalance: (await phoneA.session.loadStatement(customerId))?.balanceMinor,
     customerCount: (await phoneA.session.loadCustomers()).length,
     entryCount: (await phoneA.session.loadAllEntries()).length,

@@ -9,7 +9,7 @@ import { openReceipt } from '../shared/openReceipt';
 /** Confirms the payment just recorded and offers its receipt, until the payment is cancelled. */
 export function PaymentBanner({ paymentId, currency }: { paymentId: string; currency: string }) {
   const { t } = useTranslation();
-  const payment = useSellerState((state) => state.payments[paymentId]);
+  const payment = useSellerState((state) => state.payments.get(paymentId));
   if (!payment || payment.cancelled_at !== null) return null;
   return (
     <Banner

@@ -25,9 +25,9 @@ export function BestSellers({ currency }: { currency: string }) {
       />
       {bestSellers.map(({ itemId, label, quantity, amountMinor }) => (
         <View key={itemId} style={sharedStyles.listRow}>
-          <ItemPhoto item={items[itemId]} />
+          <ItemPhoto item={items.get(itemId)} />
           <AmountRow
-            label={items[itemId]?.name ?? label}
+            label={items.get(itemId)?.name ?? label}
             caption={t('cashier.reports.soldCount', {
               count: quantity,
               formattedCount: formatCount(quantity),

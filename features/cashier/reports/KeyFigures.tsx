@@ -17,7 +17,7 @@ export function KeyFigures({ currency }: { currency: string }) {
   const { debtorCount, outstandingBalanceMinor } = useDebtTotals();
   const dayTotals = useDailyTotals();
 
-  const items = Object.values(itemsById);
+  const items = [...itemsById.values()];
   const hasRecentSales = dayTotals.some(({ saleCount }) => saleCount > 0);
   const isStockTracked = items.some(({ stock }) => stock !== null);
 

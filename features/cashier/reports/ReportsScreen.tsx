@@ -23,8 +23,8 @@ import { RestockSheet } from './RestockSheet';
 const COLLAPSED_LOW_STOCK_COUNT = 5;
 
 /** Lowest stock first, then newest first. */
-function listLowStockItems(items: Record<string, Item>): Item[] {
-  return Object.values(items)
+function listLowStockItems(items: ReadonlyMap<string, Item>): Item[] {
+  return [...items.values()]
     .filter(isLowStock)
     .sort(
       (first, second) =>

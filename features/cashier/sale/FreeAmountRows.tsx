@@ -21,7 +21,7 @@ export function FreeAmountRows({ store, cart, onAdd, onEdit }: FreeAmountRowsPro
   const items = useSellerState((state) => state.items);
   const lines = useStore(
     cart,
-    useShallow((state) => state.lines.filter(({ id }) => !(id in items))),
+    useShallow((state) => state.lines.filter(({ id }) => !items.has(id))),
   );
 
   return (

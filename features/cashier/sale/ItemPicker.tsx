@@ -32,7 +32,7 @@ export function ItemPicker({ store, cart }: SaleProps) {
 
   // A store without items sells only free amounts, so it starts on that form.
   const [editedLine, setEditedLine] = useState(() => {
-    const hasItems = Object.keys(sellerSession.state.getState().items).length > 0;
+    const hasItems = sellerSession.state.getState().items.size > 0;
     const hasLines = cart.getState().lines.length > 0;
     return hasItems || hasLines ? null : createFreeAmountLine(generateUuid(), '');
   });

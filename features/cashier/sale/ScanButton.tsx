@@ -25,7 +25,7 @@ export function ScanButton({ onAdded, ...saleProps }: SaleProps & { onAdded: () 
 
   /** Returns false when no item has `barcode`. */
   function addItemByBarcode(barcode: string): boolean {
-    const items = Object.values(sellerSession.state.getState().items);
+    const items = [...sellerSession.state.getState().items.values()];
     const item = findItemByBarcode(items, barcode);
     if (!item) return false;
     if (changeQuantity(createEmptyLine(item), 1)) {

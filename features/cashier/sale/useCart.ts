@@ -15,7 +15,7 @@ export function useCart(store: Store): CartStore | undefined {
   // recent days, so any other cart gets a new id, which cannot be that of an older sale.
   useLayoutEffect(() => {
     if (!cart || cart.getState().lines.length === 0) return;
-    const isRecorded = cart.getState().saleId in sellerSession.state.getState().sales;
+    const isRecorded = sellerSession.state.getState().sales.has(cart.getState().saleId);
     cart.setState(isRecorded ? EMPTY_CART : { saleId: generateUuid() });
   }, [cart, sellerSession, generateUuid]);
 

@@ -94,7 +94,7 @@ export async function recordPayment(
   if (existingPayment) return { value: existingPayment };
   const fields = createRecordFields(session, id);
   if (!fields) return { errorCode: 'no_store' };
-  const debt = getDisplayedRecords().debts[customerId];
+  const debt = getDisplayedRecords().debts.get(customerId);
   if (!debt || amountMinor > debt.balanceMinor) return { errorCode: 'amount_exceeds_balance' };
 
   const payment = { ...fields, customer: debt.customer, amount_minor: amountMinor };

@@ -24,7 +24,7 @@ export async function resolveCustomer(
   input: CustomerInput,
 ): Promise<Customer | undefined> {
   if (input.id !== undefined) {
-    const knownCustomer = session.getView().getDisplayedRecords().debts[input.id]?.customer;
+    const knownCustomer = session.getView().getDisplayedRecords().debts.get(input.id)?.customer;
     return knownCustomer ?? customerSchema.safeParse(input).data;
   }
   const customers = await loadCustomers(session);

@@ -17,7 +17,13 @@ interface PendingPhoto {
   itemId: string | null;
 }
 
-const NO_RECORDS: DisplayedRecords = { store: null, items: {}, sales: {}, payments: {}, debts: {} };
+const NO_RECORDS: DisplayedRecords = {
+  store: null,
+  items: new Map(),
+  sales: new Map(),
+  payments: new Map(),
+  debts: new Map(),
+};
 
 const listIds = (records: readonly { id: string }[] = []) => records.map(({ id }) => id);
 
@@ -26,19 +32,19 @@ const listIds = (records: readonly { id: string }[] = []) => records.map(({ id }
  * An unchanged value keeps its identity, and so does `values` when none changes.
  */
 function updateValues<Value>(
-  values: Record<string, Value>,
+  values: ReadonlyMap<string, Value>,
   ids: readonly string[],
   getValue: (id: string) => Value | undefined,
-): Record<string, Value> {
-  let newValues = values;
+): ReadonlyMap<string, Value> {
+  let newValues: Map<string, Value> | undefined;
   for (const id of new Set(ids)) {
-    const value = replaceEqualDeep(values[id], getValue(id));
-    if (value === values[id]) continue;
-    if (newValues === values) newValues = { ...values };
-    if (value === undefined) delete newValues[id];
-    else newValues[id] = value;
+    const value = replaceEqualDeep(values.get(id), getValue(id));
+    if (value === values.get(id)) continue;
+    newValues ??= new Map(values);
+    if (value === undefined) newValues.delete(id);
+    else newValues.set(id, value);
   }
-  return newValues;
+  return newValues ?? values;
 }
 
 function toPendingPhotos(references: readonly string[], itemId: string | null): PendingPhoto[] {
@@ -107,13 +113,13 @@ export function buildView(
   }
 
   updateDisplayedRecords({
-    items: [...records.items.keys(), ...Object.keys(previous.items)],
-    sales: [...records.sales.keys(), ...Object.keys(previous.sales)],
-    payments: [...records.payments.keys(), ...Object.keys(previous.payments)],
+    items: [...records.items.keys(), ...previous.items.keys()],
+    sales: [...records.sales.keys(), ...previous.sales.keys()],
+    payments: [...records.payments.keys(), ...previous.payments.keys()],
     debts: [
       ...replica.listDebtorIds(),
       ...overlay.listPendingCustomerIds(),
-      ...Object.keys(previous.debts),
+      ...previous.debts.keys(),
     ],
   });
 

@@ -11,7 +11,7 @@ function sumSoldUnits(model, itemId, isCounted) {
 
 /** Holds after every step: a stock outside these bounds has a movement applied twice. */
 export function expectNoDoubleCount(model, sellerPhone) {
-  for (const { id, stock } of Object.values(sellerPhone.getState().items)) {
+  for (const { id, stock } of sellerPhone.getState().items.values()) {
     const modelItem = model.items.get(id);
     if (modelItem.isRecounted) continue;
     expect(stock).toBeGreaterThanOrEqual(INITIAL_STOCK - sumSoldUnits(model, id, () => true));
@@ -87,8 +87,8 @@ export async function expectConvergence(model, { firestore, store, readRecords }
   for (const { session, getState } of sellerPhones) {
     const { pendingChanges, hasSyncFailed, items, debts } = getState();
     expect({ pendingChanges, hasSyncFailed }).toEqual({ pendingChanges: [], hasSyncFailed: false });
-    expect(items).toEqual(indexById(liveItems));
-    const balances = Object.entries(debts).map(([id, debt]) => [id, debt.balanceMinor]);
+    expect(Object.fromEntries(items)).toEqual(indexById(liveItems));
+    const balances = [...debts].map(([id, debt]) => [id, debt.balanceMinor]);
     expect(Object.fromEntries(balances)).toEqual(getExpectedBalances(model));
 
     const entries = await session.loadAllEntries();

@@ -30,8 +30,8 @@ export function addModelItem(model, id, hasPhoto) {
 
 /** Orders by creation, so that a seed replays the same choices despite random ids. */
 function selectTarget(modelRecords, visibleRecords, targetIndex) {
-  const ids = [...modelRecords.keys()].filter((id) => id in visibleRecords);
-  return visibleRecords[ids[targetIndex % ids.length]];
+  const ids = [...modelRecords.keys()].filter((id) => visibleRecords.has(id));
+  return visibleRecords.get(ids[targetIndex % ids.length]);
 }
 
 /** Runs `action`, and `onConfirmed` if it succeeds. Only a failing disk may make it fail. */
@@ -78,7 +78,7 @@ export const USER_STEPS = {
   },
 
   async pay(model, { session, getState }, step) {
-    const debts = Object.values(getState().debts).filter((debt) => debt.balanceMinor > 0);
+    const debts = [...getState().debts.values()].filter((debt) => debt.balanceMinor > 0);
     const debt = debts[step.targetIndex % debts.length];
     if (!debt) return;
     const customerId = debt.customer.id;
