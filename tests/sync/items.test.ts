@@ -40,10 +40,8 @@ test('the newest edit of a field wins, whichever phone syncs last', async () => 
   for (const phone of [phoneB, phoneA]) await phone.goOnline();
 
   expect((await readItem(itemId)).price_minor).toBe(3000);
-  expect(phoneA.getState()).toMatchObject({
-    items: { [itemId]: { price_minor: 3000 } },
-    pendingChanges: [],
-  });
+  expect(phoneA.getState().items.get(itemId).price_minor).toBe(3000);
+  expect(phoneA.getState().pendingChanges).toEqual([]);
 });
 
 test('edits of different fields on two phones are both kept', async () => {

@@ -14,10 +14,8 @@ afterEach(() => jest.restoreAllMocks());
 async function expectOneSaleOfTwoUnits({ phoneA, itemId, readItem, readRecords }) {
   expect(await readRecords('sales')).toHaveLength(1);
   expect((await readItem(itemId)).stock).toBe(8);
-  expect(phoneA.getState()).toMatchObject({
-    items: { [itemId]: { stock: 8 } },
-    pendingChanges: [],
-  });
+  expect(phoneA.getState().items.get(itemId).stock).toBe(8);
+  expect(phoneA.getState().pendingChanges).toEqual([]);
   expect(getAmountReceived(phoneA)).toBe(3000);
 }
 
@@ -116,10 +114,8 @@ test('a sale that cannot be stored fails and changes nothing', async () => {
   const result = await phoneA.session.recordSale(buildSaleInput({ item_id: itemId }));
 
   expect(result).toEqual({ errorCode: 'storage_failed' });
-  expect(phoneA.getState()).toMatchObject({
-    items: { [itemId]: { stock: 10 } },
-    pendingChanges: [],
-  });
+  expect(phoneA.getState().items.get(itemId).stock).toBe(10);
+  expect(phoneA.getState().pendingChanges).toEqual([]);
 });
 
 test('saving a sale writes one key', async () => {

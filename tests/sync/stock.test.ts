@@ -57,10 +57,8 @@ test('a cancellation that is replayed reverses stock, amount received and debt o
   await getValue(phoneA.session.cancelSale(sale));
 
   expect((await readItem(itemId)).stock).toBe(15);
-  expect(phoneA.getState()).toMatchObject({
-    items: { [itemId]: { stock: 15 } },
-    pendingChanges: [],
-  });
+  expect(phoneA.getState().items.get(itemId).stock).toBe(15);
+  expect(phoneA.getState().pendingChanges).toEqual([]);
   expect(getAmountReceived(phoneA)).toBe(0);
   expect(listBalances(phoneA)).toEqual([]);
 });
