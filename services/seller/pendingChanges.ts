@@ -77,11 +77,12 @@ function listPhotoChanges(
 /** Lists one change per action. `queuedChanges` are those of the outbox's entries. */
 export function listPendingChanges(
   records: SellerRecords,
-  queuedChanges: readonly PendingChange[],
+  queuedChanges: PendingChange[],
   queuedPhotos: readonly QueuedPhoto[],
   isSuspended: boolean,
 ): PendingChange[] {
-  const changes = listPhotoChanges(records, queuedChanges, queuedPhotos).concat(queuedChanges);
+  const photoChanges = listPhotoChanges(records, queuedChanges, queuedPhotos);
+  const changes = photoChanges.length > 0 ? [...photoChanges, ...queuedChanges] : queuedChanges;
   return isSuspended
     ? changes.map((change) => ({ ...change, rejectionCode: 'suspended' }))
     : changes;

@@ -63,6 +63,14 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
   const appliedEntries = new Map<string, AppliedEntry>();
   const queuedChanges = new Map<string, PendingChange>();
   const committedResults = new Map<string, RecordChanges>();
+  let queuedChangeList: PendingChange[] | null = null;
+
+  /** Null removes the change. */
+  function setQueuedChange(id: string, change: PendingChange | null) {
+    if (change) queuedChanges.set(id, change);
+    else queuedChanges.delete(id);
+    queuedChangeList = null;
+  }
 
   function addChanges(changes: RecordChanges) {
     mergeChanges(records, changes);
@@ -81,7 +89,7 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
       ...indexRecords(changes),
     ]);
     appliedEntries.set(id, { operation, changes, expectedResult });
-    queuedChanges.set(id, {
+    setQueuedChange(id, {
       ...describeOperation(records, operation),
       id,
       createdAt: operation.timestamp,
@@ -114,16 +122,17 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
     if (result) committedResults.set(id, result);
     const change = queuedChanges.get(id);
     if (change && change.rejectionCode !== rejection_code) {
-      queuedChanges.set(id, { ...change, rejectionCode: rejection_code as RejectionCode | null });
+      setQueuedChange(id, { ...change, rejectionCode: rejection_code as RejectionCode | null });
     }
-    return result ? applied.changes : {};
+    // An expected result changes no record, but it can show an item as published.
+    return result ? { items: applied.changes.items } : {};
   }
 
   /** Hands over to the replica the records of `changes` that no later entry has changed. */
   function completeEntry(id: string, { changes }: AppliedEntry): RecordChanges | null {
     if (committedResults.size > 1) return null;
     appliedEntries.delete(id);
-    queuedChanges.delete(id);
+    setQueuedChange(id, null);
     committedResults.delete(id);
     for (const record of listCashierRecords(changes)) {
       const recordsById = 'lines' in record ? records.sales : records.payments;
@@ -152,7 +161,7 @@ export function createOutboxOverlay(replica: Replica, entries: readonly SellerEn
       [...committedResults.values()]
         .flatMap((result) => result.items ?? [])
         .find(({ id }) => id === itemId) ?? replica.getItem(itemId),
-    listQueuedChanges: () => [...queuedChanges.values()],
+    listQueuedChanges: () => (queuedChangeList ??= [...queuedChanges.values()]),
     listPendingCustomerIds: () => [...pendingRecords.keys()].filter((id) => id !== null),
     listPendingRecordsOf: (customerId: string) => [
       ...(pendingRecords.get(customerId)?.values() ?? []),
