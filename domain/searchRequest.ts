@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import { MAX_AMOUNT_MINOR, MAX_NAME_LENGTH, MAX_SEARCH_TEXT_LENGTH } from './limits';
-import { listingSchema, publicStoreSchema } from './listing';
+import { listingSchema, publicStoreSchema, type Listing } from './listing';
 import { CATEGORIES } from './taxonomy';
 
 export const SEARCH_SORTS = ['newest', 'price_ascending', 'price_descending'] as const;
@@ -58,6 +58,17 @@ export const searchRequestSchema = z.discriminatedUnion('scope', [
 ]);
 export type SearchRequest = z.input<typeof searchRequestSchema>;
 export type SimilarListingsRequest = Extract<SearchRequest, { scope: 'similar' }>;
+
+export function buildSimilarListingsRequest(listing: Listing): SimilarListingsRequest {
+  return {
+    scope: 'similar',
+    cityId: listing.city_id,
+    storeId: listing.store.id,
+    name: listing.name,
+    category: listing.category,
+    priceMinor: listing.price_minor,
+  };
+}
 
 export const searchResponseSchema = z.object({
   listings: z.array(listingSchema),

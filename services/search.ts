@@ -1,5 +1,6 @@
 import type { Listing } from '@/domain/listing';
 import {
+  buildSimilarListingsRequest,
   searchResponseSchema,
   type SearchCriteria,
   type SearchRequest,
@@ -42,13 +43,6 @@ export async function fetchSimilarListings(
   context: ServiceContext,
   listing: Listing,
 ): Promise<Listing[]> {
-  const response = await callSearch(context, {
-    scope: 'similar',
-    cityId: listing.city_id,
-    storeId: listing.store.id,
-    name: listing.name,
-    category: listing.category,
-    priceMinor: listing.price_minor,
-  });
+  const response = await callSearch(context, buildSimilarListingsRequest(listing));
   return response.listings;
 }

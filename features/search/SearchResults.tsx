@@ -74,8 +74,9 @@ export function SearchResults(props: SearchResultsProps) {
   const listings = useUnblockedListings(collectListings(remote.data ?? []));
   const stores = useUnblockedStores(firstPage?.stores ?? []);
   const matchedText = firstPage?.correctedText ?? criteria.text;
-  const comparableListings = selectComparableListings(listings, matchedText);
-  const priceSummary = matchedText === '' ? null : summarizePrices(comparableListings);
+  const comparableListings =
+    matchedText === '' ? [] : selectComparableListings(listings, matchedText);
+  const priceSummary = summarizePrices(comparableListings);
 
   // Only a search with results is remembered, so that every recent search opens offline.
   const recentStore = useRecentSearchStore(criteria.cityId);
